@@ -1,0 +1,1 @@
+"""Conversion between docx, xlsx and pptx packages and Yjs documents."""
