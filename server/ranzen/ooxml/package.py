@@ -20,6 +20,8 @@ MAX_UNPACKED_BYTES = 500_000_000
 CONTENT_TYPES_PART = "[Content_Types].xml"
 CONTENT_TYPES_NAMESPACE = "http://schemas.openxmlformats.org/package/2006/content-types"
 RELATIONSHIPS_NAMESPACE = "http://schemas.openxmlformats.org/package/2006/relationships"
+TRANSITIONAL_RELATIONSHIPS = "http://schemas.openxmlformats.org/officeDocument/2006/relationships"
+STRICT_RELATIONSHIPS = "http://purl.oclc.org/ooxml/officeDocument/relationships"
 # The source of the package's own relationships.
 PACKAGE_ROOT = ""
 # A password-protected office file is an OLE compound file instead of a zip archive.
@@ -150,6 +152,12 @@ class Package:
         relationships = (_read_relationship(source_part, element) for element in elements)
         return {relationship.id: relationship for relationship in relationships}
 
+    def get_relationship_type(self, kind: str) -> str:
+        """Return the type for a new relationship: Strict in a Strict file, else Transitional."""
+        root_types = {entry.type for entry in self.get_relationships(PACKAGE_ROOT).values()}
+        is_strict = f"{STRICT_RELATIONSHIPS}/officeDocument" in root_types
+        return f"{STRICT_RELATIONSHIPS if is_strict else TRANSITIONAL_RELATIONSHIPS}/{kind}"
+
     def add_relationship(
         self, source_part: str, relationship_type: str, target: str, *, is_external: bool = False
     ) -> str:
@@ -186,6 +194,16 @@ class Package:
         for entry in list(self.read_xml(CONTENT_TYPES_PART)):
             if entry.get("PartName") == f"/{part_name}":
                 self.edit_xml(CONTENT_TYPES_PART).remove(entry)
+
+
+def create_empty_package() -> Package:
+    content_types = (
+        f'<Types xmlns="{CONTENT_TYPES_NAMESPACE}">'
+        '<Default Extension="rels"'
+        ' ContentType="application/vnd.openxmlformats-package.relationships+xml"/>'
+        '<Default Extension="xml" ContentType="application/xml"/></Types>'
+    )
+    return Package(build_archive({CONTENT_TYPES_PART: content_types.encode()}))
 
 
 def build_archive(parts: dict[str, bytes]) -> bytes:
