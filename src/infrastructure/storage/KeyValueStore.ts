@@ -1,0 +1,12 @@
+export interface SecureStore {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+/** The part of AsyncStorage's interface that the app uses. */
+export interface KeyValueStore extends SecureStore {
+  getAllKeys: () => Promise<readonly string[]>;
+  multiGet: (keys: readonly string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  multiRemove: (keys: readonly string[]) => Promise<void>;
+}
