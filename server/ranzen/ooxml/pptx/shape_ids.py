@@ -1,0 +1,60 @@
+"""Shape ids, and the animations and connectors that refer to them."""
+
+import itertools
+from collections.abc import Iterator
+
+from ranzen.ooxml.elements import get_local_name, remove_children, remove_element
+from ranzen.ooxml.package import Element
+from ranzen.ooxml.pptx.markup import find_element, find_elements, get_attribute
+
+CONNECTION_TAGS = ("{*}stCxn", "{*}endCxn")
+TIME_CONTAINER_TAGS = ("{*}par", "{*}seq", "{*}excl", "{*}audio", "{*}video")
+
+
+def find_shape_ids(root: Element) -> set[str]:
+    return {properties.get("id", "") for properties in root.iter("{*}cNvPr")}
+
+
+def generate_unused_ids(root: Element) -> Iterator[str]:
+    used_ids = find_shape_ids(root)
+    return (str(number) for number in itertools.count(2) if str(number) not in used_ids)
+
+
+def assign_shape_ids(shape: Element, unused_ids: Iterator[str]) -> None:
+    """Give a copied `shape` and its descendants new ids. Connections inside it are kept."""
+    new_ids = {old_id: next(unused_ids) for old_id in sorted(find_shape_ids(shape))}
+    for element in list(shape.iter("{*}cNvPr", *CONNECTION_TAGS)):
+        if new_id := new_ids.get(element.get("id", "")):
+            element.set("id", new_id)
+        else:
+            remove_element(element)
+
+
+def remove_shape_references(root: Element, deleted_ids: set[str]) -> None:
+    """Remove the connections and animations of a slide that refer to `deleted_ids`."""
+    for connection in list(root.iter(*CONNECTION_TAGS)):
+        if connection.get("id") in deleted_ids:
+            remove_element(connection)
+    for timing in list(root.iter("{*}timing")):
+        targets = [element for element in timing.iter("*") if element.get("spid") in deleted_ids]
+        for target in targets:
+            remove_element(next(target.iterancestors(*TIME_CONTAINER_TAGS), target))
+        if targets:
+            _remove_empty_containers(timing)
+
+
+def _remove_empty_containers(timing: Element) -> None:
+    """PowerPoint reports a file with an empty time node list or build list as damaged."""
+    for node_list in reversed(list(timing.iter("{*}childTnLst", "{*}subTnLst", "{*}bldLst"))):
+        if find_element(node_list, "*") is not None:
+            continue
+        if get_local_name(node_list) == "childTnLst":
+            remove_element(next(node_list.iterancestors(*TIME_CONTAINER_TAGS), node_list))
+        else:
+            remove_element(node_list)
+    node_ids = {node.get("id") for node in timing.iter("{*}cTn")}
+    for condition in find_elements(timing, ".//cond"):
+        if get_attribute(find_element(condition, "tn"), "val") not in node_ids:
+            remove_children(condition, "tn")
+    if find_element(timing, "tnLst/*") is None:
+        remove_element(timing)
