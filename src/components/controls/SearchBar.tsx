@@ -1,0 +1,52 @@
+import { StyleSheet, View, type TextInputProps } from 'react-native';
+
+import { useCommonTranslation } from '@/infrastructure/localization';
+import { sizes, spacing } from '@/infrastructure/theme';
+
+import { Icon } from '../content/Icon';
+import { IconButton } from './IconButton';
+import { TextInput } from './TextInput';
+
+interface SearchBarProps extends TextInputProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Also the label for screen readers. */
+  placeholder: string;
+}
+
+export function SearchBar(props: SearchBarProps) {
+  const t = useCommonTranslation();
+  return (
+    <View style={styles.bar}>
+      <TextInput
+        role="searchbox"
+        aria-label={props.placeholder}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+        {...props}
+      />
+      <View style={styles.icon}>
+        <Icon name="search" color="secondaryText" />
+      </View>
+      {props.value !== '' && (
+        <View style={styles.clearButton}>
+          <IconButton
+            icon="cancel"
+            color="secondaryText"
+            label={t('clearSearch')}
+            onPress={() => props.onChangeText('')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { justifyContent: 'center' },
+  input: { paddingHorizontal: sizes.touchTarget },
+  icon: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
+  clearButton: { position: 'absolute', right: 0 },
+});

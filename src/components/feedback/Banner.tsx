@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+
+import {
+  getTintColor,
+  getToneColorName,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+  type Tone,
+} from '@/infrastructure/theme';
+
+import { Icon, type IconName } from '../content/Icon';
+import { Text } from '../content/Text';
+import { Button, type ButtonProps } from '../controls/Button';
+import { useContentInsets } from '../layout/useContentInsets';
+
+interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: ButtonProps;
+  /** A rounded box within the content, instead of a strip below the header. */
+  isInline?: boolean;
+}
+
+export function Banner({
+  message,
+  tone = 'warning',
+  icon = 'info-outline',
+  action,
+  isInline,
+}: BannerProps) {
+  const { colors } = useTheme();
+  const { paddingHorizontal } = useContentInsets();
+  const colorName = getToneColorName(tone);
+  return (
+    <View
+      aria-live="polite"
+      style={[
+        styles.banner,
+        { backgroundColor: getTintColor(colors[colorName], 0.1) },
+        isInline ? styles.inline : { paddingHorizontal },
+      ]}
+    >
+      <Icon name={icon} size={20} color={colorName} />
+      <Text variant="label" weight="regular" color={colorName} style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button variant="text" style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: sizes.touchTarget },
+  inline: { paddingHorizontal: spacing.md, borderRadius: radii.control },
+  message: { flex: 1, paddingVertical: 10 },
+  action: { maxWidth: '45%', paddingHorizontal: 0 },
+});

@@ -1,0 +1,44 @@
+export { Avatar } from './content/Avatar';
+export { Badge, type BadgeProps } from './content/Badge';
+export { Card, GroupedCard } from './content/Card';
+export { Icon, type IconName } from './content/Icon';
+export { IconTile } from './content/IconTile';
+export { CardRow, Row, type RowProps } from './content/Row';
+export { SectionLabel } from './content/SectionLabel';
+export { Text } from './content/Text';
+export { Button, type ButtonProps } from './controls/Button';
+export { Chip } from './controls/Chip';
+export { IconButton } from './controls/IconButton';
+export { SearchBar } from './controls/SearchBar';
+export { SegmentedControl } from './controls/SegmentedControl';
+export { SelectRow } from './controls/SelectRow';
+export { SwitchRow } from './controls/SwitchRow';
+export { TextInput } from './controls/TextInput';
+export { Touchable } from './controls/Touchable';
+export { UnderlinedTabs } from './controls/UnderlinedTabs';
+export { Banner } from './feedback/Banner';
+export { EmptyState } from './feedback/EmptyState';
+export { ErrorState, NoPermissionState, OfflineState } from './feedback/ErrorState';
+export { ProgressBar } from './feedback/ProgressBar';
+export { Skeleton } from './feedback/Skeleton';
+export { FormError } from './form/FormError';
+export { SelectField } from './form/SelectField';
+export { SwitchField } from './form/SwitchField';
+export { TextField, type FieldProps } from './form/TextField';
+export { Header } from './layout/Header';
+export {
+  getVisibleData,
+  QueryContent,
+  QueryFallback,
+  type QueryState,
+} from './layout/QueryContent';
+export { List, NextPageFooter, QueryList, type ListQueryState } from './layout/QueryList';
+export { Footer, Screen, ScrollContent } from './layout/Screen';
+export { useContentInsets } from './layout/useContentInsets';
+export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
+export { useDialog } from './overlays/DialogProvider';
+export { OptionList, OptionSheet, type Option } from './overlays/OptionSheet';
+export { OverlayProvider } from './overlays/OverlayProvider';
+export { Sheet } from './overlays/Sheet';
+export { useSnackbar } from './overlays/SnackbarProvider';
+export { useBackHandler } from './overlays/useBackHandler';

@@ -1,0 +1,3 @@
+export type AdminParamList = { AdminPortal: undefined };
+
+export const adminScreens = {};

@@ -1,0 +1,3 @@
+export type AssignmentsParamList = { Assignment: { assignmentId: string } };
+
+export const assignmentsScreens = {};

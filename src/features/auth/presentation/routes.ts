@@ -1,0 +1,3 @@
+export type AuthParamList = { SignIn: undefined };
+
+export const authScreens = { SignIn: () => null };

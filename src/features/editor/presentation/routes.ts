@@ -1,0 +1,3 @@
+export type EditorParamList = { Editor: { nodeId: string } };
+
+export const editorScreens = {};

@@ -1,0 +1,3 @@
+export type NotificationsParamList = { Notifications: undefined };
+
+export const notificationsScreens = {};

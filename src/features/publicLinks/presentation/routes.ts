@@ -1,0 +1,3 @@
+export type PublicLinksParamList = { PublicLink: { token: string } };
+
+export const publicLinksScreens = {};

@@ -1,0 +1,3 @@
+export type SearchParamList = { Search: undefined };
+
+export const searchScreens = { Search: () => null };

@@ -1,0 +1,3 @@
+export type SyncParamList = { Uploads: undefined };
+
+export const syncScreens = {};

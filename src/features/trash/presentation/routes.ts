@@ -1,0 +1,3 @@
+export type TrashParamList = { Trash: { spaceId?: string } };
+
+export const trashScreens = {};

@@ -1,0 +1,5 @@
+export * from './appearanceStore';
+export * from './colors';
+export * from './tokens';
+export * from './typography';
+export * from './useTheme';

@@ -1,0 +1,38 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+} from '@react-navigation/native';
+
+import { OverlayProvider } from '@/components';
+import { useTheme } from '@/infrastructure/theme';
+
+import { createLinkingOptions } from './linking';
+import { signedInScreens, signedOutScreens } from './screens';
+import { ScreenStack } from './ScreenStack';
+import { TabNavigator } from './TabNavigator';
+
+interface RootNavigatorProps {
+  isSignedIn: boolean;
+  initialState?: InitialState;
+}
+
+export function RootNavigator({ isSignedIn, initialState }: RootNavigatorProps) {
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+      linking={createLinkingOptions(isSignedIn)}
+      documentTitle={{ enabled: false }}
+      initialState={initialState}
+    >
+      <OverlayProvider>
+        <ScreenStack
+          screens={isSignedIn ? { Tabs: TabNavigator, ...signedInScreens } : signedOutScreens}
+        />
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}
