@@ -1,0 +1,1 @@
+"""Homework: assignments in class spaces, and one private submission per student."""
