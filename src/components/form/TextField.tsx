@@ -5,6 +5,7 @@ import { createStyleHook } from '@/infrastructure/theme';
 
 import { Text } from '../content/Text';
 import { TextInput } from '../controls/TextInput';
+import { FieldError } from './FieldError';
 
 export interface FieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -44,11 +45,7 @@ export function TextField<Values extends FieldValues, Output>({
         ]}
         {...inputProps}
       />
-      {errorMessage ? (
-        <Text role="alert" aria-live="polite" variant="secondary" color="error">
-          {errorMessage}
-        </Text>
-      ) : null}
+      <FieldError message={errorMessage} />
       {hint && !errorMessage ? <Text variant="secondary">{hint}</Text> : null}
     </View>
   );
