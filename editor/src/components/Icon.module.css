@@ -1,0 +1,6 @@
+.icon {
+  display: inline-block;
+  flex: none;
+  background: currentColor;
+  mask-size: 100%;
+}
