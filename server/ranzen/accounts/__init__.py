@@ -1,0 +1,1 @@
+"""Schools, users and groups, as the user directory describes them."""

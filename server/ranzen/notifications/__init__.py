@@ -1,0 +1,1 @@
+"""Notices of shares, memberships, comments and assignments."""

@@ -1,0 +1,1 @@
+"""What the recipient of a public link can read, as JSON and as a web page."""

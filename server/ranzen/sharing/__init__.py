@@ -1,0 +1,1 @@
+"""Shares of nodes with users, groups, spaces and public links."""

@@ -1,0 +1,1 @@
+"""Shared drives and their members."""

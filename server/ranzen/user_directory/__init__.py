@@ -1,0 +1,1 @@
+"""Creation, update and deactivation of accounts from the user directory."""
