@@ -1,0 +1,22 @@
+"""Usage: gunicorn --config deploy/gunicorn.conf.py ranzen.wsgi:app"""
+
+import os
+
+bind = f"127.0.0.1:{os.environ.get('PORT', '8000')}"
+workers = int(os.environ.get("WEB_CONCURRENCY", os.cpu_count() or 1))
+
+worker_class = "gevent"
+# The worker patches the standard library and then imports the application. If psycopg were
+# imported first, as with preloading, every query would block the whole worker.
+preload_app = False
+# Every open WebSocket counts as one connection.
+worker_connections = 4000
+
+# Longer than the reverse proxy's idle timeout, so that the proxy closes first.
+keepalive = 75
+graceful_timeout = 30
+# The application logs requests itself, without the tokens and file names in their addresses.
+accesslog = None
+# A percent-encoded name of 255 characters takes up to 3,060 bytes.
+limit_request_line = 8190
+control_socket_disable = True

@@ -1,0 +1,1 @@
+"""Development entry points and fakes. The release runs without this package."""

@@ -1,0 +1,9 @@
+from datetime import UTC, datetime
+from zoneinfo import ZoneInfo
+
+SCHOOL_TIME_ZONE = ZoneInfo("Europe/Berlin")
+
+
+def get_current_time() -> datetime:
+    """Return the time in UTC. Queries use this instead of SQL `now()`, so there is one clock."""
+    return datetime.now(UTC)

@@ -1,0 +1,83 @@
+"""What a service function works with, in a request, job, socket handler or command alike."""
+
+from collections.abc import Callable, Hashable, Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+
+import structlog
+from flask_socketio import SocketIO
+from redis import Redis
+from sqlalchemy import Engine
+from sqlalchemy.orm import Session
+
+from ranzen.adapters import Adapters
+from ranzen.settings import Settings
+
+logger = structlog.get_logger()
+
+Effect = Callable[[], object]
+
+
+@dataclass(frozen=True)
+class Runtime:
+    """The connections and settings of one process."""
+
+    settings: Settings
+    adapters: Adapters
+    engine: Engine
+    redis: Redis
+    socketio: SocketIO
+
+    @contextmanager
+    def open_context(self) -> Iterator["ServiceContext"]:
+        """Yield a context that commits when the block ends, and rolls back if it raises."""
+        context = ServiceContext(self)
+        try:
+            yield context
+            context.commit()
+        finally:
+            context.close()
+
+
+class ServiceContext:
+    """A database session, and the effects that wait for the outcome of its transaction."""
+
+    def __init__(self, runtime: Runtime) -> None:
+        self.runtime = runtime
+        self.settings = runtime.settings
+        self.adapters = runtime.adapters
+        self.session = Session(runtime.engine, expire_on_commit=False)
+        self._commit_effects: dict[Hashable, Effect] = {}
+        self._rollback_effects: list[Effect] = []
+
+    def run_after_commit(self, effect: Effect, key: Hashable | None = None) -> None:
+        """Run `effect` if the transaction commits. Effects with an equal `key` run once."""
+        self._commit_effects[key or object()] = effect
+
+    def run_after_rollback(self, effect: Effect) -> None:
+        self._rollback_effects.append(effect)
+
+    def commit(self) -> None:
+        """Commit, return the connection to the pool and run the commit effects."""
+        self.session.commit()
+        self._run_effects(list(self._commit_effects.values()))
+
+    def rollback(self) -> None:
+        self.session.rollback()
+        self._run_effects(self._rollback_effects)
+
+    def close(self) -> None:
+        """Discard whatever is not committed."""
+        self.session.close()
+        self._run_effects(self._rollback_effects)
+
+    def _run_effects(self, effects: list[Effect]) -> None:
+        self._commit_effects = {}
+        self._rollback_effects = []
+        for effect in effects:
+            try:
+                effect()
+            except Exception:
+                # The transaction's outcome stands. Periodic jobs and refetching clients make up
+                # for a lost job or event.
+                logger.exception("transaction_effect_failed")

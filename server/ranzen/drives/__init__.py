@@ -1,0 +1,1 @@
+"""File trees with a quota, one per user and per space."""

@@ -1,0 +1,26 @@
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from ranzen.database import Base, ByteCount, UuidPrimaryKey
+
+
+class Drive(Base):
+    """One file tree with a quota. Its row lock serializes all writes to the tree."""
+
+    __tablename__ = "drives"
+    __table_args__ = (
+        CheckConstraint("(owner_id IS NULL) <> (space_id IS NULL)", name="has_owner_or_space"),
+        CheckConstraint("quota_bytes >= 0 AND used_bytes >= 0", name="sizes_not_negative"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), unique=True)
+    space_id: Mapped[UUID | None] = mapped_column(ForeignKey("spaces.id"), unique=True)
+    root_node_id: Mapped[UUID] = mapped_column(
+        ForeignKey("nodes.id", use_alter=True, deferrable=True, initially="DEFERRED"), unique=True
+    )
+    quota_bytes: Mapped[ByteCount]
+    # The size of all stored versions, trash included. Running uploads are reservations instead.
+    used_bytes: Mapped[ByteCount] = mapped_column(default=0)

@@ -1,0 +1,1 @@
+"""Health checks and the operator's consistency check."""

@@ -1,0 +1,1 @@
+"""Stored responses that make a replayed write harmless."""

@@ -1,0 +1,1 @@
+"""Folders and files: names, listing, moving and copying."""

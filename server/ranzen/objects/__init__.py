@@ -1,0 +1,1 @@
+"""Deferred deletion of unreferenced objects from the object store."""

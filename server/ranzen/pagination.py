@@ -1,0 +1,76 @@
+"""Keyset pagination. A cursor holds the sort key values of the last row of a page."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from functools import cache
+from typing import Any, Generic, TypeVar
+
+import sqlalchemy as sa
+from pydantic import Field, TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy.orm import Session
+
+from ranzen.errors import ValidationFailedError
+from ranzen.schemas import ApiModel, RequestModel, reject_unstorable_text
+
+DEFAULT_PAGE_SIZE = 100
+MAX_PAGE_SIZE = 1000
+
+ItemT = TypeVar("ItemT")
+AnyRow = sa.Row[*tuple[Any, ...]]
+AnySelect = sa.Select[*tuple[Any, ...]]
+
+
+class PageQuery(RequestModel):
+    cursor: str | None = None
+    limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+
+
+class Page(ApiModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None = None
+
+
+def fetch_page(
+    session: Session,
+    statement: AnySelect,
+    query: PageQuery,
+    sort_keys: Sequence[sa.SQLColumnExpression[Any]],
+    *,
+    is_descending: bool = False,
+) -> tuple[Sequence[AnyRow], str | None]:
+    """Return the rows of one page and the cursor of the next.
+
+    `sort_keys` must be non-null and unique together, so end them with the primary key. Their
+    values are appended to each row: read a row by name or index instead of unpacking it.
+    """
+    columns = [key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)]
+    if query.cursor:
+        values = decode_cursor(query.cursor, *(column.type.python_type for column in columns))
+        position = sa.tuple_(*sort_keys)
+        statement = statement.where(position < values if is_descending else position > values)
+    order = [column.desc() if is_descending else column.asc() for column in columns]
+    statement = statement.add_columns(*columns).order_by(*order).limit(query.limit + 1)
+
+    rows = session.execute(statement).all()
+    if len(rows) <= query.limit:
+        return rows, None
+    return rows[:-1], encode_cursor(*rows[-2][-len(columns) :])
+
+
+def encode_cursor(*values: object) -> str:
+    return urlsafe_b64encode(to_json(values)).decode()
+
+
+def decode_cursor(cursor: str, *value_types: type) -> tuple[Any, ...]:
+    try:
+        values = _get_tuple_adapter(value_types).validate_json(urlsafe_b64decode(cursor))
+        reject_unstorable_text(values)
+    except ValueError as error:
+        raise ValidationFailedError("cursor was not issued for this list") from error
+    return values
+
+
+@cache
+def _get_tuple_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
+    return TypeAdapter(tuple.__class_getitem__(value_types))

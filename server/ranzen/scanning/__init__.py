@@ -1,0 +1,1 @@
+"""The file firewall and the virus scan."""

@@ -1,0 +1,1 @@
+"""Single-request and resumable uploads."""

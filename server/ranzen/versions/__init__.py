@@ -1,0 +1,1 @@
+"""Immutable file content: adding, downloading, restoring and pruning versions."""

@@ -1,0 +1,61 @@
+"""Answers a repeated `Idempotency-Key` with the response of its first successful request."""
+
+import hashlib
+from collections.abc import Callable
+
+from flask import Response, request
+
+from ranzen.errors import ValidationFailedError
+from ranzen.idempotency.models import IdempotencyRecord
+from ranzen.idempotency.service import lock_idempotency_key
+from ranzen.web.authentication import get_actor, is_authentication_required
+from ranzen.web.context import get_context
+
+WRITE_METHODS = frozenset({"POST", "PUT", "PATCH", "DELETE"})
+MAX_KEY_LENGTH = 255
+
+
+def dispatch_once(call_view: Callable[[], Response]) -> Response:
+    key = request.headers.get("Idempotency-Key")
+    if not key or request.method not in WRITE_METHODS or not is_authentication_required():
+        return call_view()
+    if len(key) > MAX_KEY_LENGTH or not key.isprintable():
+        raise ValidationFailedError(
+            f"Idempotency-Key must have at most {MAX_KEY_LENGTH} printable characters"
+        )
+
+    context, user_id = get_context(), get_actor().user_id
+    if record := lock_idempotency_key(context, user_id, key):
+        return _replay_response(record)
+
+    transaction = context.session.get_transaction()
+    response = call_view()
+    # An upload commits before its transfer. That releases the lock, so a replay can overtake it.
+    has_lost_lock = context.session.get_transaction() is not transaction
+    if has_lost_lock and (record := lock_idempotency_key(context, user_id, key)):
+        response = _replay_response(record)
+        context.rollback()
+        return response
+
+    # The record commits together with the write, or not at all.
+    context.session.add(
+        IdempotencyRecord(
+            user_id=user_id,
+            key=key,
+            request_hash=_hash_request(),
+            status=response.status_code,
+            body=response.get_data(),
+        )
+    )
+    return response
+
+
+def _hash_request() -> str:
+    return hashlib.sha256(f"{request.method} {request.path}".encode()).hexdigest()
+
+
+def _replay_response(record: IdempotencyRecord) -> Response:
+    if record.request_hash != _hash_request():
+        raise ValidationFailedError("Idempotency-Key was already used for another method or path")
+    headers = {"Idempotent-Replayed": "true"}
+    return Response(record.body, record.status, headers, mimetype="application/json")

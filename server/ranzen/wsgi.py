@@ -1,0 +1,5 @@
+"""Production entry point of gunicorn and of the `flask` command."""
+
+from ranzen.production import create_production_app
+
+app = create_production_app()
