@@ -1,0 +1,1 @@
+"""The editor service: edit sessions, durable co-editing state and saving."""
