@@ -9,6 +9,7 @@ export { SectionLabel } from './content/SectionLabel';
 export { Text } from './content/Text';
 export { Button, type ButtonProps } from './controls/Button';
 export { Chip } from './controls/Chip';
+export { FilterBar, FilterChip } from './controls/FilterChip';
 export { IconButton } from './controls/IconButton';
 export { SearchBar } from './controls/SearchBar';
 export { SegmentedControl } from './controls/SegmentedControl';

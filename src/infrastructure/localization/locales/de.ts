@@ -54,5 +54,9 @@ export const de = {
     extension_blocked: 'Deine Schule erlaubt keine .%{extension}-Dateien.',
     validation_failed: 'Diese Eingabe ist nicht gültig.',
     rate_limited: 'Zu viele Versuche. Warte einen Moment.',
+    assignment_closed: 'Diese Aufgabe ist geschlossen.',
+    not_submitted: 'Diese Arbeit ist gerade nicht abgegeben.',
+    user_active: 'Diese Person ist wieder an der Schule. Ihre Dateien bleiben erhalten.',
+    space_has_manager: 'Dieser Raum hat bereits eine Leitung.',
   },
 };

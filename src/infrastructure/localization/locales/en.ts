@@ -56,5 +56,9 @@ export const en: typeof de = {
     extension_blocked: 'Your school does not allow .%{extension} files.',
     validation_failed: 'This input is not valid.',
     rate_limited: 'Too many attempts. Please wait a moment.',
+    assignment_closed: 'This assignment is closed.',
+    not_submitted: 'This work is not handed in at the moment.',
+    user_active: 'This person is at the school again. Their files are kept.',
+    space_has_manager: 'This space already has a manager.',
   },
 };
