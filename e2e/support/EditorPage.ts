@@ -1,0 +1,81 @@
+import { expect, type Page, type WebSocketRoute } from '@playwright/test';
+
+import type { AppMessage, PageMessage } from '@/features/editor/domain/bridgeMessages';
+
+import type { Account } from './Account';
+
+export interface EditorOptions {
+  mode?: 'live' | 'preview';
+  /** Routes the socket through the test, which `disconnect` needs. */
+  canDisconnect?: boolean;
+}
+
+/** An editor page on its own, with this class in the role of the app. */
+export class EditorPage {
+  readonly messages: PageMessage[] = [];
+  /** The file that the next `pickImage` message chooses. */
+  pickedImage: { name: string; content: Uint8Array } | null = null;
+  private socketRoutes: WebSocketRoute[] = [];
+  private isOffline = false;
+
+  constructor(
+    readonly page: Page,
+    private readonly account: Account,
+    private readonly nodeId: string,
+  ) {}
+
+  /** Resolves once the page shows the document or an error. */
+  async open(language: string, { mode = 'live', canDisconnect }: EditorOptions = {}) {
+    const { page, account } = this;
+    await page.exposeFunction('postToTest', (text: string) => this.handleMessage(JSON.parse(text)));
+    await page.addInitScript('window.ReactNativeWebView = { postMessage: (t) => postToTest(t) }');
+    if (canDisconnect) await page.routeWebSocket(/socket\.io/, (route) => this.routeSocket(route));
+    await page.setExtraHTTPHeaders({ Authorization: `Bearer ${account.token}` });
+    const sessionPath = `/nodes/${this.nodeId}/edit-session?mode=${mode}&language=${language}`;
+    await page.goto((await account.request('POST', sessionPath)).url, { waitUntil: 'commit' });
+    await page.setExtraHTTPHeaders({});
+    await this.waitForMessage('ready');
+  }
+
+  async waitForMessage(type: PageMessage['type']) {
+    const listTypes = () => this.messages.map((message) => message.type);
+    await expect.poll(listTypes, { intervals: [10] }).toContain(type);
+  }
+
+  async waitForSaveState(state: 'saved' | 'saving' | 'reconnecting' | 'readOnly') {
+    await expect(this.page.locator('[data-save-state]')).toHaveAttribute('data-save-state', state);
+  }
+
+  async sendMessage(message: AppMessage) {
+    await this.page.evaluate((text) => window.postMessage(text), JSON.stringify(message));
+  }
+
+  async disconnect() {
+    this.isOffline = true;
+    await Promise.all(this.socketRoutes.splice(0).map((route) => route.close()));
+    await this.waitForSaveState('reconnecting');
+  }
+
+  async reconnect() {
+    this.isOffline = false;
+    await expect(this.page.locator('[data-save-state=reconnecting]')).toBeHidden();
+  }
+
+  private routeSocket(route: WebSocketRoute) {
+    if (this.isOffline) void route.close();
+    else this.socketRoutes.push(route, route.connectToServer());
+  }
+
+  private async handleMessage(message: PageMessage) {
+    this.messages.push(message);
+    if (message.type !== 'pickImage') return;
+    const file = this.pickedImage;
+    const query = new URLSearchParams({
+      generationId: message.generationId,
+      name: file?.name ?? '',
+    });
+    const path = `/nodes/${this.nodeId}/document-images?${query}`;
+    const image = file && (await this.account.request('POST', path, file.content));
+    await this.sendMessage({ type: 'imagePicked', image });
+  }
+}
