@@ -1,6 +1,8 @@
-"""Clean-up of the relationships and parts that an edit leaves unused."""
+"""Copying of related parts, and clean-up of those that an edit leaves unused."""
 
-from collections.abc import Iterator
+import posixpath
+import re
+from collections.abc import Collection, Iterator
 from contextlib import contextmanager
 
 from ranzen.ooxml.package import (
@@ -9,6 +11,7 @@ from ranzen.ooxml.package import (
     TRANSITIONAL_RELATIONSHIPS,
     Element,
     Package,
+    get_relationships_part,
 )
 
 RELATIONSHIP_ATTRIBUTE_PREFIXES = (
@@ -33,6 +36,35 @@ def find_referenced_ids(root: Element) -> set[str]:
 def remove_relationships(package: Package, source_part: str, relationship_ids: set[str]) -> None:
     for relationship_id in relationship_ids & package.get_relationships(source_part).keys():
         package.remove_relationship(source_part, relationship_id)
+
+
+def copy_part(package: Package, part_name: str, shared_kinds: Collection[str]) -> str:
+    """Copy a part and all parts that it relates to, except by `shared_kinds`. Return its name."""
+    copy_names: dict[str, str] = {}
+
+    def copy_once(source_name: str) -> str:
+        if source_name in copy_names:
+            return copy_names[source_name]
+        copy_name = copy_names[source_name] = _copy_content(package, source_name)
+        relationships = package.get_relationships(source_name)
+        if relationships:
+            relationships_part = get_relationships_part(copy_name)
+            content = package.read_part(get_relationships_part(source_name))
+            package.write_part(relationships_part, content)
+            for element in package.edit_xml(relationships_part).iterchildren("{*}Relationship"):
+                relationship = relationships[element.get("Id", "")]
+                if package.has_part(relationship.target) and relationship.kind not in shared_kinds:
+                    element.set("Target", f"/{copy_once(relationship.target)}")
+        return copy_name
+
+    return copy_once(part_name)
+
+
+def _copy_content(package: Package, part_name: str) -> str:
+    stem, extension = posixpath.splitext(re.sub(r"[^A-Za-z0-9_/.-]", "", part_name))
+    copy_name = package.allocate_part_name(f"{stem.rstrip('0123456789')}{{}}{extension}")
+    package.write_part(copy_name, package.read_part(part_name), package.get_content_type(part_name))
+    return copy_name
 
 
 @contextmanager

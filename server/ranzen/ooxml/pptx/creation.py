@@ -1,7 +1,7 @@
 """The package of a new presentation."""
 
 from ranzen.ooxml.office_format import Language
-from ranzen.ooxml.package import PACKAGE_ROOT, Package, create_empty_package, serialize_xml
+from ranzen.ooxml.package import PACKAGE_ROOT, Package, create_empty_package
 from ranzen.ooxml.pptx.deck import Deck, append_shape
 from ranzen.ooxml.pptx.markup import (
     TRANSITIONAL_NAMESPACES,
@@ -11,7 +11,6 @@ from ranzen.ooxml.pptx.markup import (
     set_relationship_id,
 )
 from ranzen.ooxml.pptx.parts import (
-    CONTENT_TYPE_TEMPLATE,
     add_part,
     create_empty_slide,
     relate_parts,
@@ -56,8 +55,7 @@ def create_package(language: Language) -> bytes:
         for name in ("presentation", "master", *LAYOUT_TEMPLATES)
     }
     package = create_empty_package()
-    content_type = CONTENT_TYPE_TEMPLATE.format("presentation.main")
-    package.write_part(MAIN_PART, serialize_xml(roots["presentation"]), content_type)
+    add_part(package, "presentation.main", roots["presentation"], MAIN_PART)
     relate_parts(package, PACKAGE_ROOT, "officeDocument", MAIN_PART)
 
     master_part = add_part(package, "slideMaster", roots["master"])

@@ -9,6 +9,7 @@ from ranzen.ooxml.pptx.colors import Palette
 from ranzen.ooxml.pptx.markup import (
     find_element,
     find_elements,
+    get_flag,
     get_namespaces,
     get_relationship_id,
 )
@@ -19,7 +20,7 @@ SHAPE_NAMES = ("sp", "cxnSp", "pic", "grpSp", "graphicFrame", "contentPart", "Al
 
 @dataclass(frozen=True)
 class Page:
-    """A slide, layout or master. Export patches a copy of `root`, never `root` itself."""
+    """A slide, notes page, layout or master. Export patches only a copy of `root`."""
 
     part: str
     root: Element
@@ -28,6 +29,10 @@ class Page:
     default_text_style: Element | None
     # A slide's layout and master, or a layout's master.
     ancestors: tuple["Page", ...]
+
+    @property
+    def is_hidden(self) -> bool:
+        return not get_flag(self.root, "show", default=True)
 
     @property
     def shapes(self) -> dict[str, Element]:
@@ -47,6 +52,15 @@ class Deck:
             raise UnsupportedPackageError("damaged", "the presentation has no slide layout")
         slide_parts = self._find_listed_parts(self.main_part, "sldIdLst/sldId")
         self.slides = {part: self._read_slide(part) for part in slide_parts}
+        self.notes_by_slide = {
+            part: self._read_page(notes_part, slide)
+            for part, slide in self.slides.items()
+            if (notes_part := package.find_related_part(part, "notesSlide"))
+        }
+
+    def get_layout(self, layout_part: str) -> Page:
+        """Return the layout, or the first one if `layout_part` is unknown."""
+        return self.layouts.get(layout_part) or next(iter(self.layouts.values()))
 
     def _read_layouts(self) -> dict[str, Page]:
         layouts = {}
@@ -59,10 +73,6 @@ class Deck:
     def _read_slide(self, part: str) -> Page:
         layout_part = self.package.find_related_part(part, "slideLayout")
         return self._read_page(part, self.get_layout(layout_part or ""))
-
-    def get_layout(self, layout_part: str) -> Page:
-        """Return the layout, or the first one if `layout_part` is unknown."""
-        return self.layouts.get(layout_part) or next(iter(self.layouts.values()))
 
     def _read_page(self, part: str, parent: Page | None) -> Page:
         root = self.package.read_xml(part)

@@ -18,7 +18,8 @@ EMU_PER_PIXEL = 9525
 EMU_PER_POINT = 12700
 ANGLE_UNITS_PER_DEGREE = 60000
 PERCENTAGE_UNITS = 100000
-MAX_ATTRIBUTE_VALUE = 1e12
+# PowerPoint refuses coordinates beyond a signed 32-bit integer.
+MAX_ATTRIBUTE_VALUE = 2**31 - 1
 
 TEMPLATE_DIRECTORY = Path(__file__).with_name("templates")
 TRANSITIONAL_NAMESPACES = {

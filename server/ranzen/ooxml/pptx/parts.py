@@ -9,9 +9,9 @@ from ranzen.ooxml.pptx.markup import find_elements, get_namespaces, load_templat
 CONTENT_TYPE_TEMPLATE = "application/vnd.openxmlformats-officedocument.presentationml.{}+xml"
 
 
-def add_part(package: Package, kind: str, root: Element) -> str:
+def add_part(package: Package, kind: str, root: Element, part_name: str | None = None) -> str:
     """Store `root` as a new part of a `kind` such as `slide`, and return the part's name."""
-    part_name = package.allocate_part_name(f"ppt/{kind}s/{kind}{{}}.xml")
+    part_name = part_name or package.allocate_part_name(f"ppt/{kind}s/{kind}{{}}.xml")
     package.write_part(part_name, serialize_xml(root), CONTENT_TYPE_TEMPLATE.format(kind))
     return part_name
 

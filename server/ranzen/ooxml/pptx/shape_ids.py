@@ -5,7 +5,7 @@ from collections.abc import Iterator
 
 from ranzen.ooxml.elements import get_local_name, remove_children, remove_element
 from ranzen.ooxml.package import Element
-from ranzen.ooxml.pptx.markup import find_element, find_elements, get_attribute
+from ranzen.ooxml.pptx.markup import find_element, find_elements, get_attribute, get_number
 
 CONNECTION_TAGS = ("{*}stCxn", "{*}endCxn")
 TIME_CONTAINER_TAGS = ("{*}par", "{*}seq", "{*}excl", "{*}audio", "{*}video")
@@ -30,6 +30,35 @@ def assign_shape_ids(shape: Element, unused_ids: Iterator[str]) -> None:
             remove_element(element)
 
 
+def detach_connector(shape: Element) -> None:
+    """LibreOffice would move an attached connector back to the shapes that it joins."""
+    for properties in find_elements(shape, "nvCxnSpPr/cNvCxnSpPr"):
+        remove_children(properties, "stCxn", "endCxn")
+
+
+def retarget_paragraph_animations(
+    root: Element, shape_ids: set[str], source_indexes: list[int | None]
+) -> None:
+    """Keep each animation on its paragraph. `source_indexes` has each paragraph's former index."""
+    for timing in list(root.iter("{*}timing")):
+        stale_ranges = []
+        for target in timing.iter("{*}spTgt"):
+            paragraph_range = find_element(target, "txEl/pRg")
+            if paragraph_range is None or target.get("spid") not in shape_ids:
+                continue
+            start, end = get_number(paragraph_range, "st"), get_number(paragraph_range, "end")
+            indexes = [
+                index
+                for index, source_index in enumerate(source_indexes)
+                if source_index is not None and start <= source_index <= end
+            ]
+            if indexes:
+                paragraph_range.attrib.update({"st": str(indexes[0]), "end": str(indexes[-1])})
+            else:
+                stale_ranges.append(paragraph_range)
+        _remove_animations(timing, stale_ranges)
+
+
 def remove_shape_references(root: Element, deleted_ids: set[str]) -> None:
     """Remove the connections and animations of a slide that refer to `deleted_ids`."""
     for connection in list(root.iter(*CONNECTION_TAGS)):
@@ -37,10 +66,14 @@ def remove_shape_references(root: Element, deleted_ids: set[str]) -> None:
             remove_element(connection)
     for timing in list(root.iter("{*}timing")):
         targets = [element for element in timing.iter("*") if element.get("spid") in deleted_ids]
-        for target in targets:
-            remove_element(next(target.iterancestors(*TIME_CONTAINER_TAGS), target))
-        if targets:
-            _remove_empty_containers(timing)
+        _remove_animations(timing, targets)
+
+
+def _remove_animations(timing: Element, targets: list[Element]) -> None:
+    for target in targets:
+        remove_element(next(target.iterancestors(*TIME_CONTAINER_TAGS), target))
+    if targets:
+        _remove_empty_containers(timing)
 
 
 def _remove_empty_containers(timing: Element) -> None:

@@ -1,0 +1,117 @@
+"""Conversion of a package to a Yjs document. docs/presentations.md describes its structure."""
+
+from copy import deepcopy
+from typing import Any
+
+from pycrdt import Doc, Map
+
+from ranzen.ooxml.elements import remove_children, remove_element
+from ranzen.ooxml.office_format import ImportedDocument
+from ranzen.ooxml.package import Element, Package
+from ranzen.ooxml.pptx.deck import SHAPE_NAMES, Deck, Page, get_shape_tree
+from ranzen.ooxml.pptx.graphics import GraphicReader, Json
+from ranzen.ooxml.pptx.markup import find_element, find_elements, get_number, get_pixels
+from ranzen.ooxml.pptx.notes import read_notes
+from ranzen.ooxml.pptx.parts import create_empty_slide
+from ranzen.ooxml.pptx.placeholders import create_layout_placeholders
+from ranzen.ooxml.pptx.shape_reader import ShapeReader, is_shape_hidden
+from ranzen.ooxml.pptx.shape_templates import create_shape_templates
+from ranzen.ooxml.pptx.shared_types import SharedMap, SharedText, write_map
+
+DEFAULT_SLIDE_WIDTH = 960
+DEFAULT_SLIDE_HEIGHT = 720
+
+
+def import_package(content: bytes, *, is_public: bool = False) -> ImportedDocument:
+    """With `is_public`, speaker notes, hidden slides and hidden shapes are left out."""
+    importer = _Importer(Deck(Package(content)), is_public=is_public)
+    document: Doc[Any] = Doc()
+    slides, design = document.get("slides", type=Map), document.get("design", type=Map)
+    # Reading the slides collects the text styles that the design lists.
+    slide_values, design_values = importer.read_slides(), importer.read_design()
+    with document.transaction():
+        write_map(slides, slide_values)
+        write_map(design, design_values)
+    return ImportedDocument(document, list(importer.graphics.resources.values()))
+
+
+class _Importer:
+    def __init__(self, deck: Deck, *, is_public: bool) -> None:
+        self._deck = deck
+        self._is_public = is_public
+        self.graphics = GraphicReader(deck.package)
+        self._shapes = ShapeReader(deck, self.graphics)
+
+    def read_slides(self) -> Json:
+        return {
+            slide.part: self._read_slide(slide, position)
+            for position, slide in enumerate(self._deck.slides.values())
+            if not (self._is_public and slide.is_hidden)
+        }
+
+    def read_design(self) -> Json:
+        deck = self._deck
+        parts: Json = {}
+        template_sets: Json = {}
+        layouts = []
+        for layout in deck.layouts.values():
+            self.graphics.collect_part(layout.part, "slideLayout", parts)
+            layouts.append(self._read_layout(layout, template_sets))
+        size = find_element(deck.root, "sldSz")
+        return {
+            "width": abs(get_pixels(size, "cx")) or DEFAULT_SLIDE_WIDTH,
+            "height": abs(get_pixels(size, "cy")) or DEFAULT_SLIDE_HEIGHT,
+            "firstSlideNumber": get_number(deck.root, "firstSlideNum", 1),
+            "layouts": layouts,
+            "parts": parts,
+            "templateSets": template_sets,
+            "textStyles": self._shapes.text_styles,
+        }
+
+    def _read_slide(self, slide: Page, position: int) -> SharedMap:
+        if self._is_public:
+            _remove_hidden_shapes(slide.root)
+        shapes = SharedMap()
+        for index, (source, element) in enumerate(slide.shapes.items()):
+            shapes[source] = self._shapes.read_shape(source, element, slide)
+            shapes[source]["position"] = index
+        return SharedMap(
+            position=position,
+            source=slide.part,
+            layoutId=slide.ancestors[0].part,
+            backdrop=self._read_backdrop(slide),
+            isHidden=slide.is_hidden,
+            shapes=shapes,
+            notes=None if self._is_public else SharedText(read_notes(self._deck, slide)),
+        )
+
+    def _read_layout(self, layout: Page, template_sets: Json) -> Json:
+        slide = create_empty_slide(layout)
+        # Templates differ only in their colours, so layouts with one palette share them.
+        template_set_id = " ".join((slide.ancestors[-1].part, *layout.palette.color_map.values()))
+        if template_set_id not in template_sets:
+            templates = create_shape_templates(self._deck.namespaces)
+            template_sets[template_set_id] = self._read_templates(templates, slide)
+        return {
+            "id": layout.part,
+            "placeholders": self._read_templates(create_layout_placeholders(layout), slide),
+            "name": find_elements(layout.root, "cSld")[0].get("name", ""),
+            "backdrop": self._read_backdrop(slide),
+            "templateSetId": template_set_id,
+        }
+
+    def _read_templates(self, elements: dict[str, Element], slide: Page) -> list[Json]:
+        return [self._shapes.read_template(key, shape, slide) for key, shape in elements.items()]
+
+    def _read_backdrop(self, slide: Page) -> Json:
+        """Return the graphic of the slide without its shapes."""
+        root = deepcopy(slide.root)
+        remove_children(root, "transition", "timing", "AlternateContent", "extLst")
+        remove_children(get_shape_tree(root), *SHAPE_NAMES)
+        return self.graphics.read_graphic(root, slide.relationships)
+
+
+def _remove_hidden_shapes(root: Element) -> None:
+    for shape in list(root.iter(*(f"{{*}}{name}" for name in SHAPE_NAMES))):
+        if is_shape_hidden(shape):
+            remove_element(shape)
