@@ -74,6 +74,15 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("directory_id", sa.Text(), nullable=False),
         sa.Column("display_name", sa.Text(collation="german_natural"), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "build_search_text(ARRAY[display_name, translate(display_name, 'ıłŁøØđĐ', 'illoodd')])",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column(
             "language",
@@ -87,6 +96,14 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("directory_id", name=op.f("uq_users_directory_id")),
+    )
+    op.create_index(
+        op.f("ix_users_search_text"),
+        "users",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "audit_events",
@@ -485,6 +502,26 @@ def upgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NULL"),
     )
     op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("node_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "char_length(body) BETWEEN 1 AND 5000", name=op.f("ck_comments_body_length")
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_comments_author_id")),
+        sa.ForeignKeyConstraint(
+            ["node_id"], ["nodes.id"], name=op.f("fk_comments_node_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(
+        op.f("ix_comments_node_id_created_at"), "comments", ["node_id", "created_at"], unique=False
+    )
+    op.create_table(
         "shares",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("node_id", sa.Uuid(), nullable=False),
@@ -749,6 +786,75 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_version_pins_holder_id"), "version_pins", ["holder_id"], unique=False)
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "shareReceived",
+                "spaceJoined",
+                "commentAdded",
+                "assignmentCreated",
+                "submissionReturned",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("node_id", sa.Uuid(), nullable=True),
+        sa.Column("space_id", sa.Uuid(), nullable=True),
+        sa.Column("assignment_id", sa.Uuid(), nullable=True),
+        sa.Column("is_mail_pending", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(node_id, space_id) = 1", name=op.f("ck_notifications_node_or_space")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignment_id"],
+            ["assignments.id"],
+            name=op.f("fk_notifications_assignment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["node_id"], ["nodes.id"], name=op.f("fk_notifications_node_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["users.id"],
+            name=op.f("fk_notifications_recipient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_notifications_sender_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["space_id"], ["spaces.id"], name=op.f("fk_notifications_space_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_assignment_id"), "notifications", ["assignment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_created_at"),
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("is_mail_pending"),
+    )
+    op.create_index(op.f("ix_notifications_node_id"), "notifications", ["node_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_recipient_id_created_at"),
+        "notifications",
+        ["recipient_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_notifications_space_id"), "notifications", ["space_id"], unique=False)
+    op.create_table(
         "submissions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("assignment_id", sa.Uuid(), nullable=False),
@@ -861,6 +967,16 @@ def downgrade() -> None:
     op.drop_table("submission_files")
     op.drop_index(op.f("ix_submissions_student_id"), table_name="submissions")
     op.drop_table("submissions")
+    op.drop_index(op.f("ix_notifications_space_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_recipient_id_created_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_node_id"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_created_at"),
+        table_name="notifications",
+        postgresql_where=sa.text("is_mail_pending"),
+    )
+    op.drop_index(op.f("ix_notifications_assignment_id"), table_name="notifications")
+    op.drop_table("notifications")
     op.drop_index(op.f("ix_version_pins_holder_id"), table_name="version_pins")
     op.drop_table("version_pins")
     op.drop_table("search_index_requests")
@@ -899,6 +1015,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shares_grantee_group_id"), table_name="shares")
     op.drop_index(op.f("ix_shares_created_by_id"), table_name="shares")
     op.drop_table("shares")
+    op.drop_index(op.f("ix_comments_node_id_created_at"), table_name="comments")
+    op.drop_table("comments")
     op.drop_index(
         "uq_nodes_parent_id_name_key",
         table_name="nodes",
@@ -948,6 +1066,12 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_audit_events_school_id_at"), table_name="audit_events")
     op.drop_table("audit_events")
+    op.drop_index(
+        op.f("ix_users_search_text"),
+        table_name="users",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.drop_table("users")
     op.drop_index(
         op.f("ix_search_words_word"),

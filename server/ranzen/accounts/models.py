@@ -3,7 +3,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Text, UniqueConstraint
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ranzen.database import Base, ByteCount, CreatedAt, UuidPrimaryKey
@@ -65,10 +65,25 @@ class School(Base):
 
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
     directory_id: Mapped[str] = mapped_column(unique=True)
     display_name: Mapped[str] = mapped_column(Text(collation=NATURAL_COLLATION))
+    # The folded name. Letters such as the "ı" of "Yılmaz" have no decomposition to fold by.
+    search_text: Mapped[str] = mapped_column(
+        Computed(
+            "build_search_text(ARRAY[display_name, translate(display_name, 'ıłŁøØđĐ', 'illoodd')])",
+            persisted=True,
+        )
+    )
     email: Mapped[str | None]
     language: Mapped[Language] = mapped_column(default=Language.GERMAN)
     mail_notifications_enabled: Mapped[bool] = mapped_column(default=True)

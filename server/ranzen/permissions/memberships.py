@@ -2,10 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, and_, or_, select, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, Select, and_, exists, or_, select, union_all
 from sqlalchemy.orm import aliased
 
 from ranzen.accounts.models import GroupMembership, User
+from ranzen.context import ServiceContext
 from ranzen.drives.models import Drive
 from ranzen.permissions.coverage import build_coverage_filter
 from ranzen.permissions.expressions import IdExpression
@@ -62,4 +63,19 @@ def select_space_users(*space_ids: UUID) -> CompoundSelect[UUID, UUID, SpaceRole
     return union_all(
         members.join(User, User.id == SpaceMember.user_id),
         members.join(GroupMembership, is_covered).join(User, User.id == GroupMembership.user_id),
+    )
+
+
+def list_space_user_ids(context: ServiceContext, space_id: UUID) -> set[UUID]:
+    return {row.user_id for row in context.session.execute(select_space_users(space_id))}
+
+
+def build_has_manager_filter() -> ColumnElement[bool]:
+    """Match the spaces that have an active manager."""
+    manager = aliased(User)
+    return exists().where(
+        _member.space_id == Space.id,
+        _member.role == SpaceRole.MANAGER,
+        manager.id == _member.user_id,
+        manager.active,
     )

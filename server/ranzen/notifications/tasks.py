@@ -1,0 +1,35 @@
+from datetime import timedelta
+
+from sqlalchemy import delete, select
+
+from ranzen.clock import get_current_time
+from ranzen.context import ServiceContext
+from ranzen.jobs import Queue, define_job
+from ranzen.notifications.models import Notification
+from ranzen.notifications.share_mail import send_share_mail
+
+MAIL_RETRY_PERIOD = timedelta(days=1)
+NOTIFICATION_RETENTION = timedelta(days=90)
+
+
+@define_job(interval=timedelta(minutes=10))
+def send_share_mails(context: ServiceContext) -> None:
+    """Send the pending mails. If the mail server fails, the rest waits for the next run."""
+    next_pending = (
+        select(Notification)
+        .where(Notification.is_mail_pending)
+        .where(Notification.created_at > get_current_time() - MAIL_RETRY_PERIOD)
+        .order_by(Notification.created_at.desc())
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+    while notification := context.session.scalar(next_pending):
+        send_share_mail(context, notification)
+        notification.is_mail_pending = False
+        context.commit()
+
+
+@define_job(queue=Queue.SLOW, interval=timedelta(days=1))
+def purge_notifications(context: ServiceContext) -> None:
+    cutoff = get_current_time() - NOTIFICATION_RETENTION
+    context.session.execute(delete(Notification).where(Notification.created_at < cutoff))
