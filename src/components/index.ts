@@ -8,7 +8,7 @@ export { CardRow, Row, type RowProps } from './content/Row';
 export { SectionLabel } from './content/SectionLabel';
 export { Text } from './content/Text';
 export { Button, type ButtonProps } from './controls/Button';
-export { Chip } from './controls/Chip';
+export { Chip, ChipGroup } from './controls/Chip';
 export { FilterBar, FilterChip } from './controls/FilterChip';
 export { IconButton } from './controls/IconButton';
 export { SearchBar } from './controls/SearchBar';
@@ -36,6 +36,7 @@ export {
   QueryFallback,
   type QueryState,
 } from './layout/QueryContent';
+export { QueryFallbackScreen } from './layout/QueryFallbackScreen';
 export { List, NextPageFooter, QueryList, type ListQueryState } from './layout/QueryList';
 export { Footer, Screen, ScrollContent } from './layout/Screen';
 export { useContentInsets } from './layout/useContentInsets';

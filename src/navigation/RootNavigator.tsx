@@ -4,6 +4,7 @@ import {
   NavigationContainer,
   type InitialState,
 } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
 
 import { OverlayProvider } from '@/components';
 import { useTheme } from '@/infrastructure/theme';
@@ -13,12 +14,12 @@ import { signedInScreens, signedOutScreens } from './screens';
 import { ScreenStack } from './ScreenStack';
 import { TabNavigator } from './TabNavigator';
 
-interface RootNavigatorProps {
+interface RootNavigatorProps extends PropsWithChildren {
   isSignedIn: boolean;
   initialState?: InitialState;
 }
 
-export function RootNavigator({ isSignedIn, initialState }: RootNavigatorProps) {
+export function RootNavigator({ isSignedIn, initialState, children }: RootNavigatorProps) {
   const { scheme, colors } = useTheme();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
@@ -32,6 +33,7 @@ export function RootNavigator({ isSignedIn, initialState }: RootNavigatorProps) 
         <ScreenStack
           screens={isSignedIn ? { Tabs: TabNavigator, ...signedInScreens } : signedOutScreens}
         />
+        {children}
       </OverlayProvider>
     </NavigationContainer>
   );

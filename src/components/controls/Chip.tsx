@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook, radii, sizes, spacing } from '@/infrastructure/theme';
@@ -53,7 +54,18 @@ export function Chip({
   );
 }
 
+export function ChipGroup({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  return <View style={styles.group}>{children}</View>;
+}
+
 const useStyles = createStyleHook((colors) => ({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
   target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   chip: {
     flexDirection: 'row',

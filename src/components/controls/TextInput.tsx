@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use } from 'react';
 import { TextInput as NativeTextInput, type TextInputProps } from 'react-native';
 
+import { useOptionalSession } from '@/infrastructure/api/session';
 import {
   createStyleHook,
   fontFamilies,
@@ -16,6 +17,7 @@ import { IsInSheetContext } from '../overlays/IsInSheetContext';
 export function TextInput({ style, ...props }: TextInputProps) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
+  const session = useOptionalSession();
   // A sheet moves above the keyboard only for its own input component.
   const Input = use(IsInSheetContext) ? BottomSheetTextInput : NativeTextInput;
   return (
@@ -23,6 +25,7 @@ export function TextInput({ style, ...props }: TextInputProps) {
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.primary}
       keyboardAppearance={scheme}
+      onChange={session?.recordUserActivity}
       style={[styles.input, style]}
       {...props}
     />

@@ -27,6 +27,8 @@ export interface SheetProps extends PropsWithChildren {
   onClose: () => void;
   /** Takes the full height, for content whose height changes, such as search results. */
   isTall?: boolean;
+  /** Stays below the scrolling content of a tall sheet. */
+  footer?: ReactNode;
   /** Asks before closing, so that typed text is not lost by accident. */
   hasUnsavedChanges?: boolean;
 }
@@ -38,6 +40,7 @@ export function Sheet({
   leading,
   onClose,
   isTall = false,
+  footer,
   hasUnsavedChanges = false,
   children,
 }: SheetProps) {
@@ -46,6 +49,7 @@ export function Sheet({
   const { confirmDiscard } = useDialog();
   const safeArea = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const bottomPadding = { paddingBottom: safeArea.bottom + spacing.lg };
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
@@ -76,7 +80,7 @@ export function Sheet({
         onClose={onClose}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: safeArea.bottom + spacing.lg }]}>
+          <View style={[styles.content, bottomPadding]}>
             <View style={styles.header}>
               {leading}
               <View style={styles.titles}>
@@ -95,6 +99,7 @@ export function Sheet({
             <IsInSheetContext value>{children}</IsInSheetContext>
           </View>
         </BottomSheetScrollView>
+        {footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null}
       </BottomSheet>
     </Overlay>
   );
@@ -129,4 +134,5 @@ const useStyles = createStyleHook((colors) => ({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: -spacing.sm },
   titles: { flex: 1 },
+  footer: { padding: spacing.lg, borderTopWidth: 1, borderTopColor: colors.border },
 }));

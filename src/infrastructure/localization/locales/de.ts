@@ -54,6 +54,13 @@ export const de = {
     extension_blocked: 'Deine Schule erlaubt keine .%{extension}-Dateien.',
     validation_failed: 'Diese Eingabe ist nicht gültig.',
     rate_limited: 'Zu viele Versuche. Warte einen Moment.',
+    service_unavailable: 'Ranzen ist gerade nicht erreichbar. Versuch es gleich noch einmal.',
+    role_not_supported:
+      'Mit diesem Schulkonto kannst du Ranzen nicht nutzen. Ranzen ist für Lernende, Lehrkräfte und Schul-Admins.',
+    directory_unavailable:
+      'Das Schulverzeichnis antwortet gerade nicht. Versuch es später noch einmal.',
+    file_missing: 'Die Datei ist nicht mehr auf diesem Gerät. Lade sie noch einmal hoch.',
+    last_manager: 'Ein Raum braucht mindestens eine Leitung. Ernenne zuerst eine andere Person.',
     assignment_closed: 'Diese Aufgabe ist geschlossen.',
     not_submitted: 'Diese Arbeit ist gerade nicht abgegeben.',
     user_active: 'Diese Person ist wieder an der Schule. Ihre Dateien bleiben erhalten.',

@@ -56,6 +56,12 @@ export const en: typeof de = {
     extension_blocked: 'Your school does not allow .%{extension} files.',
     validation_failed: 'This input is not valid.',
     rate_limited: 'Too many attempts. Please wait a moment.',
+    service_unavailable: 'Ranzen is unavailable right now. Please try again shortly.',
+    role_not_supported:
+      'This school account cannot use Ranzen. Ranzen is for students, teachers and school admins.',
+    directory_unavailable: 'The school directory is not responding. Please try again later.',
+    file_missing: 'The file is no longer on this device. Please upload it again.',
+    last_manager: 'A space needs at least one manager. Appoint someone else first.',
     assignment_closed: 'This assignment is closed.',
     not_submitted: 'This work is not handed in at the moment.',
     user_active: 'This person is at the school again. Their files are kept.',
