@@ -2,7 +2,6 @@ type Channels = [red: number, green: number, blue: number];
 
 const HEX_COLOR = /^#[0-9a-f]{6}$/i;
 const OPAQUE_RGB_COLOR = /^rgb\((\d+), (\d+), (\d+)\)$/;
-const MAX_CHANNEL = 255;
 const NEUTRAL_CHANNEL_SPREAD = 40;
 const DARK_CHANNEL = 90;
 const LIGHT_CHANNEL = 245;

@@ -1,0 +1,1 @@
+"""Patching of the imported docx file with the current Yjs document."""

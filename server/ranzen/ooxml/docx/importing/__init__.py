@@ -1,0 +1,1 @@
+"""Conversion of a docx file to the Yjs document that editor/src/text edits."""
