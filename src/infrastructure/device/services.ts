@@ -87,6 +87,8 @@ export interface AppServices {
   copyText: (text: string) => Promise<void>;
   haptics: { play: (feedback: HapticFeedback) => void };
   setOrientation: (orientation: 'landscape' | 'default') => Promise<void>;
+  /** Reads the self-contained page that renders PDFs in a WebView. */
+  loadPdfViewerHtml: () => Promise<string>;
   WebView: ComponentType<WebViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -9,7 +9,7 @@ export interface LiveSocket {
   readonly connected: boolean;
   on(event: 'connect' | 'disconnect' | 'connect_error', listener: () => void): unknown;
   on(event: 'changed', listener: (event: LiveEvent) => void): unknown;
-  emit(event: 'subscribe' | 'unsubscribe', resource: LiveEvent, onDone: () => void): unknown;
+  emit(event: 'subscribe' | 'unsubscribe', resource: LiveEvent): unknown;
   connect(): unknown;
   disconnect(): unknown;
 }

@@ -42,9 +42,11 @@ export class UserStorage {
     return keys.map((key) => key.slice(this.prefix.length));
   }
 
-  async listValues(keyPrefix: string): Promise<string[]> {
+  async listEntries(keyPrefix: string): Promise<[key: string, value: string][]> {
     const entries = await this.store.multiGet(await findKeys(this.store, this.prefix + keyPrefix));
-    return entries.flatMap(([, value]) => value ?? []);
+    return entries.flatMap(([key, value]) =>
+      value === null ? [] : [[key.slice(this.prefix.length), value]],
+    );
   }
 }
 

@@ -1,3 +1,11 @@
-export type AccountParamList = { Account: undefined };
+import { AccountScreen } from './screens/AccountScreen';
+import { AppearanceScreen } from './screens/AppearanceScreen';
+import { DevicesScreen } from './screens/DevicesScreen';
 
-export const accountScreens = { Account: () => null };
+export type AccountParamList = { Account: undefined; Appearance: undefined; Devices: undefined };
+
+export const accountScreens = {
+  Account: AccountScreen,
+  Appearance: AppearanceScreen,
+  Devices: DevicesScreen,
+};

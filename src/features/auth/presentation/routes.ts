@@ -1,3 +1,5 @@
+import { SignInScreen } from './screens/SignInScreen';
+
 export type AuthParamList = { SignIn: undefined };
 
-export const authScreens = { SignIn: () => null };
+export const authScreens = { SignIn: SignInScreen };

@@ -1,3 +1,5 @@
+import { UploadsScreen } from '@/features/uploads/presentation/screens/UploadsScreen';
+
 export type SyncParamList = { Uploads: undefined };
 
-export const syncScreens = {};
+export const syncScreens = { Uploads: UploadsScreen };

@@ -1,0 +1,49 @@
+import type { InitialState } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { UiProvider } from '@/components/UiProvider';
+import { AccountLanguageSync } from '@/features/account/presentation/components/AccountLanguageSync';
+import { SessionProvider } from '@/features/auth/data/SessionProvider';
+import { UserActivityDetector } from '@/features/auth/presentation/components/UserActivityDetector';
+import { DownloadSheet } from '@/features/offline/presentation/components/DownloadSheet';
+import { SyncProvider } from '@/features/sync/data/SyncProvider';
+import { useOptionalSession } from '@/infrastructure/api/session';
+import { type AppServices, ServicesContext } from '@/infrastructure/device/services';
+import { useAsyncResource } from '@/infrastructure/react/useAsyncResource';
+import { persistAppearance } from '@/infrastructure/storage/persistAppearance';
+import { RootNavigator } from '@/navigation/RootNavigator';
+
+interface AppProps {
+  services: AppServices;
+  initialState?: InitialState;
+}
+
+export function App({ services, initialState }: AppProps): ReactElement | null {
+  const isAppearanceRestored = useAsyncResource(persistAppearance, services.keyValueStore);
+  if (!isAppearanceRestored) return null;
+  return (
+    <ServicesContext value={services}>
+      <UiProvider>
+        <SessionProvider>
+          <Screens initialState={initialState} />
+        </SessionProvider>
+      </UiProvider>
+    </ServicesContext>
+  );
+}
+
+function Screens({ initialState }: Pick<AppProps, 'initialState'>): ReactElement {
+  const isSignedIn = useOptionalSession() !== null;
+  const navigator = (
+    <RootNavigator isSignedIn={isSignedIn} initialState={initialState}>
+      <DownloadSheet />
+    </RootNavigator>
+  );
+  if (!isSignedIn) return navigator;
+  return (
+    <SyncProvider>
+      <AccountLanguageSync />
+      <UserActivityDetector>{navigator}</UserActivityDetector>
+    </SyncProvider>
+  );
+}

@@ -1,0 +1,62 @@
+import { type PropsWithChildren, type ReactElement, useCallback } from 'react';
+
+import { Downloads } from '@/features/offline/data/Downloads';
+import { OfflineNodes } from '@/features/offline/data/OfflineNodes';
+import { ScanTracker } from '@/features/uploads/data/ScanTracker';
+import { type Session, useSession } from '@/infrastructure/api/session';
+import { type AppServices, useServices } from '@/infrastructure/device/services';
+import { LiveUpdates } from '@/infrastructure/live/LiveUpdates';
+import { useAsyncResource } from '@/infrastructure/react/useAsyncResource';
+
+import { NodeCache } from './NodeCache';
+import { openQueue } from './openQueue';
+import { OperationSender } from './OperationSender';
+import { SyncContext, type SyncRuntime } from './syncContext';
+import { UploadFiles } from './UploadFiles';
+import { watchAccess } from './watchAccess';
+
+export function SyncProvider({ children }: PropsWithChildren): ReactElement | null {
+  const services = useServices();
+  const createRuntime = useCallback(
+    (session: Session, unmountSignal: AbortSignal) =>
+      startSync(services, { ...session, signal: AbortSignal.any([session.signal, unmountSignal]) }),
+    [services],
+  );
+  const runtime = useAsyncResource(createRuntime, useSession());
+  return runtime && <SyncContext value={runtime}>{children}</SyncContext>;
+}
+
+async function startSync(services: AppServices, session: Session): Promise<SyncRuntime> {
+  const { token, connection, queryClient, unsentStorage, signal } = session;
+  const liveUpdates = new LiveUpdates(services.createSocket(token), queryClient, signal);
+  const nodeCache = new NodeCache(queryClient);
+  const scanTracker = new ScanTracker(session, nodeCache, liveUpdates);
+  const downloads = new Downloads(session, services.fileStore);
+  const offlineNodes = new OfflineNodes(session, downloads, liveUpdates);
+  await Promise.all([scanTracker.start(), downloads.records.load()]);
+  await offlineNodes.start();
+
+  const uploadFiles = new UploadFiles(services.fileStore, unsentStorage);
+  const sender = new OperationSender(connection, uploadFiles, async (operation, node) => {
+    await nodeCache.storeNode(node);
+    await offlineNodes.storeNode(node);
+    if (operation.type === 'createFolder') nodeCache.storeEmptyFolder(node.id);
+    if (operation.type === 'upload') {
+      await scanTracker.trackUpload(node, { isConflictCopy: node.id !== operation.nodeId });
+    }
+  });
+  const queue = await openQueue(session, sender, uploadFiles);
+
+  const runtime = {
+    queue,
+    sender,
+    uploadFiles,
+    scanTracker,
+    nodeCache,
+    downloads,
+    offlineNodes,
+    liveUpdates,
+  };
+  watchAccess(session, runtime);
+  return runtime;
+}

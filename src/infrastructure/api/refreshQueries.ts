@@ -1,0 +1,21 @@
+import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+
+const scheduledQueries = new WeakSet<Query>();
+
+/**
+ * Refetches the active queries under `queryKey`. Unlike `invalidateQueries`, it lets a running
+ * request finish and then refetches once, so a burst of events cannot starve a list.
+ */
+export function refreshQueries(queryClient: QueryClient, queryKey: QueryKey = []): void {
+  void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  for (const query of queryClient.getQueryCache().findAll({ queryKey, type: 'active' })) {
+    if (!scheduledQueries.has(query)) void refetchWhenIdle(queryClient, query);
+  }
+}
+
+async function refetchWhenIdle(queryClient: QueryClient, query: Query): Promise<void> {
+  scheduledQueries.add(query);
+  await Promise.allSettled([query.promise]);
+  scheduledQueries.delete(query);
+  await queryClient.refetchQueries({ queryKey: query.queryKey, exact: true, type: 'active' });
+}
