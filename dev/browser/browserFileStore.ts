@@ -1,0 +1,118 @@
+import type { FileStore, FileTransfer } from '@/infrastructure/storage/FileStore';
+
+/** Cache Storage keeps large blobs across reloads, as a phone keeps files across restarts. */
+const openCache = () => caches.open('files');
+const pathsByUri = new Map<string, string>();
+
+export function getFileName(uri: string): string {
+  return pathsByUri.get(uri)?.split('/').at(-1) ?? '';
+}
+
+export const browserFileStore: FileStore = {
+  async getUri(path) {
+    const blob = await readBlob(path);
+    return blob ? createUri(path, blob) : null;
+  },
+
+  async moveFile(sourceUri, path) {
+    await writeBlob(path, await fetchBlob(sourceUri));
+    const sourcePath = pathsByUri.get(sourceUri);
+    if (sourcePath) await deleteBlob(sourcePath);
+  },
+
+  async readBytes(uri, maxByteCount) {
+    const blob = await fetchBlob(uri);
+    return new Uint8Array(await blob.slice(0, maxByteCount).arrayBuffer());
+  },
+
+  async readBase64(uri) {
+    const reader = new FileReader();
+    reader.readAsDataURL(await fetchBlob(uri));
+    await new Promise((resolve) => reader.addEventListener('loadend', resolve));
+    return String(reader.result).replace(/^data:.*?base64,/, '');
+  },
+
+  async listDirectory(path) {
+    const filePaths = await listFilePaths(path);
+    return [...new Set(filePaths.flatMap((file) => file.slice(path.length + 1).split('/', 1)))];
+  },
+
+  async removeDirectory(path) {
+    await Promise.all((await listFilePaths(path)).map(deleteBlob));
+  },
+
+  async clearTemporaryFiles() {
+    for (const uri of pathsByUri.keys()) URL.revokeObjectURL(uri);
+    pathsByUri.clear();
+  },
+
+  async upload(upload) {
+    const { offset = 0, length = Number.MAX_SAFE_INTEGER } = upload.range ?? {};
+    const blob = await readBlob(upload.path);
+    const request = await sendRequest(upload.method, upload, blob?.slice(offset, offset + length));
+    return { status: request.status, body: await request.response.text() };
+  },
+
+  async download(download) {
+    const { status, response: blob } = await sendRequest('GET', download);
+    if (status !== 200) throw new Error(`The download failed with status=${status}`);
+    await writeBlob(download.path, blob);
+    return { uri: createUri(download.path, blob), sizeBytes: blob.size };
+  },
+};
+
+function buildCacheKey(path: string): string {
+  return `/file?${new URLSearchParams({ path })}`;
+}
+
+function createUri(path: string, blob: Blob): string {
+  const uri = URL.createObjectURL(blob);
+  pathsByUri.set(uri, path);
+  return uri;
+}
+
+async function fetchBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
+async function readBlob(path: string): Promise<Blob | undefined> {
+  const cache = await openCache();
+  return (await cache.match(buildCacheKey(path)))?.blob();
+}
+
+async function writeBlob(path: string, blob: Blob): Promise<void> {
+  const cache = await openCache();
+  await cache.put(buildCacheKey(path), new Response(blob));
+}
+
+async function deleteBlob(path: string): Promise<void> {
+  const cache = await openCache();
+  await cache.delete(buildCacheKey(path));
+}
+
+async function listFilePaths(directoryPath: string): Promise<string[]> {
+  const cache = await openCache();
+  return (await cache.keys())
+    .map((request) => new URL(request.url).searchParams.get('path') ?? '')
+    .filter((path) => path.startsWith(`${directoryPath}/`));
+}
+
+/** Uses XMLHttpRequest, because `fetch` reports no upload progress. */
+function sendRequest(method: string, transfer: FileTransfer, body?: Blob): Promise<XMLHttpRequest> {
+  return new Promise((resolve, reject) => {
+    transfer.signal.throwIfAborted();
+    const request = new XMLHttpRequest();
+    request.open(method, transfer.url);
+    request.responseType = 'blob';
+    for (const [name, value] of Object.entries(transfer.headers)) {
+      request.setRequestHeader(name, value);
+    }
+    const progressSource = body ? request.upload : request;
+    progressSource.onprogress = (event) => transfer.onProgress(event.loaded);
+    request.onload = () => resolve(request);
+    request.onerror = request.onabort = (event) =>
+      reject(new Error(`${method} ${transfer.url} ended with event=${event.type}`));
+    transfer.signal.addEventListener('abort', () => request.abort());
+    request.send(body);
+  });
+}

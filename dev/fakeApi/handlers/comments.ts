@@ -1,0 +1,4 @@
+import type { FakeServer } from '../FakeServer';
+import type { FakeState } from '../FakeState';
+
+export function registerCommentHandlers(_server: FakeServer, _state: FakeState): void {}

@@ -1,0 +1,4 @@
+import type { FakeServer } from '../FakeServer';
+import type { FakeState } from '../FakeState';
+
+export function registerTrashHandlers(_server: FakeServer, _state: FakeState): void {}
