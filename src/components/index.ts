@@ -23,12 +23,15 @@ export { EmptyState } from './feedback/EmptyState';
 export { ErrorState, NoPermissionState, OfflineState } from './feedback/ErrorState';
 export { ProgressBar } from './feedback/ProgressBar';
 export { Skeleton } from './feedback/Skeleton';
+export { useOfflineReason } from './feedback/useOfflineReason';
 export { DateField } from './form/DateField';
 export { FieldError } from './form/FieldError';
 export { FormError } from './form/FormError';
+export { FormSheet } from './form/FormSheet';
 export { SelectField } from './form/SelectField';
 export { SwitchField } from './form/SwitchField';
 export { TextField, type FieldProps } from './form/TextField';
+export { useDiscardConfirmation } from './form/useDiscardConfirmation';
 export { Header } from './layout/Header';
 export {
   getVisibleData,
@@ -46,4 +49,5 @@ export { OptionList, OptionSheet, type Option } from './overlays/OptionSheet';
 export { OverlayProvider } from './overlays/OverlayProvider';
 export { Sheet } from './overlays/Sheet';
 export { useSnackbar } from './overlays/SnackbarProvider';
+export { useActionRunner } from './overlays/useActionRunner';
 export { useBackHandler } from './overlays/useBackHandler';

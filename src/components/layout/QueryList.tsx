@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCommonTranslation } from '@/infrastructure/localization';
@@ -22,6 +22,8 @@ interface ListProps<Item> {
   header?: ReactNode;
   footer?: ReactNode;
   emptyState: ReactNode;
+  /** Starts at the end and scrolls to each item that is appended, as in a conversation. */
+  followsLastItem?: boolean;
   onRefresh?: () => unknown;
   onEndReached?: () => void;
 }
@@ -35,11 +37,17 @@ export function List<Item>({
   header,
   footer,
   emptyState,
+  followsLastItem = false,
   onRefresh,
   onEndReached,
 }: ListProps<Item>) {
   const insets = useContentInsets();
   const refreshProps = usePullToRefresh(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    if (followsLastItem) listRef.current?.scrollToEnd({ animated: false });
+  }, [followsLastItem, items.length]);
 
   if (items.length === 0) {
     return (
@@ -58,6 +66,7 @@ export function List<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (

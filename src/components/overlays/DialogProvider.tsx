@@ -18,7 +18,7 @@ interface ChoiceRequest<Value> extends DialogTexts {
   choices: readonly { value: Value; label: string; variant?: ButtonProps['variant'] }[];
 }
 
-interface ConfirmationRequest extends DialogTexts {
+export interface ConfirmationRequest extends DialogTexts {
   confirmLabel: string;
   isDestructive?: boolean;
 }
