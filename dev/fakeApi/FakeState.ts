@@ -71,6 +71,7 @@ export class FakeState {
       id: this.createId(),
       parentId,
       kind,
+      driveId: parent?.driveId ?? this.createId(),
       ownerId: parent?.ownerId ?? '',
       ownerName: parent?.ownerName ?? '',
       spaceId: parent?.spaceId ?? null,
@@ -150,7 +151,13 @@ export class FakeState {
   private createUser(role: Role, displayName: string): User {
     const id = this.createId();
     const owner = { ownerId: id, ownerName: displayName };
-    const root = this.addNode({ ...owner, name: displayName, kind: 'folder', parentId: null });
+    const root = this.addNode({
+      ...owner,
+      name: displayName,
+      kind: 'folder',
+      parentId: null,
+      isRoot: true,
+    });
     return {
       id,
       directoryId: `test-${role}`,

@@ -11,7 +11,7 @@ const EXTENSIONS = { text: '.docx', spreadsheet: '.xlsx', presentation: '.pptx' 
 const COMPARATORS = {
   name: (left: Node, right: Node) => left.name.localeCompare(right.name, 'de', { numeric: true }),
   updatedAt: (left: Node, right: Node) => left.updatedAt.localeCompare(right.updatedAt),
-  sizeBytes: (left: Node, right: Node) => left.sizeBytes - right.sizeBytes,
+  size: (left: Node, right: Node) => left.sizeBytes - right.sizeBytes,
 };
 
 export function registerNodeHandlers(server: FakeServer, state: FakeState): void {
@@ -34,7 +34,9 @@ export function registerNodeHandlers(server: FakeServer, state: FakeState): void
 
   server.handle('get', '/nodes/{id}', ({ params }) => {
     const node = state.getNode(params.id);
-    const breadcrumbs = state.listAncestors(node).map(({ id, name }) => ({ id, name }));
+    const breadcrumbs = state
+      .listAncestors(node)
+      .map(({ id, name, isRoot }) => ({ id, name, isRoot }));
     return { commentCount: 0, ...describeNode(node), breadcrumbs };
   });
 

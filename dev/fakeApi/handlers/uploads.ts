@@ -1,5 +1,5 @@
 import { getExtension } from '@/features/files/domain/nodeNames';
-import type { Node, UploadSessionCreate, User } from '@/infrastructure/api/generated/schema';
+import type { Node, UploadSessionCreation, User } from '@/infrastructure/api/generated/schema';
 
 import { FakeScanner } from '../FakeScanner';
 import { FakeApiError, type FakeServer } from '../FakeServer';
@@ -9,7 +9,7 @@ import { addNameSuffix, findFreeName } from '../nodeNames';
 const BLOCKED_EXTENSIONS = ['exe', 'bat'];
 const PART_SIZE_BYTES = 5_000_000;
 
-type UploadTarget = Omit<UploadSessionCreate, 'id' | 'sizeBytes'>;
+type UploadTarget = Omit<UploadSessionCreation, 'id' | 'sizeBytes'>;
 
 interface UploadSession {
   target: UploadTarget;
@@ -73,9 +73,9 @@ export function registerUploadHandlers(
     return { id, partSizeBytes: PART_SIZE_BYTES, receivedPartNumbers };
   });
 
-  server.handle('put', '/upload-sessions/{id}/parts/{n}', ({ params, body }) => {
+  server.handle('put', '/upload-sessions/{id}/parts/{number}', ({ params, body }) => {
     const session = getSession(params.id);
-    const partNumber = Number(params.n);
+    const partNumber = Number(params.number);
     session.bytes.set(body, (partNumber - 1) * PART_SIZE_BYTES);
     session.partNumbers.add(partNumber);
   });

@@ -1,4 +1,9 @@
-import { useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQueryClient,
+  type QueryKey,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 
 import type { ApiClient } from './ApiConnection';
 import { unwrapResponse, useApi } from './client';
@@ -7,7 +12,7 @@ import { unwrapResponse, useApi } from './client';
 export function useApiMutation<Variables, Data>(
   affectedKey: QueryKey,
   sendRequest: (api: ApiClient, variables: Variables) => Promise<{ data?: Data }>,
-) {
+): UseMutationResult<Data, Error, Variables> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({

@@ -1,12 +1,26 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { cursorPagination, unwrapResponse, useApi } from '@/infrastructure/api/client';
-import type { PreferencesUpdate } from '@/infrastructure/api/generated/schema';
+import type {
+  PreferencesUpdate,
+  Session,
+  StorageUsage,
+  User,
+} from '@/infrastructure/api/generated/schema';
 import { queryKeys } from '@/infrastructure/api/queryKeys';
+import { useApiMutation } from '@/infrastructure/api/useApiMutation';
 
 const SESSIONS_KEY = [...queryKeys.me, 'sessions'];
 
-export function useStorageUsageQuery() {
+export function useStorageUsageQuery(): UseQueryResult<StorageUsage> {
   const api = useApi();
   return useQuery({
     queryKey: [...queryKeys.me, 'storage'],
@@ -14,7 +28,7 @@ export function useStorageUsageQuery() {
   });
 }
 
-export function useUpdatePreferencesMutation() {
+export function useUpdatePreferencesMutation(): UseMutationResult<User, Error, PreferencesUpdate> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
@@ -23,7 +37,7 @@ export function useUpdatePreferencesMutation() {
   });
 }
 
-export function useSessionsQuery() {
+export function useSessionsQuery(): UseInfiniteQueryResult<Session[]> {
   const api = useApi();
   return useInfiniteQuery({
     ...cursorPagination,
@@ -34,11 +48,8 @@ export function useSessionsQuery() {
   });
 }
 
-export function useRevokeSessionMutation() {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (id: string) => api.DELETE('/me/sessions/{id}', { params: { path: { id } } }),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: SESSIONS_KEY }),
-  });
+export function useRevokeSessionMutation(): UseMutationResult<unknown, Error, string> {
+  return useApiMutation(SESSIONS_KEY, (api, id: string) =>
+    api.DELETE('/me/sessions/{id}', { params: { path: { id } } }),
+  );
 }

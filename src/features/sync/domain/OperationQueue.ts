@@ -132,8 +132,12 @@ export class OperationQueue {
     this.activeSend = { operationId: operation.id, controller };
     const outcome = await this.dependencies.sendOperation(operation, controller.signal);
     this.activeSend = undefined;
-    if (outcome.type === 'unanswered' || this.dependencies.signal.aborted) return;
+    // If the outcome cannot be stored, the operation stays and is sent again with the same key.
+    await Promise.allSettled([this.storeOutcome(operation, outcome)]);
+  }
 
+  private async storeOutcome(operation: Operation, outcome: SendOutcome): Promise<void> {
+    if (outcome.type === 'unanswered') return;
     if (outcome.type === 'applied') {
       await this.update((operations) => completeOperation(operations, operation, outcome.result));
     } else if (outcome.type === 'refused' || ++this.failureCount >= MAX_FAILURE_COUNT) {

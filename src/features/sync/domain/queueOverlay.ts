@@ -75,6 +75,8 @@ export function buildBlankNode(createdAt: string): Node {
   return {
     id: '',
     parentId: null,
+    isRoot: false,
+    driveId: '',
     name: '',
     kind: 'file',
     mime: 'application/octet-stream',
@@ -90,6 +92,7 @@ export function buildBlankNode(createdAt: string): Node {
     latestVersionId: null,
     childCount: 0,
     isShared: false,
+    isEncrypted: false,
     hasThumbnail: false,
     createdAt,
     updatedAt: createdAt,
