@@ -119,9 +119,11 @@ export const Formatting = Extension.create<FormattingOptions, FormattingOptions>
         };
         const paragraphs = getSelectedParagraphs(props.tr);
         if (paragraphs.every((paragraph) => getTargetLevel(paragraph) === null)) return false;
-        return updateParagraphs((paragraph) => ({
-          listLevel: getTargetLevel(paragraph) ?? paragraph.node.attrs.listLevel,
-        }))(props);
+        return updateParagraphs((paragraph) => {
+          const listLevel = getTargetLevel(paragraph);
+          // A paragraph's own indent, where the schema has one, would hide the new level.
+          return listLevel === null ? {} : { listLevel, indent: null };
+        })(props);
       },
     };
   },

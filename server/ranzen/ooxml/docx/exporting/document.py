@@ -1,18 +1,21 @@
 """The new body replaces the imported one. Other parts change only where an edit needs it."""
 
+import copy
 from typing import Any
 
+from lxml import etree
 from pycrdt import Doc, XmlFragment
 
 from ranzen.ooxml.docx.exporting.blocks import append_blocks
 from ranzen.ooxml.docx.exporting.context import ExportContext
-from ranzen.ooxml.docx.exporting.identifiers import count_identifiers, repair_identifiers
+from ranzen.ooxml.docx.exporting.identifiers import repair_identifiers
 from ranzen.ooxml.docx.exporting.markers import restore_markers
 from ranzen.ooxml.docx.exporting.wrappers import release_edited_controls
 from ranzen.ooxml.docx.fields import ungroup_fields
 from ranzen.ooxml.docx.importing.document import BODY_KEY
 from ranzen.ooxml.docx.source import SourceDocument
 from ranzen.ooxml.office_format import ResourceLoader
+from ranzen.ooxml.package import Element, serialize_xml
 from ranzen.ooxml.relationships import (
     delete_orphaned_parts,
     find_referenced_ids,
@@ -29,23 +32,25 @@ def export_package(content: bytes, document: Doc[Any], load_resource: ResourceLo
     blocks = [node for node in nodes if isinstance(node, Node)]
     if blocks == context.imported_blocks:
         return content
-    with delete_orphaned_parts(source.package):
-        root = source.package.edit_xml(source.main_part)
-        original_ids = find_referenced_ids(root)
-        _replace_body(context, blocks)
-        remove_relationships(
-            source.package, source.main_part, original_ids - find_referenced_ids(root)
-        )
-    return source.package.serialize()
+    package = source.package
+    with delete_orphaned_parts(package):
+        original_root = package.read_xml(source.main_part)
+        root = _build_root(context, original_root, blocks)
+        package.write_part(source.main_part, serialize_xml(root))
+        unused_ids = find_referenced_ids(original_root) - find_referenced_ids(root)
+        remove_relationships(package, source.main_part, unused_ids)
+    return package.serialize()
 
 
-def _replace_body(context: ExportContext, blocks: list[Node]) -> None:
-    body = context.source.body
-    original_counts = count_identifiers(body)
-    new_body = body.makeelement(body.tag, nsmap=body.nsmap)
-    append_blocks(context, new_body, blocks)
-    restore_markers(context, body, new_body)
+def _build_root(context: ExportContext, original_root: Element, blocks: list[Node]) -> Element:
+    original_body = context.source.body
+    root = etree.Element(original_root.tag, original_root.attrib, original_root.nsmap)
+    root.extend(copy.deepcopy(child) for child in original_root if child is not original_body)
+    body = etree.SubElement(root, original_body.tag, nsmap=original_body.nsmap)
+    append_blocks(context, body, blocks)
+    restore_markers(context, original_body, body)
+    body.extend(copy.deepcopy(original_body.findall("{*}sectPr")))
     release_edited_controls(context)
-    body[:] = [*new_body, *body.findall("{*}sectPr")]
     ungroup_fields(body)
-    repair_identifiers(context, original_counts)
+    repair_identifiers(context, body)
+    return root

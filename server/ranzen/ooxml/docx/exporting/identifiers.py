@@ -18,15 +18,12 @@ Identifier = tuple[str, str]
 PARAGRAPH_ID = "{http://schemas.microsoft.com/office/word/2010/wordml}paraId"
 
 
-def count_identifiers(body: Element) -> Counter[Identifier]:
-    return Counter(identifier for identifier, _, _ in _iterate_identifiers(body))
-
-
-def repair_identifiers(context: ExportContext, original_counts: Counter[Identifier]) -> None:
+def repair_identifiers(context: ExportContext, body: Element) -> None:
     """Repair the new body. What was already repeated or dangling in the file stays as it was."""
+    original_counts = Counter(entry[0] for entry in _iterate_identifiers(context.source.body))
     first_elements: dict[Identifier, Element] = {}
     counts: Counter[Identifier] = Counter()
-    for identifier, element, attribute in list(_iterate_identifiers(context.source.body)):
+    for identifier, element, attribute in list(_iterate_identifiers(body)):
         first_elements.setdefault(identifier, element)
         counts[identifier] += 1
         if counts[identifier] > max(original_counts[identifier], 1):

@@ -4,6 +4,7 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass, field, replace
 from typing import Any
 
+from ranzen.ooxml.docx.formatting import Format
 from ranzen.ooxml.docx.source import SourceDocument
 from ranzen.ooxml.office_format import Resource
 from ranzen.ooxml.package import Element
@@ -28,6 +29,8 @@ class ImportContext:
     depth: int = 0
     resources_by_part: dict[str, Resource | None] = field(default_factory=dict)
     nodes_by_source: dict[int, Node] = field(default_factory=dict)
+    # Most cells share a few formats, so a cell stores only an index into this list.
+    cell_formats: list[Format] = field(default_factory=list)
 
     @property
     def is_too_deep(self) -> bool:
@@ -42,6 +45,11 @@ class ImportContext:
 
     def get_source_index(self, element: Element | None) -> int | None:
         return None if self.is_preview or element is None else self.source.indexes[element]
+
+    def register_cell_format(self, cell_format: Format) -> int:
+        if cell_format not in self.cell_formats:
+            self.cell_formats.append(cell_format)
+        return self.cell_formats.index(cell_format)
 
     def create_node(
         self,

@@ -32,6 +32,7 @@ def import_package(content: bytes, *, is_public: bool = False) -> ImportedDocume
         "lists": source.lists,
         "header": encode_preview(_read_margin_content(context, "header")),
         "footer": encode_preview(_read_margin_content(context, "footer")),
+        "cellFormats": context.cell_formats,
     }
     document: Doc[Any] = Doc()
     with document.transaction():

@@ -56,10 +56,12 @@ def _read_cell(context: ImportContext, grid: TableGrid, style: TableStyle, cell:
         "colwidth": grid.column_widths[cell.column_index : cell.end_column_index],
     }
     if cell.element is None or (context.is_public and _is_tracked_deletion(grid, cell)):
-        return Node("tableCell", {**geometry, "format": {}, "isFiller": True}, [Node("paragraph")])
+        return Node("tableCell", {**geometry, "isFiller": True}, [Node("paragraph")])
     blocks = context.read_blocks(context, cell.element)
-    cell_format = style.get_cell_format(cell)
-    return context.create_node("tableCell", cell.element, blocks, format=cell_format, **geometry)
+    format_index = context.register_cell_format(style.get_cell_format(cell))
+    return context.create_node(
+        "tableCell", cell.element, blocks, formatIndex=format_index, **geometry
+    )
 
 
 def _is_tracked_deletion(grid: TableGrid, cell: GridCell) -> bool:
