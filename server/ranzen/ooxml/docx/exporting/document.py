@@ -45,8 +45,10 @@ def export_package(content: bytes, document: Doc[Any], load_resource: ResourceLo
 def _build_root(context: ExportContext, original_root: Element, blocks: list[Node]) -> Element:
     original_body = context.source.body
     root = etree.Element(original_root.tag, original_root.attrib, original_root.nsmap)
-    root.extend(copy.deepcopy(child) for child in original_root if child is not original_body)
+    body_index = original_root.index(original_body)
+    root.extend(copy.deepcopy(original_root[:body_index]))
     body = etree.SubElement(root, original_body.tag, nsmap=original_body.nsmap)
+    root.extend(copy.deepcopy(original_root[body_index + 1 :]))
     append_blocks(context, body, blocks)
     restore_markers(context, original_body, body)
     body.extend(copy.deepcopy(original_body.findall("{*}sectPr")))

@@ -66,8 +66,9 @@ def _read_pictures(context: ImportContext, drawing: Element) -> list[Format]:
     pictures = []
     for reference in find_outermost(drawing, ("blip", "imagedata"), ("txbxContent",)):
         if resource_id := _load_picture(context, reference):
-            size = _read_size(reference.find("../../{*}spPr/{*}xfrm/{*}ext"))
-            crop = _read_crop(reference.find("../{*}srcRect"))
+            picture = next(reference.iterancestors("{*}pic", "{*}wsp"), None)
+            size = _read_size(find_child(picture, "spPr", "xfrm", "ext"))
+            crop = _read_crop(find_child(reference.getparent(), "srcRect"))
             pictures.append({"resourceId": resource_id, "crop": crop, **size})
     return pictures
 
