@@ -1,0 +1,103 @@
+"""Calculates a workbook in a subprocess, and works around formulas that hang or crash it."""
+
+import re
+from bisect import bisect_left
+from dataclasses import replace
+
+from ranzen.ooxml.xlsx.areas import Position
+from ranzen.ooxml.xlsx.calculation.engine import (
+    EngineFormula,
+    EngineSheet,
+    SheetResults,
+    evaluate_sheets,
+)
+from ranzen.ooxml.xlsx.calculation.rules import RULES
+from ranzen.ooxml.xlsx.calculation.translation import FormulaTranslator, UnsupportedFormulaError
+from ranzen.ooxml.xlsx.schema import CellValue, Formula, RichText
+from ranzen.ooxml.xlsx.state import SheetState, WorkbookState
+from ranzen.subprocess_limits import SubprocessLimitError, run_with_limits
+
+BASE_TIMEOUT_SECONDS = 10
+TIMEOUT_SECONDS_PER_CELL = 0.0001
+MEMORY_LIMIT_BYTES = 1_000_000_000
+MAX_EXCLUDED_PATTERNS = 2
+CELL_REFERENCE = re.compile(r"\$?[A-Z]{1,3}\$?[0-9]+")
+
+
+def calculate_workbook(workbook: WorkbookState) -> dict[str, SheetResults]:
+    """Return the results by sheet id. A formula that cannot be computed keeps its stored value."""
+    sheets = [_build_engine_sheet(workbook, sheet) for sheet in workbook.sheets.values()]
+    names = {
+        entry.name: workbook.render_formula(entry.formula, None)
+        for entry in workbook.settings.names
+        if entry.sheet_id is None
+    }
+    return dict(zip(workbook.sheets, _evaluate_safe_formulas(sheets, names), strict=True))
+
+
+def _evaluate_safe_formulas(sheets: list[EngineSheet], names: dict[str, str]) -> list[SheetResults]:
+    # Copies of one formula share a pattern, so one search finds a whole filled column.
+    formulas = (formula for sheet in sheets for formula in sheet.formulas.values())
+    patterns = sorted({_get_pattern(formula) for formula in formulas if formula.text})
+
+    def is_failing(last_index: int) -> bool:
+        return _evaluate_patterns(sheets, names, set(patterns[: last_index + 1])) is None
+
+    for attempt in range(MAX_EXCLUDED_PATTERNS + 1):
+        if patterns and (results := _evaluate_patterns(sheets, names, set(patterns))):
+            return results
+        if patterns and attempt < MAX_EXCLUDED_PATTERNS:
+            del patterns[bisect_left(range(len(patterns) - 1), True, key=is_failing)]
+    return [_read_stored_results(sheet) for sheet in sheets]
+
+
+def _get_pattern(formula: EngineFormula) -> str:
+    return CELL_REFERENCE.sub("", formula.text or "")
+
+
+def _evaluate_patterns(
+    sheets: list[EngineSheet], names: dict[str, str], patterns: set[str]
+) -> list[SheetResults] | None:
+    def restrict_formulas(sheet: EngineSheet) -> dict[Position, EngineFormula]:
+        return {
+            position: formula if _get_pattern(formula) in patterns else replace(formula, text=None)
+            for position, formula in sheet.formulas.items()
+        }
+
+    cell_count = sum(len(sheet.constants) + len(sheet.formulas) for sheet in sheets)
+    try:
+        return run_with_limits(
+            evaluate_sheets,
+            [replace(sheet, formulas=restrict_formulas(sheet)) for sheet in sheets],
+            names,
+            timeout_seconds=BASE_TIMEOUT_SECONDS + TIMEOUT_SECONDS_PER_CELL * cell_count,
+            memory_limit_bytes=MEMORY_LIMIT_BYTES,
+        )
+    except SubprocessLimitError:
+        return None
+
+
+def _read_stored_results(sheet: EngineSheet) -> SheetResults:
+    results = SheetResults()
+    for position in sheet.formulas:
+        results.keep_stored_values(sheet, position)
+    return results
+
+
+def _build_engine_sheet(workbook: WorkbookState, sheet: SheetState) -> EngineSheet:
+    constants: dict[Position, CellValue] = {}
+    formulas: dict[Position, EngineFormula] = {}
+    for position, content in sheet.cells.items():
+        if isinstance(content, Formula):
+            try:
+                text = FormulaTranslator(workbook, sheet, position[0], content).translate()
+            except UnsupportedFormulaError:
+                text = None
+            is_oversized = content.size[0] * content.size[1] > RULES["maxResultCells"]
+            size = (1, 1) if is_oversized else content.size
+            formulas[position] = EngineFormula(text, size, content.mode == "array")
+        else:
+            constants[position] = content.text if isinstance(content, RichText) else content
+    hidden_ids = (row_id for row_id, row in sheet.row_properties.items() if row.is_hidden)
+    hidden_rows = [row for row_id in hidden_ids if (row := sheet.rows.find_index(row_id))]
+    return EngineSheet(sheet.name, constants, formulas, sheet.stored_values, hidden_rows)

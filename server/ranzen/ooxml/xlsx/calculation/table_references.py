@@ -1,0 +1,59 @@
+"""Resolution of structured references, such as `Grades[[#This Row],[Points]]`."""
+
+import re
+
+from ranzen.ooxml.xlsx.areas import Area, format_area
+from ranzen.ooxml.xlsx.formulas import format_sheet_prefix
+from ranzen.ooxml.xlsx.schema import Table
+from ranzen.ooxml.xlsx.state import SheetState, WorkbookState
+
+# An apostrophe escapes the next character.
+SPECIFIER_PATTERN = re.compile(r"\[((?:'.|[^\[\]'])*)\]", re.DOTALL)
+
+
+def unescape_column_name(specifier: str) -> str:
+    return re.sub("'(.)", r"\1", specifier)
+
+
+def resolve_table_reference(reference: str, workbook: WorkbookState, own_row: int) -> str | None:
+    """Return the A1 form of `reference`, or None if its table or column is unknown."""
+    table_name = reference.partition("[")[0].lower()
+    for sheet in workbook.sheets.values():
+        for table in sheet.settings.tables:
+            if table.name.lower() == table_name:
+                area = _resolve_area(SPECIFIER_PATTERN.findall(reference), table, sheet, own_row)
+                return format_sheet_prefix(sheet.name) + format_area(area) if area else None
+    return None
+
+
+def _resolve_area(
+    specifiers: list[str], table: Table, sheet: SheetState, own_row: int
+) -> Area | None:
+    area = sheet.resolve_area(table.area)
+    if area is None:
+        return None
+    data_rows = area.top + table.header_row_count, area.bottom - table.totals_row_count
+    section_rows = {
+        "#all": (area.top, area.bottom),
+        "#data": data_rows,
+        "#headers": (area.top,),
+        "#totals": (area.bottom,),
+        "#this row": (own_row,),
+    }
+    first_column = table.area.split(",")[1]
+    column_indexes = {
+        name.lower(): sheet.columns.find_index(str(int(first_column) + offset))
+        for offset, name in enumerate(table.column_names)
+        if first_column.isdigit()
+    }
+    rows: list[int] = []
+    columns: list[int] = []
+    for specifier in filter(None, map(str.lower, specifiers)):
+        if specifier in section_rows:
+            rows += section_rows[specifier]
+        elif column := column_indexes.get(unescape_column_name(specifier)):
+            columns.append(column)
+        else:
+            return None
+    rows, columns = rows or list(data_rows), columns or [area.left, area.right]
+    return Area(min(rows), min(columns), max(rows), max(columns))

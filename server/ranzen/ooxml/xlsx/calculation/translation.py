@@ -1,0 +1,193 @@
+"""Rewrites a formula so that IronCalc gives Excel's result, or finds that it cannot.
+
+Mirrors editor/src/spreadsheet/calculation/translation.ts.
+"""
+
+from dataclasses import dataclass, field
+from functools import cached_property
+
+from ranzen.ooxml.xlsx.areas import parse_area
+from ranzen.ooxml.xlsx.calculation.rules import FUNCTION_NAMES, RULES, normalize_function_name
+from ranzen.ooxml.xlsx.calculation.table_references import resolve_table_reference
+from ranzen.ooxml.xlsx.formulas import (
+    Token,
+    is_relative_reference,
+    split_sheet_prefix,
+    tokenize_formula,
+)
+from ranzen.ooxml.xlsx.schema import Formula
+from ranzen.ooxml.xlsx.state import SheetState, WorkbookState
+
+MAX_NESTING_DEPTH = 64
+MAX_NAME_DEPTH = 8
+MAX_TOKEN_COUNT = 8192
+# The operators that bind no tighter than concatenation.
+OPERAND_BOUNDARIES = ("&", "=", "<>", "<", ">", "<=", ">=")
+
+
+class UnsupportedFormulaError(Exception):
+    """IronCalc would fail on the formula or return a wrong result."""
+
+
+class _OversizedResultError(Exception):
+    """The formula would spill into more cells than a workbook may hold."""
+
+
+@dataclass
+class _Call:
+    # Empty for plain parentheses.
+    spelling: str
+    arguments: list[list["Token | _Call"]] = field(default_factory=lambda: [[]])
+
+    @cached_property
+    def name(self) -> str:
+        return normalize_function_name(self.spelling)
+
+
+def count_referenced_cells(token: Token) -> int:
+    area = parse_area(split_sheet_prefix(token.text)[1]) if token.subtype == "Range" else None
+    return area.cell_count if area else 0
+
+
+@dataclass(frozen=True)
+class FormulaTranslator:
+    workbook: WorkbookState
+    sheet: SheetState
+    row: int
+    formula: Formula
+
+    def translate(self) -> str:
+        text = self.workbook.render_formula(self.formula.formula, self.sheet, self.row)
+        nodes = _parse_calls(self._expand_references(text, depth=0))
+        try:
+            return self._translate_expression(nodes, is_scalar=True)
+        except _OversizedResultError:
+            return "#SPILL!"
+
+    def _expand_references(self, text: str, depth: int) -> list[Token]:
+        """Tokenize `text`, with names and table references replaced by what they stand for."""
+        tokens: list[Token] = []
+        for token in tokenize_formula(text):
+            tokens += self._expand_reference(token, depth) if token.subtype == "Range" else [token]
+            if depth > MAX_NAME_DEPTH or len(tokens) > MAX_TOKEN_COUNT:
+                raise UnsupportedFormulaError
+        return tokens
+
+    def _expand_reference(self, token: Token, depth: int) -> list[Token]:
+        sheet_name, target = split_sheet_prefix(token.text)
+        sheets = self.workbook.sheets.values()
+        sheet = next((entry for entry in sheets if entry.name == sheet_name), None)
+        if sheet_name is not None and sheet is None:
+            raise UnsupportedFormulaError
+        if parse_area(target) or target.startswith("_xlpm."):
+            return [token]
+        if resolved := resolve_table_reference(target, self.workbook, self.row):
+            return [token._replace(text=resolved)]
+        definition = self._find_definition(target, sheet or self.sheet)
+        tokens = self._expand_references(definition, depth + 1)
+        if len(tokens) == 1:
+            return tokens
+        return [Token("(", "Paren", "Open"), *tokens, Token(")", "Paren", "Close")]
+
+    def _find_definition(self, name: str, sheet: SheetState) -> str:
+        definitions = {
+            entry.sheet_id: entry.formula
+            for entry in self.workbook.settings.names
+            if entry.name.lower() == name.lower()
+        }
+        text = self.workbook.render_formula(definitions.get(sheet.id, definitions.get(None, "")), None)
+        if not text or any(is_relative_reference(token.text) for token in tokenize_formula(text)):
+            raise UnsupportedFormulaError
+        return text
+
+    def _translate_expression(self, nodes: list[Token | _Call], is_scalar: bool) -> str:
+        operands: list[list[Token | _Call]] = [[]]
+        operators = [""]
+        for node in nodes:
+            if isinstance(node, Token) and node.text in OPERAND_BOUNDARIES:
+                operands.append([])
+                operators.append(node.text)
+            else:
+                operands[-1].append(node)
+        result = ""
+        for index, operand in enumerate(operands):
+            text = "".join(self._translate_node(node, is_scalar) for node in operand)
+            if "&" in operators[index : index + 2] and not _is_array(operand):
+                text = self._wrap_in_lambda("_STRING", text)
+            result += operators[index] + text
+        return result
+
+    def _translate_node(self, node: Token | _Call, is_scalar: bool) -> str:
+        if isinstance(node, _Call):
+            return self._translate_call(node, is_scalar)
+        cell_count = count_referenced_cells(node) if is_scalar else 0
+        if cell_count > 1 and self.formula.mode is None:
+            return f"@{node.text}"
+        if cell_count > RULES["maxResultCells"]:
+            raise _OversizedResultError
+        return node.text
+
+    def _translate_call(self, call: _Call, is_scalar: bool) -> str:
+        is_known = call.name in FUNCTION_NAMES if call.name else len(call.arguments) == 1
+        has_other_epoch = self.workbook.settings.is_date_1904
+        if not is_known or (has_other_epoch and call.name in RULES["dateFunctions"]):
+            raise UnsupportedFormulaError
+        is_scalar = is_scalar and (not call.name or call.name in RULES["scalarFunctions"])
+        arguments = [
+            self._wrap_argument(call, index, self._translate_expression(nodes, is_scalar))
+            for index, nodes in enumerate(call.arguments)
+        ]
+        if call.name == "SUBTOTAL" and self.sheet.settings.is_filtered:
+            # The engine knows hidden rows but no filters, and the codes from 101 skip those.
+            arguments[0] = f"MOD({arguments[0]},100)+100"
+        replacement = None if _is_array(call.arguments[0]) else self._find_lambda(f"_{call.name}")
+        return f"{replacement or call.spelling}({','.join(arguments)})"
+
+    def _wrap_argument(self, call: _Call, index: int, text: str) -> str:
+        rule = RULES["wrappedArguments"].get(call.name)
+        count = len(call.arguments)
+        if rule is None or not text or index not in range(rule["start"], count, rule["step"] or count):
+            return text
+        if not _is_array(call.arguments[index]):
+            return self._wrap_in_lambda(rule["lambda"], text)
+        if rule["lambda"] == "_CRITERION":
+            raise UnsupportedFormulaError
+        return text
+
+    def _wrap_in_lambda(self, name: str, text: str) -> str:
+        lambda_name = self._find_lambda(name)
+        return f"{lambda_name}({text})" if lambda_name else text
+
+    def _find_lambda(self, name: str) -> str | None:
+        language = self.formula.language or self.workbook.settings.language
+        candidates = (f"{name}_{language.upper()}", name)
+        return next((entry for entry in candidates if entry in RULES["lambdas"]), None)
+
+
+def _is_array(nodes: list[Token | _Call]) -> bool:
+    tokens = (node for node in nodes if isinstance(node, Token))
+    return any(token.type == "Array" or count_referenced_cells(token) > 1 for token in tokens)
+
+
+def _parse_calls(tokens: list[Token]) -> list[Token | _Call]:
+    """Nest the tokens by their parentheses. An array constant stays a flat run of tokens."""
+    stack = [_Call("")]
+    is_in_array = False
+    for token in tokens:
+        is_intersection = token.type == "OpInfix" and token.text.isspace()
+        if token.type == "Invalid" or is_intersection or len(stack) > MAX_NESTING_DEPTH:
+            raise UnsupportedFormulaError
+        is_in_array = token.subtype == "Open" if token.type == "Array" else is_in_array
+        if token.type in ("Func", "Paren") and token.subtype == "Open":
+            call = _Call(token.text[:-1])
+            stack[-1].arguments[-1].append(call)
+            stack.append(call)
+        elif token.type in ("Func", "Paren"):
+            stack.pop()
+        elif token.text == "," and not is_in_array:
+            stack[-1].arguments.append([])
+        elif token.type != "Whitespace":
+            stack[-1].arguments[-1].append(token)
+    if len(stack[0].arguments) > 1:
+        raise UnsupportedFormulaError
+    return stack[0].arguments[0]
