@@ -34,7 +34,7 @@ def tokenize_formula(formula: str) -> list[Token]:
     """Split `formula`, which has no leading `=`, into tokens whose texts add up to it."""
     source = f"={formula}".encode()
     try:
-        raw_tokens = list(formualizer.tokenize(source.decode()))
+        raw_tokens = formualizer.tokenize(source.decode()).tokens()
     except formualizer.TokenizerError:
         return [Token(formula, "Invalid", "None")]
     tokens = []

@@ -1,7 +1,13 @@
 """The parts of a new workbook."""
 
 from ranzen.ooxml.office_format import Language
-from ranzen.ooxml.package import PACKAGE_ROOT, TRANSITIONAL_RELATIONSHIPS, Element, Package, create_empty_package
+from ranzen.ooxml.package import (
+    PACKAGE_ROOT,
+    TRANSITIONAL_RELATIONSHIPS,
+    Element,
+    Package,
+    create_empty_package,
+)
 from ranzen.ooxml.theme import add_default_theme
 from ranzen.ooxml.xlsx.markup import add_child, get_integer
 

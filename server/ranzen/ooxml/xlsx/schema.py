@@ -58,8 +58,7 @@ class StylePatch(DocumentValue):
 
     base: Count = 0
     number_format: (
-        Annotated[int, Field(ge=0, le=49)]
-        | Annotated[XmlText, Field(min_length=1, max_length=255)]
+        Annotated[int, Field(ge=0, le=49)] | Annotated[XmlText, Field(min_length=1, max_length=255)]
     ) = 0
     font_name: Annotated[XmlText, Field(min_length=1, max_length=31)] = "Calibri"
     font_size: Annotated[float, Field(ge=1, le=409)] = 11

@@ -68,5 +68,7 @@ class SourceWorkbook:
         for index, entry in enumerate(self.root.iterfind("{*}sheets/{*}sheet")):
             relationship = relationships.get(get_relationship_id(entry))
             part = None if relationship is None else relationship.target
-            sheets.append(SourceSheet(f"s{index}", unescape_text(entry.get("name", "")), part, entry))
+            sheets.append(
+                SourceSheet(f"s{index}", unescape_text(entry.get("name", "")), part, entry)
+            )
         return sheets

@@ -30,7 +30,7 @@ class UnsupportedFormulaError(Exception):
 
 
 class _OversizedResultError(Exception):
-    """The formula would spill into more cells than a workbook may hold."""
+    """The formula would build an array that exhausts a phone's memory."""
 
 
 @dataclass
@@ -95,12 +95,17 @@ class FormulaTranslator:
             for entry in self.workbook.settings.names
             if entry.name.lower() == name.lower()
         }
-        text = self.workbook.render_formula(definitions.get(sheet.id, definitions.get(None, "")), None)
+        text = self.workbook.render_formula(
+            definitions.get(sheet.id, definitions.get(None, "")), None
+        )
         if not text or any(is_relative_reference(token.text) for token in tokenize_formula(text)):
             raise UnsupportedFormulaError
         return text
 
     def _translate_expression(self, nodes: list[Token | _Call], is_scalar: bool) -> str:
+        cell_counts = [count_referenced_cells(node) for node in nodes if isinstance(node, Token)]
+        if len(nodes) > 1 and max(cell_counts, default=0) > RULES["maxOperandCells"]:
+            raise _OversizedResultError
         operands: list[list[Token | _Call]] = [[]]
         operators = [""]
         for node in nodes:
@@ -128,7 +133,7 @@ class FormulaTranslator:
         return node.text
 
     def _translate_call(self, call: _Call, is_scalar: bool) -> str:
-        is_known = call.name in FUNCTION_NAMES if call.name else len(call.arguments) == 1
+        is_known = self._is_known_function(call.name) if call.name else len(call.arguments) == 1
         has_other_epoch = self.workbook.settings.is_date_1904
         if not is_known or (has_other_epoch and call.name in RULES["dateFunctions"]):
             raise UnsupportedFormulaError
@@ -143,10 +148,18 @@ class FormulaTranslator:
         replacement = None if _is_array(call.arguments[0]) else self._find_lambda(f"_{call.name}")
         return f"{replacement or call.spelling}({','.join(arguments)})"
 
+    def _is_known_function(self, name: str) -> bool:
+        defined_names = (entry.name.upper() for entry in self.workbook.settings.names)
+        return name in FUNCTION_NAMES or name in defined_names
+
     def _wrap_argument(self, call: _Call, index: int, text: str) -> str:
         rule = RULES["wrappedArguments"].get(call.name)
         count = len(call.arguments)
-        if rule is None or not text or index not in range(rule["start"], count, rule["step"] or count):
+        if (
+            rule is None
+            or not text
+            or index not in range(rule["start"], count, rule["step"] or count)
+        ):
             return text
         if not _is_array(call.arguments[index]):
             return self._wrap_in_lambda(rule["lambda"], text)

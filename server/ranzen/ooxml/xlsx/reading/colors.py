@@ -7,7 +7,9 @@ from ranzen.ooxml.theme import HEX_COLOR, Theme
 from ranzen.ooxml.xlsx.markup import get_integer, get_number
 
 ACCENT_NAMES = [f"accent{number}" for number in range(1, 7)]
-THEME_COLOR_NAMES = dict(enumerate(["lt1", "dk1", "lt2", "dk2", *ACCENT_NAMES, "hlink", "folHlink"]))
+THEME_COLOR_NAMES = dict(
+    enumerate(["lt1", "dk1", "lt2", "dk2", *ACCENT_NAMES, "hlink", "folHlink"])
+)
 SCHEME_ALIASES = {"bg1": "lt1", "tx1": "dk1", "bg2": "lt2", "tx2": "dk2"}
 # ECMA-376 part 1, 18.8.27.
 DEFAULT_INDEXED_COLORS = """

@@ -1,13 +1,13 @@
 """Moves notes, links and form controls with their cells, and removes those of deleted cells."""
 
 import re
+from xml.sax.saxutils import escape, unescape
 
 from ranzen.ooxml.elements import remove_element
 from ranzen.ooxml.xlsx.areas import encode_cell_key, format_position, parse_area
 from ranzen.ooxml.xlsx.state import SheetState
 from ranzen.ooxml.xlsx.writing.context import ExportContext, shift_area_list
 from ranzen.ooxml.xlsx.writing.references import remove_list_item
-from xml.sax.saxutils import escape, unescape
 
 # Excel writes VML that is not well-formed XML, so it is patched as text.
 VML_SHAPE = re.compile(r"<(\w+):shape\b(?:(?!<\w+:shape\b).)*?</\1:shape>", re.DOTALL)
@@ -22,7 +22,9 @@ def move_annotations(part: str, sheet: SheetState, context: ExportContext) -> No
         else:
             remove_list_item(link)
     for comments_part in context.source.list_related_parts(part, "comments", "threadedComment"):
-        for comment in list(package.edit_xml(comments_part).iter("{*}comment", "{*}threadedComment")):
+        for comment in list(
+            package.edit_xml(comments_part).iter("{*}comment", "{*}threadedComment")
+        ):
             if reference := _move_reference(comment.get("ref", ""), sheet):
                 comment.set("ref", reference)
             else:

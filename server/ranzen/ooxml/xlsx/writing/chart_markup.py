@@ -48,8 +48,15 @@ class ChartBuilder:
 
     def _build_plot(self) -> Element:
         c = self._c
-        series = [self._build_series(index, entry) for index, entry in enumerate(self._chart.series)]
-        body = [c.varyColors(val="0"), *series, c.axId(val=CATEGORY_AXIS_ID), c.axId(val=VALUE_AXIS_ID)]
+        series = [
+            self._build_series(index, entry) for index, entry in enumerate(self._chart.series)
+        ]
+        body = [
+            c.varyColors(val="0"),
+            *series,
+            c.axId(val=CATEGORY_AXIS_ID),
+            c.axId(val=VALUE_AXIS_ID),
+        ]
         match self._chart.type:
             case "bar":
                 return c.barChart(c.barDir(val="col"), c.grouping(val="clustered"), *body)
@@ -68,7 +75,9 @@ class ChartBuilder:
         else:
             data = self._build_data("cat", "strRef", series.categories)
             data += self._build_data("val", "numRef", series.values)
-        trendline = c.trendline(c.trendlineType(val="linear"), c.dispRSqr(val="0"), c.dispEq(val="0"))
+        trendline = c.trendline(
+            c.trendlineType(val="linear"), c.dispRSqr(val="0"), c.dispEq(val="0")
+        )
         return c.ser(
             c.idx(val=str(index)),
             c.order(val=str(index)),
@@ -92,7 +101,9 @@ class ChartBuilder:
         c, a = self._c, self._a
         if self._chart.type == "pie":
             points = range(len(self._colors))
-            return [c.dPt(c.idx(val=str(point)), c.spPr(self._build_fill(point))) for point in points]
+            return [
+                c.dPt(c.idx(val=str(point)), c.spPr(self._build_fill(point))) for point in points
+            ]
         if self._chart.type == "bar":
             return [c.spPr(self._build_fill(index)), c.invertIfNegative(val="0")]
         line_fill = self._build_fill(index) if self._chart.type == "line" else a.noFill()

@@ -3,8 +3,8 @@
 from dataclasses import dataclass
 
 from ranzen.ooxml.package import Element, Package
-from ranzen.ooxml.xlsx.markup import escape_text, get_relationship_id
 from ranzen.ooxml.xlsx.areas import Area, Position, encode_area, format_area, parse_areas
+from ranzen.ooxml.xlsx.markup import escape_text, get_relationship_id
 from ranzen.ooxml.xlsx.source import SourceWorkbook
 from ranzen.ooxml.xlsx.state import SheetState, WorkbookState
 
@@ -38,7 +38,9 @@ class ExportContext:
         """Update an element that names its cells by `sheet` and `ref` attributes."""
         sheet = own_sheet
         if sheet_name := element.get("sheet"):
-            sheet = self.workbook.sheets.get(self.source.encoder.sheet_ids.get(sheet_name.lower(), ""))
+            sheet = self.workbook.sheets.get(
+                self.source.encoder.sheet_ids.get(sheet_name.lower(), "")
+            )
         # A relationship id points to another workbook.
         if sheet is None or get_relationship_id(element):
             return

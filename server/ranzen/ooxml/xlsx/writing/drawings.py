@@ -98,7 +98,9 @@ def _add_chart(part: str, chart: Chart, sheet: SheetState, context: ExportContex
     """Add the chart's part, and return its anchor, which has no markers yet."""
     package = context.package
     namespaces = _get_namespaces(package)
-    builder = ChartBuilder(chart, namespaces, lambda formula: context.workbook.render_formula(formula, sheet))
+    builder = ChartBuilder(
+        chart, namespaces, lambda formula: context.workbook.render_formula(formula, sheet)
+    )
     chart_part = package.allocate_part_name("xl/charts/chart{}.xml")
     package.write_part(chart_part, serialize_xml(builder.build_chart_space()), CHART_CONTENT_TYPE)
     root = package.edit_xml(part)

@@ -25,7 +25,9 @@ def write_row_properties(
     properties = sheet.get_row(row)
     element.set("r", str(row))
     set_attribute(element, "spans", None)
-    set_attribute(element, "ht", None if properties.size is None else format_number(properties.size))
+    set_attribute(
+        element, "ht", None if properties.size is None else format_number(properties.size)
+    )
     set_attribute(element, "s", _get_style_attribute(properties, styles))
     _set_flag(element, "customFormat", properties.style is not None)
     _set_flag(element, "customHeight", properties.is_custom_size)
@@ -45,7 +47,9 @@ def write_columns(worksheet: Element, sheet: SheetState, styles: StyleWriter) ->
         return originals.get(sheet.columns.get_id(column)), sheet.get_column(column)
 
     container[:] = []
-    for (original, properties), run in itertools.groupby(range(1, last_column + 1), describe_column):
+    for (original, properties), run in itertools.groupby(
+        range(1, last_column + 1), describe_column
+    ):
         if original is None and properties == DEFAULT_LINE:
             continue
         columns = list(run)

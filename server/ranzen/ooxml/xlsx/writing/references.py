@@ -10,7 +10,14 @@ from ranzen.ooxml.xlsx.writing.context import ExportContext, shift_area, shift_a
 
 FORMULA_TAGS = [
     f"{{*}}{name}"
-    for name in ("f", "formula", "formula1", "formula2", "calculatedColumnFormula", "totalsRowFormula")
+    for name in (
+        "f",
+        "formula",
+        "formula1",
+        "formula2",
+        "calculatedColumnFormula",
+        "totalsRowFormula",
+    )
 ]
 FORMULA_ATTRIBUTES = {
     "cfvo": ("val",),

@@ -52,7 +52,9 @@ class StyleWriter:
     def _root(self) -> Element:
         package, workbook_part = self._source.package, self._source.part
         part = package.find_related_part(workbook_part, "styles")
-        return package.edit_xml(part or add_workbook_part(package, workbook_part, "styles", STYLES_XML))
+        return package.edit_xml(
+            part or add_workbook_part(package, workbook_part, "styles", STYLES_XML)
+        )
 
     def _add_cell_format(self, patch: StylePatch) -> int:
         index, cell_format = self._copy_entry("cellXfs", "xf", self.get_index(patch.base))

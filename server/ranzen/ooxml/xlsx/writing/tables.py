@@ -84,7 +84,9 @@ class TableWriter:
             area = area._replace(bottom=max(area.bottom, min_bottom))
             table.set("ref", format_area(area))
             for auto_filter in table.iterchildren("{*}autoFilter"):
-                auto_filter.set("ref", format_area(area._replace(bottom=area.bottom - totals_count)))
+                auto_filter.set(
+                    "ref", format_area(area._replace(bottom=area.bottom - totals_count))
+                )
         for container in table.iterchildren("{*}tableColumns"):
             self._write_columns(container, original, area, sheet)
             self._name_columns(table, list(container), area, sheet)
@@ -94,7 +96,9 @@ class TableWriter:
     ) -> None:
         entries = container.findall("{*}tableColumn")
         by_id = {str(original.left + offset): entry for offset, entry in enumerate(entries)}
-        numbers = itertools.count(max((get_integer(entry, "id") for entry in entries), default=0) + 1)
+        numbers = itertools.count(
+            max((get_integer(entry, "id") for entry in entries), default=0) + 1
+        )
         column_ids = [sheet.columns.get_id(column) for column in range(area.left, area.right + 1)]
         for column_id in column_ids:
             if column_id not in by_id:

@@ -12,7 +12,7 @@ from ranzen.ooxml.xlsx.markup import (
     update_count,
 )
 from ranzen.ooxml.xlsx.new_package import add_worksheet
-from ranzen.ooxml.xlsx.writing.context import ExportContext, shift_area_list
+from ranzen.ooxml.xlsx.writing.context import ExportContext
 
 CALCULATION_ORDER = """
     calcPr oleSize customWorkbookViews pivotCaches smartTagPr smartTagTypes webPublishing
