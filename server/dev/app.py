@@ -2,16 +2,16 @@
 
 import os
 
-from ranzen.adapters.user_directory import SchulconnexDirectory
-
 from dev.fake_object_store import FakeObjectStore
 from dev.fake_virus_scanner import FakeVirusScanner
 from dev.settings import DevSettings
 from ranzen.adapters import Adapters
+from ranzen.adapters.broadcast import RedisBroadcast
 from ranzen.adapters.job_queue import CeleryJobQueue
 from ranzen.adapters.object_store import ObjectStore
 from ranzen.adapters.redis import create_socket_manager
 from ranzen.adapters.s3 import S3ObjectStore
+from ranzen.adapters.user_directory import SchulconnexDirectory
 from ranzen.adapters.virus_scanner import ClamdVirusScanner, VirusScanner
 from ranzen.app import create_app
 from ranzen.settings import ClamdSettings, S3Settings, load_settings
@@ -31,6 +31,7 @@ def create_dev_adapters(settings: DevSettings) -> Adapters:
         user_directory=SchulconnexDirectory(settings),
         job_queue=CeleryJobQueue(settings),
         socket_manager=create_socket_manager(settings),
+        broadcast=RedisBroadcast(settings),
     )
 
 

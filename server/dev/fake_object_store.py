@@ -1,6 +1,5 @@
 """An object store in a local directory."""
 
-import hashlib
 import io
 import shutil
 from collections.abc import Iterable, Iterator, Sequence
@@ -35,6 +34,10 @@ class FakeObjectStore:
             file.seek(byte_range.start)
             return io.BytesIO(file.read(len(byte_range)))
 
+    def get_object_size(self, key: str) -> int | None:
+        object_path = self._object_directory / key
+        return object_path.stat().st_size if object_path.is_file() else None
+
     def delete_objects(self, keys: Sequence[str]) -> None:
         for key in keys:
             (self._object_directory / key).unlink(missing_ok=True)
@@ -52,9 +55,12 @@ class FakeObjectStore:
         return upload_id
 
     def put_part(self, key: str, upload_id: str, part_number: int, content: bytes) -> str:
-        etag = hashlib.sha256(content).hexdigest()
+        etag = str(part_number)
         (self._get_part_directory(upload_id) / etag).write_bytes(content)
         return etag
+
+    def list_parts(self, key: str, upload_id: str) -> dict[int, str]:
+        return {int(path.name): path.name for path in self._get_part_directory(upload_id).iterdir()}
 
     def complete_multipart_upload(self, key: str, upload_id: str, etags: Sequence[str]) -> None:
         part_directory = self._get_part_directory(upload_id)

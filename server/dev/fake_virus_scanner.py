@@ -27,10 +27,6 @@ class FakeVirusScanner:
         content = stream.read()
         if EICAR in content:
             return EICAR_SIGNATURE
-        if content.startswith(b"%PDF") and b"/Encrypt" in content:
-            return "Heuristics.Encrypted.PDF"
-        if content.startswith(b"\xd0\xcf") and "EncryptedPackage".encode("utf-16-le") in content:
-            return "Heuristics.Encrypted.OLE2"
         try:
             return _scan_zip_members(content)
         except (zipfile.BadZipFile, zlib.error, NotImplementedError, EOFError, ValueError):

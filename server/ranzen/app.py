@@ -3,6 +3,7 @@
 from flask_socketio import SocketIO
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from ranzen import web_assets
 from ranzen.adapters import Adapters
 from ranzen.adapters.redis import create_redis_client
 from ranzen.context import Runtime
@@ -10,11 +11,19 @@ from ranzen.database import create_database_engine
 from ranzen.features import import_feature_modules
 from ranzen.logs import configure_logging
 from ranzen.settings import Settings
-from ranzen.web import authentication, context, error_handlers, request_log, security_headers
+from ranzen.web import (
+    authentication,
+    client_connection,
+    context,
+    error_handlers,
+    request_log,
+    security_headers,
+)
 from ranzen.web.application import Application
 
 MAX_JSON_BODY_BYTES = 1_000_000
-MAX_SOCKET_MESSAGE_BYTES = 8_000_000
+# Holds a paste of 15 MB into an editor, encoded as Base64.
+MAX_SOCKET_MESSAGE_BYTES = 21_000_000
 
 
 def create_app(settings: Settings, adapters: Adapters) -> Application:
@@ -33,8 +42,10 @@ def create_app(settings: Settings, adapters: Adapters) -> Application:
         socketio=_create_socketio(app, adapters),
     )
     context.init_app(app, runtime)
+    web_assets.init_app(app)
     request_log.init_app(app)
     security_headers.init_app(app)
+    client_connection.init_app(app)
     error_handlers.init_app(app)
     authentication.init_app(app)
     _register_features(app, runtime.socketio)

@@ -1,7 +1,4 @@
 from datetime import UTC, datetime
-from zoneinfo import ZoneInfo
-
-SCHOOL_TIME_ZONE = ZoneInfo("Europe/Berlin")
 
 
 def get_current_time() -> datetime:

@@ -54,8 +54,14 @@ class ServiceContext:
         """Run `effect` if the transaction commits. Effects with an equal `key` run once."""
         self._commit_effects[key or object()] = effect
 
-    def run_after_rollback(self, effect: Effect) -> None:
-        self._rollback_effects.append(effect)
+    def run_after_rollback(self, effect: Callable[["ServiceContext"], object]) -> None:
+        """Run `effect` in a new transaction unless this one commits."""
+
+        def run_in_new_context() -> None:
+            with self.runtime.open_context() as context:
+                effect(context)
+
+        self._rollback_effects.append(run_in_new_context)
 
     def commit(self) -> None:
         """Commit, return the connection to the pool and run the commit effects."""

@@ -3,6 +3,7 @@
 from flask import Flask
 
 from ranzen.adapters import Adapters
+from ranzen.adapters.broadcast import RedisBroadcast
 from ranzen.adapters.job_queue import CeleryJobQueue
 from ranzen.adapters.redis import create_socket_manager
 from ranzen.adapters.s3 import S3ObjectStore
@@ -24,5 +25,6 @@ def create_production_app() -> Flask:
         user_directory=SchulconnexDirectory(settings),
         job_queue=CeleryJobQueue(settings),
         socket_manager=create_socket_manager(settings),
+        broadcast=RedisBroadcast(settings),
     )
     return create_app(settings, adapters)

@@ -3,6 +3,7 @@
 import re
 from functools import cache
 from typing import Any
+from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict, field_validator
 from pydantic.alias_generators import to_camel
@@ -44,6 +45,10 @@ class RequestModel(ApiModel):
     @cache
     def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:  # type: ignore[override]
         return super().model_json_schema(*args, **kwargs)
+
+
+class IdPath(RequestModel):
+    id: UUID
 
 
 class ErrorResponse(ApiModel):

@@ -18,6 +18,9 @@ version_added = Signal()
 # node, version. `version.scan_state` became clean, blocked or error.
 version_scanned = Signal()
 
+# event. A ScanEvent was added to the audit.
+scan_event_recorded = Signal()
+
 # node. It was created, renamed, tagged, moved, trashed or restored, or its content changed.
 node_changed = Signal()
 

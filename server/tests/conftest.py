@@ -10,6 +10,7 @@ from sqlalchemy import text
 
 from dev.app import create_dev_adapters
 from dev.database import create_temporary_database, migrate_database
+from dev.fake_broadcast import FakeBroadcast
 from dev.fake_job_queue import FakeJobQueue
 from dev.fake_object_store import FakeObjectStore
 from dev.fake_virus_scanner import FakeVirusScanner
@@ -19,9 +20,11 @@ from ranzen.context import ServiceContext
 from ranzen.database import Base
 from ranzen.web import get_runtime
 
+pytest_plugins = ["tests.support.people", "tests.support.directory"]
+
 
 @pytest.fixture(scope="session")
-def settings(tmp_path_factory):
+def settings(tmp_path_factory, directory_url):
     with create_temporary_database(DevSettings().database_url) as database_url:
         migrate_database(database_url)
         yield DevSettings(
@@ -29,6 +32,8 @@ def settings(tmp_path_factory):
             database_pool_size=5,
             redis_key_prefix=f"ranzen-test-{uuid4().hex}",
             public_url="http://localhost",
+            directory_issuer=directory_url,
+            directory_api_url=f"{directory_url}/v1",
             dev_data_directory=tmp_path_factory.mktemp("data"),
         )
 
@@ -41,6 +46,7 @@ def adapters(settings):
         virus_scanner=FakeVirusScanner(),
         job_queue=FakeJobQueue(),
         socket_manager=Manager(),
+        broadcast=FakeBroadcast(),
     )
 
 

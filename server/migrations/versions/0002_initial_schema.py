@@ -29,6 +29,20 @@ def upgrade() -> None:
         op.f("ix_directory_syncs_finished_at"), "directory_syncs", ["finished_at"], unique=False
     )
     op.create_table(
+        "object_deletions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("object_key", sa.Text(), nullable=False),
+        sa.Column("multipart_upload_id", sa.Text(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_object_deletions")),
+    )
+    op.create_index(
+        op.f("ix_object_deletions_due_at"), "object_deletions", ["due_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_object_deletions_object_key"), "object_deletions", ["object_key"], unique=False
+    )
+    op.create_table(
         "schools",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("directory_id", sa.Text(), nullable=False),
@@ -502,6 +516,28 @@ def upgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NULL"),
     )
     op.create_table(
+        "quota_reservations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("drive_id", sa.Uuid(), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("object_key", sa.Text(), nullable=False),
+        sa.Column("multipart_upload_id", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["drive_id"], ["drives.id"], name=op.f("fk_quota_reservations_drive_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quota_reservations")),
+    )
+    op.create_index(
+        op.f("ix_quota_reservations_drive_id"), "quota_reservations", ["drive_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_quota_reservations_expires_at"), "quota_reservations", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_quota_reservations_object_key"), "quota_reservations", ["object_key"], unique=False
+    )
+    op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("node_id", sa.Uuid(), nullable=False),
@@ -617,6 +653,29 @@ def upgrade() -> None:
         ],
         unique=True,
         postgresql_where=sa.text("revoked_at IS NULL"),
+    )
+    op.create_table(
+        "upload_sessions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("target", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("reservation_id", sa.Uuid(), nullable=True),
+        sa.Column("node_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "reservation_id IS NULL OR node_id IS NULL",
+            name=op.f("ck_upload_sessions_open_or_completed"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["reservation_id"],
+            ["quota_reservations.id"],
+            name=op.f("fk_upload_sessions_reservation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_upload_sessions_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_upload_sessions")),
+        sa.UniqueConstraint("reservation_id", name=op.f("uq_upload_sessions_reservation_id")),
     )
     op.create_table(
         "versions",
@@ -1004,6 +1063,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("scan_state <> 'clean'"),
     )
     op.drop_table("versions")
+    op.drop_table("upload_sessions")
     op.drop_index(
         "uq_shares_node_id_grantee_id",
         table_name="shares",
@@ -1017,6 +1077,10 @@ def downgrade() -> None:
     op.drop_table("shares")
     op.drop_index(op.f("ix_comments_node_id_created_at"), table_name="comments")
     op.drop_table("comments")
+    op.drop_index(op.f("ix_quota_reservations_object_key"), table_name="quota_reservations")
+    op.drop_index(op.f("ix_quota_reservations_expires_at"), table_name="quota_reservations")
+    op.drop_index(op.f("ix_quota_reservations_drive_id"), table_name="quota_reservations")
+    op.drop_table("quota_reservations")
     op.drop_index(
         "uq_nodes_parent_id_name_key",
         table_name="nodes",
@@ -1082,5 +1146,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_search_words_stem"), table_name="search_words")
     op.drop_table("search_words")
     op.drop_table("schools")
+    op.drop_index(op.f("ix_object_deletions_object_key"), table_name="object_deletions")
+    op.drop_index(op.f("ix_object_deletions_due_at"), table_name="object_deletions")
+    op.drop_table("object_deletions")
     op.drop_index(op.f("ix_directory_syncs_finished_at"), table_name="directory_syncs")
     op.drop_table("directory_syncs")

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from socketio import Manager
 
+from ranzen.adapters.broadcast import Broadcast
 from ranzen.adapters.job_queue import JobQueue
 from ranzen.adapters.object_store import ObjectStore
 from ranzen.adapters.user_directory import UserDirectory
@@ -17,3 +18,4 @@ class Adapters:
     user_directory: UserDirectory
     job_queue: JobQueue
     socket_manager: Manager
+    broadcast: Broadcast

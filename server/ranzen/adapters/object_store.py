@@ -36,6 +36,9 @@ class ObjectStore(Protocol):
     def open_object(self, key: str, byte_range: range | None = None) -> BinaryIO:
         """Return a stream, not seekable, that the caller closes."""
 
+    def get_object_size(self, key: str) -> int | None:
+        """Return None if the object does not exist."""
+
     def delete_objects(self, keys: Sequence[str]) -> None:
         """Delete the objects. Missing ones are no error."""
 
@@ -46,6 +49,9 @@ class ObjectStore(Protocol):
 
     def put_part(self, key: str, upload_id: str, part_number: int, content: bytes) -> str:
         """Store or overwrite a part and return its ETag. Part numbers start at 1."""
+
+    def list_parts(self, key: str, upload_id: str) -> dict[int, str]:
+        """Return the ETags by part number."""
 
     def complete_multipart_upload(self, key: str, upload_id: str, etags: Sequence[str]) -> None: ...
 

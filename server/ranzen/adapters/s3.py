@@ -20,7 +20,7 @@ if TYPE_CHECKING:
 PART_SIZE_BYTES = 8_000_000
 READ_BUFFER_BYTES = 256 * 1024
 MAX_KEYS_PER_DELETE = 1000
-NOT_FOUND_CODES = frozenset({"NoSuchKey", "NoSuchUpload"})
+NOT_FOUND_CODES = frozenset({"404", "NoSuchKey", "NoSuchUpload"})
 
 
 class S3ObjectStore:
@@ -76,6 +76,11 @@ class S3ObjectStore:
             response = self.client.get_object(Bucket=self.bucket, Key=key, **options)
         return io.BufferedReader(_ObjectReader(response["Body"]), READ_BUFFER_BYTES)
 
+    def get_object_size(self, key: str) -> int | None:
+        with suppress(ObjectNotFoundError), _translate_errors():
+            return self.client.head_object(Bucket=self.bucket, Key=key)["ContentLength"]
+        return None
+
     def delete_objects(self, keys: Sequence[str]) -> None:
         for start in range(0, len(keys), MAX_KEYS_PER_DELETE):
             batch = keys[start : start + MAX_KEYS_PER_DELETE]
@@ -111,6 +116,11 @@ class S3ObjectStore:
                 Body=content,
             )
         return response["ETag"]
+
+    def list_parts(self, key: str, upload_id: str) -> dict[int, str]:
+        with _translate_errors():
+            response = self.client.list_parts(Bucket=self.bucket, Key=key, UploadId=upload_id)
+        return {part["PartNumber"]: part["ETag"] for part in response.get("Parts", [])}
 
     def complete_multipart_upload(self, key: str, upload_id: str, etags: Sequence[str]) -> None:
         with _translate_errors():

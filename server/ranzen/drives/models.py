@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey
@@ -24,3 +25,17 @@ class Drive(Base):
     quota_bytes: Mapped[ByteCount]
     # The size of all stored versions, trash included. Running uploads are reservations instead.
     used_bytes: Mapped[ByteCount] = mapped_column(default=0)
+
+
+class QuotaReservation(Base):
+    """Quota held for a running upload, and where its bytes go."""
+
+    __tablename__ = "quota_reservations"
+
+    id: Mapped[UuidPrimaryKey]
+    drive_id: Mapped[UUID] = mapped_column(ForeignKey("drives.id"), index=True)
+    size_bytes: Mapped[ByteCount]
+    object_key: Mapped[str] = mapped_column(index=True)
+    multipart_upload_id: Mapped[str | None]
+    # Extended while the upload makes progress.
+    expires_at: Mapped[datetime] = mapped_column(index=True)

@@ -107,20 +107,36 @@ class Node(Base):
         return self.parent_id is None
 
     @property
+    def is_blocked(self) -> bool:
+        return self.deleted_at is not None and self.trash_root_id is None
+
+    @property
+    def root_id(self) -> UUID:
+        return self.path_ids[0]
+
+    @property
     def path_ids(self) -> list[UUID]:
         """The ids from the root down to this node, which are a child's `ancestor_ids`."""
         return [*self.ancestor_ids, self.id]
 
 
-def build_availability_filter(user_id: UUID | None, node: type[Node] = Node) -> ColumnElement[bool]:
+def build_availability_filter(
+    user_id: UUID | ColumnElement[UUID] | None, node: type[Node] = Node
+) -> ColumnElement[bool]:
     """Exclude trashed nodes and other people's unscanned uploads. This checks no rights.
 
     `user_id` is None for an anonymous visitor. `node` can be an alias of `Node`.
     """
+    return node.deleted_at.is_(None) & build_scanned_or_own_filter(user_id, node)
+
+
+def build_scanned_or_own_filter(
+    user_id: UUID | ColumnElement[UUID] | None, node: type[Node] = Node
+) -> ColumnElement[bool]:
     conditions = [~node.is_file, node.current_version_id.is_not(None)]
     if user_id is not None:
         conditions.append(node.uploader_id == user_id)
-    return node.deleted_at.is_(None) & or_(*conditions)
+    return or_(*conditions)
 
 
 def build_subtree_filter(node_id: UUID) -> ColumnElement[bool]:

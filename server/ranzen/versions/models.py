@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ranzen.database import Base, ByteCount, CreatedAt, UuidPrimaryKey
@@ -71,6 +71,15 @@ class Version(Base):
     is_encrypted: Mapped[bool] = mapped_column(default=False)
     # None while the thumbnail job is outstanding.
     has_thumbnail: Mapped[bool | None] = mapped_column(default=False)
+
+    @property
+    def is_clean(self) -> bool:
+        return self.scan_state is ScanState.CLEAN
+
+
+IS_STORED_VERSION = Version.scan_state != ScanState.BLOCKED
+# With a bound parameter instead of the literal, a prepared statement would miss the partial index.
+IS_NOT_CLEAN_VERSION = Version.scan_state != literal_column("'clean'")
 
 
 class VersionPin(Base):

@@ -3,21 +3,28 @@
 import hashlib
 from collections.abc import Callable
 
-from flask import Response, request
+from flask import Response, current_app, request
 
 from ranzen.errors import ValidationFailedError
 from ranzen.idempotency.models import IdempotencyRecord
 from ranzen.idempotency.service import lock_idempotency_key
-from ranzen.web.authentication import get_actor, is_authentication_required
+from ranzen.web.authentication import ViewT, get_actor, is_authentication_required
 from ranzen.web.context import get_context
 
 WRITE_METHODS = frozenset({"POST", "PUT", "PATCH", "DELETE"})
 MAX_KEY_LENGTH = 255
+IGNORE_MARKER = "ignores_idempotency_key"
+
+
+def ignore_idempotency_key(view: ViewT) -> ViewT:
+    """Mark a view whose response is never stored, because repeating the call is harmless."""
+    setattr(view, IGNORE_MARKER, True)
+    return view
 
 
 def dispatch_once(call_view: Callable[[], Response]) -> Response:
     key = request.headers.get("Idempotency-Key")
-    if not key or request.method not in WRITE_METHODS or not is_authentication_required():
+    if not key or not _is_recorded_request():
         return call_view()
     if len(key) > MAX_KEY_LENGTH or not key.isprintable():
         raise ValidationFailedError(
@@ -48,6 +55,14 @@ def dispatch_once(call_view: Callable[[], Response]) -> Response:
         )
     )
     return response
+
+
+def _is_recorded_request() -> bool:
+    return (
+        request.method in WRITE_METHODS
+        and is_authentication_required()
+        and not hasattr(current_app.view_functions[str(request.endpoint)], IGNORE_MARKER)
+    )
 
 
 def _hash_request() -> str:

@@ -1,0 +1,15 @@
+"""Object keys are random, so they reveal neither a user nor a file name."""
+
+from uuid import uuid4
+
+VERSION_KEY_PREFIX = "versions/"
+THUMBNAIL_KEY_PREFIX = "thumbnails/"
+
+
+def generate_version_key() -> str:
+    name = uuid4().hex
+    return f"{VERSION_KEY_PREFIX}{name[:2]}/{name}"
+
+
+def get_thumbnail_key(version_key: str) -> str:
+    return THUMBNAIL_KEY_PREFIX + version_key.removeprefix(VERSION_KEY_PREFIX)

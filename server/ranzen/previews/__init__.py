@@ -1,0 +1,1 @@
+"""Thumbnails of images and PDFs, and the preview of text files."""

@@ -1,0 +1,50 @@
+"""Decodes untrusted files, so it runs only through `run_with_limits`."""
+
+from io import BytesIO
+from pathlib import Path
+
+import pillow_heif
+import pypdfium2
+from PIL import Image, ImageOps
+
+THUMBNAIL_SIZE = 768
+THUMBNAIL_QUALITY = 75
+# Pillow picks a decoder by content, and some others, such as EPS, start external programs.
+IMAGE_FORMATS = ("JPEG", "PNG", "GIF", "WEBP", "BMP", "TIFF", "AVIF", "HEIF")
+
+
+class UnreadableFileError(Exception):
+    """The file is damaged or is not of its extension's type."""
+
+
+class PasswordRequiredError(Exception):
+    """The PDF opens only with a password."""
+
+
+def render_thumbnail(file_path: Path, is_pdf: bool) -> bytes:
+    """Return a WebP image without the original's metadata, such as a photo's location."""
+    try:
+        image = _render_first_page(file_path) if is_pdf else _load_image(file_path)
+        output = BytesIO()
+        image.convert("RGBA").save(output, "WEBP", quality=THUMBNAIL_QUALITY)
+    except pypdfium2.PdfiumError as error:
+        if error.err_code == pypdfium2.raw.FPDF_ERR_PASSWORD:
+            raise PasswordRequiredError from None
+        raise UnreadableFileError(repr(error)) from None
+    except Exception as error:
+        raise UnreadableFileError(repr(error)) from None
+    return output.getvalue()
+
+
+def _load_image(file_path: Path) -> Image.Image:
+    pillow_heif.register_heif_opener()
+    with Image.open(file_path, formats=IMAGE_FORMATS) as image:
+        image.thumbnail((THUMBNAIL_SIZE, THUMBNAIL_SIZE))
+        return ImageOps.exif_transpose(image)
+
+
+def _render_first_page(file_path: Path) -> Image.Image:
+    with pypdfium2.PdfDocument(file_path) as document:
+        page = document[0]
+        image: Image.Image = page.render(scale=THUMBNAIL_SIZE / max(page.get_size())).to_pil()
+        return image.copy()

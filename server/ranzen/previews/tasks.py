@@ -1,0 +1,70 @@
+from datetime import timedelta
+from io import BytesIO
+from uuid import UUID
+
+import structlog
+from sqlalchemy import select, update
+
+from ranzen.clock import get_current_time
+from ranzen.context import ServiceContext
+from ranzen.jobs import Queue, define_job
+from ranzen.nodes.events import publish_node_change
+from ranzen.nodes.models import Node
+from ranzen.objects.keys import get_thumbnail_key
+from ranzen.objects.service import download_temporary_file, schedule_object_deletion
+from ranzen.previews.rendering import PasswordRequiredError, UnreadableFileError, render_thumbnail
+from ranzen.subprocess_limits import SubprocessLimitError, run_with_limits
+from ranzen.versions.models import Version
+
+logger = structlog.get_logger()
+
+PDF_MIME = "application/pdf"
+RENDER_TIMEOUT_SECONDS = 60
+RENDER_MEMORY_LIMIT_BYTES = 2_000_000_000
+REQUEUE_INTERVAL = timedelta(minutes=5)
+REQUEUE_BATCH_SIZE = 500
+
+
+@define_job(queue=Queue.SLOW)
+def create_thumbnail(context: ServiceContext, version_id: UUID) -> None:
+    version = context.session.get(Version, version_id)
+    if version is None or version.has_thumbnail is not None:
+        return
+    node = context.session.get_one(Node, version.node_id)
+    result = _store_thumbnail(context, version, is_pdf=node.mime == PDF_MIME)
+    statement = update(Version).where(Version.id == version_id).values(result)
+    if context.session.scalar(statement.returning(Version.id)):
+        publish_node_change(context, node)
+    else:
+        # The version was deleted meanwhile, and the new thumbnail must not outlive it.
+        schedule_object_deletion(context, [version.object_key])
+
+
+@define_job(queue=Queue.SLOW, interval=REQUEUE_INTERVAL)
+def requeue_lost_thumbnails(context: ServiceContext) -> None:
+    version_ids = select(Version.id).where(
+        Version.has_thumbnail.is_(None), Version.created_at < get_current_time() - REQUEUE_INTERVAL
+    )
+    for version_id in context.session.scalars(version_ids.limit(REQUEUE_BATCH_SIZE)):
+        create_thumbnail.enqueue(context, version_id)
+
+
+def _store_thumbnail(context: ServiceContext, version: Version, *, is_pdf: bool) -> dict[str, bool]:
+    """Return the new values of the version's columns."""
+    try:
+        with download_temporary_file(context, version.object_key) as file_path:
+            thumbnail = run_with_limits(
+                render_thumbnail,
+                file_path,
+                is_pdf,
+                timeout_seconds=RENDER_TIMEOUT_SECONDS,
+                memory_limit_bytes=RENDER_MEMORY_LIMIT_BYTES,
+            )
+    except PasswordRequiredError:
+        return {"has_thumbnail": False, "is_encrypted": True}
+    except (UnreadableFileError, SubprocessLimitError) as error:
+        logger.info("thumbnail_failed", version_id=str(version.id), error=str(error))
+        return {"has_thumbnail": False}
+    thumbnail_key = get_thumbnail_key(version.object_key)
+    context.adapters.object_store.put_object(thumbnail_key, BytesIO(thumbnail))
+    return {"has_thumbnail": True}

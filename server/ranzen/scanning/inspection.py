@@ -1,0 +1,132 @@
+"""Scans a file, and each member of a ZIP archive on its own.
+
+clamd answers OK for ZIP64 archives without reading their members. An archive's headers can
+hide that format, so every ZIP archive is unpacked.
+"""
+
+import lzma
+import mmap
+import re
+import shutil
+import struct
+import zipfile
+import zlib
+from dataclasses import dataclass
+from itertools import islice
+from tempfile import TemporaryFile
+from typing import BinaryIO
+
+from ranzen.adapters.virus_scanner import VirusScanner
+from ranzen.versions.models import ScanReason
+
+MAX_UNPACKED_BYTES = 2_000_000_000
+MAX_MEMBER_COUNT = 20_000
+MAX_ARCHIVE_DEPTH = 8
+CHUNK_SIZE_BYTES = 1024 * 1024
+
+ZIP_ENCRYPTED_FLAG = 0x1
+ZIP64_VERSION = 45
+ZIP64_FIRST_HEADER = b"PK\x03\x04" + bytes([ZIP64_VERSION])
+DIRECTORY_ENTRY_PATTERN = re.compile(rb"PK\x01\x02")
+DAMAGED_ARCHIVE_ERRORS = (
+    zipfile.BadZipFile,
+    zlib.error,
+    lzma.LZMAError,
+    struct.error,
+    EOFError,
+    NotImplementedError,
+    OverflowError,
+    ValueError,
+)
+REASONS_BY_ALERT_PREFIX = {
+    "Heuristics.Encrypted.": ScanReason.ENCRYPTED_ARCHIVE,
+    "Heuristics.Limits.Exceeded": ScanReason.SCAN_INCOMPLETE,
+}
+
+
+@dataclass(frozen=True)
+class Threat:
+    reason: ScanReason
+    signature: str | None = None
+
+
+INCOMPLETE_SCAN = Threat(ScanReason.SCAN_INCOMPLETE)
+
+
+def find_threat(scanner: VirusScanner, file: BinaryIO) -> Threat | None:
+    """Return why `file`, which is on disk, must be blocked."""
+    return _Inspection(scanner).inspect_file(file, depth=0)
+
+
+@dataclass
+class _Inspection:
+    scanner: VirusScanner
+    remaining_bytes: int = MAX_UNPACKED_BYTES
+    remaining_member_count: int = MAX_MEMBER_COUNT
+
+    def inspect_file(self, file: BinaryIO, depth: int) -> Threat | None:
+        file.seek(0)
+        starts_as_zip64 = file.read(len(ZIP64_FIRST_HEADER)) == ZIP64_FIRST_HEADER
+        file.seek(0)
+        if signature := self.scanner.scan_stream(file):
+            return _classify_signature(signature)
+        try:
+            if zipfile.is_zipfile(file):
+                return self._inspect_archive(file, depth + 1)
+        except DAMAGED_ARCHIVE_ERRORS:
+            pass
+        # The scanner's verdict stands for a damaged archive, unless it cannot read the format.
+        return INCOMPLETE_SCAN if starts_as_zip64 else None
+
+    def _inspect_archive(self, file: BinaryIO, depth: int) -> Threat | None:
+        # Counted first, because zipfile loads the whole directory into memory.
+        self.remaining_member_count -= _count_directory_entries(file)
+        if depth > MAX_ARCHIVE_DEPTH or self.remaining_member_count < 0:
+            return INCOMPLETE_SCAN
+        with zipfile.ZipFile(file) as archive:
+            self.remaining_bytes -= sum(member.file_size for member in archive.infolist())
+            if self.remaining_bytes < 0:
+                return INCOMPLETE_SCAN
+            for member in archive.infolist():
+                if threat := self._inspect_member(archive, member, depth):
+                    return threat
+        return None
+
+    def _inspect_member(
+        self, archive: zipfile.ZipFile, member: zipfile.ZipInfo, depth: int
+    ) -> Threat | None:
+        if member.flag_bits & ZIP_ENCRYPTED_FLAG:
+            return Threat(ScanReason.ENCRYPTED_ARCHIVE)
+        with TemporaryFile() as member_file:
+            if _extract_member(archive, member, member_file):
+                return self.inspect_file(member_file, depth)
+        return INCOMPLETE_SCAN if member.extract_version >= ZIP64_VERSION else None
+
+
+def _extract_member(archive: zipfile.ZipFile, member: zipfile.ZipInfo, output: BinaryIO) -> bool:
+    """Return False for a damaged member and for an unsupported compression method."""
+    # zipfile bounds its memory only with these methods.
+    if member.compress_type not in (zipfile.ZIP_STORED, zipfile.ZIP_DEFLATED):
+        return False
+    if member.header_offset < 0:
+        return False
+    try:
+        with archive.open(member) as stream:
+            shutil.copyfileobj(stream, output, CHUNK_SIZE_BYTES)
+    except DAMAGED_ARCHIVE_ERRORS:
+        return False
+    return True
+
+
+def _count_directory_entries(file: BinaryIO) -> int:
+    with mmap.mmap(file.fileno(), 0, access=mmap.ACCESS_READ) as content:
+        return sum(
+            1 for _ in islice(DIRECTORY_ENTRY_PATTERN.finditer(content), MAX_MEMBER_COUNT + 1)
+        )
+
+
+def _classify_signature(signature: str) -> Threat:
+    for prefix, reason in REASONS_BY_ALERT_PREFIX.items():
+        if signature.startswith(prefix):
+            return Threat(reason, signature)
+    return Threat(ScanReason.VIRUS, signature)

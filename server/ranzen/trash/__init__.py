@@ -1,0 +1,1 @@
+"""The trash: trashing, restoring and deleting permanently."""
