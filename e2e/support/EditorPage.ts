@@ -15,6 +15,7 @@ export class EditorPage {
   readonly messages: PageMessage[] = [];
   /** The file that the next `pickImage` message chooses. */
   pickedImage: { name: string; content: Uint8Array } | null = null;
+  clipboardText = '';
   private socketRoutes: WebSocketRoute[] = [];
   private isOffline = false;
 
@@ -68,10 +69,17 @@ export class EditorPage {
 
   private async handleMessage(message: PageMessage) {
     this.messages.push(message);
-    if (message.type !== 'pickImage') return;
+    if (message.type === 'writeClipboard') this.clipboardText = message.text;
+    if (message.type === 'pickImage') await this.uploadPickedImage(message.generationId);
+    if (message.type === 'readClipboard') {
+      await this.sendMessage({ type: 'clipboardRead', text: this.clipboardText });
+    }
+  }
+
+  private async uploadPickedImage(generationId: string) {
     const file = this.pickedImage;
     const query = new URLSearchParams({
-      generationId: message.generationId,
+      generationId,
       name: file?.name ?? '',
     });
     const path = `/nodes/${this.nodeId}/document-images?${query}`;

@@ -2,17 +2,12 @@ import type { InsertedImage } from '@app/features/editor/domain/bridgeMessages';
 import { Awareness } from 'y-protocols/awareness';
 import { Doc } from 'yjs';
 
-import { sendToApp, subscribeToApp } from './bridge';
+import { requestFromApp, sendToApp } from './bridge';
 import { createEditorSocket } from './connection';
 import { DocumentSynchronizer } from './DocumentSynchronizer';
 import { loadDocument } from './loadDocument';
 import { synchronizePresence } from './presence';
-import {
-  ACKNOWLEDGEMENT_TIMEOUT_MS,
-  type EditorMode,
-  type EditorSocket,
-  type PageConfig,
-} from './protocol';
+import { type EditorMode, type PageConfig } from './protocol';
 import { createSessionStore, waitForAcknowledgement, type SessionStore } from './sessionStore';
 
 export type { InsertedImage };
@@ -25,7 +20,6 @@ export class EditorSession {
   readonly awareness = new Awareness(this.document);
   readonly mode: EditorMode;
   readonly store: SessionStore;
-  private socket: EditorSocket | null = null;
 
   constructor(readonly config: PageConfig) {
     this.mode = config.mode;
@@ -34,13 +28,13 @@ export class EditorSession {
 
   async open(schemaVersion: number): Promise<void> {
     const { document, store } = this;
-    const { generationId, stateUrl, token } = this.config;
-    const result = await loadDocument(document, stateUrl);
+    const { generationId, token } = this.config;
+    const result = await loadDocument(document, this.buildUrl('state'));
     if ('failure' in result) {
       store.setState(result);
       return;
     }
-    if (token) {
+    if (this.mode === 'live') {
       const socket = createEditorSocket({ token, schemaVersion }, store);
       new DocumentSynchronizer({
         document,
@@ -49,7 +43,7 @@ export class EditorSession {
         persistUnsentUpdate: (update) => sendToApp({ type: 'unsentUpdate', generationId, update }),
       }).start(result.sequence);
       synchronizePresence(socket, this.awareness);
-      this.socket = socket.connect();
+      socket.connect();
     }
     store.setState({ isLoaded: true });
   }
@@ -57,36 +51,41 @@ export class EditorSession {
   /** Resolves to true once a version holds all edits. */
   async saveVersion(): Promise<boolean> {
     const isSent = await waitForAcknowledgement(this.store, SAVE_ACKNOWLEDGEMENT_TIMEOUT_MS);
-    if (!isSent || !this.socket?.connected) return false;
-    const response = await this.socket
-      .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
-      .emitWithAck('save')
-      .catch(() => null);
-    return response !== null && 'isSaved' in response && response.isSaved;
+    if (!isSent) return false;
+    const response = await fetch(this.buildUrl('save'), { method: 'POST' }).catch(() => null);
+    return response?.status === 204;
   }
 
   readonly getResourceUrl = (resourceId: string): string =>
-    this.config.resourceUrlTemplate.replace('RESOURCE_ID', encodeURIComponent(resourceId));
+    this.buildUrl(`resources/${encodeURIComponent(resourceId)}`);
 
   /** Opens the app's file picker. Null means cancelled or refused; the app shows the reason. */
-  readonly pickImage = (): Promise<InsertedImage | null> =>
-    new Promise((resolve) => {
-      const unsubscribe = subscribeToApp((message) => {
-        if (message.type !== 'imagePicked') return;
-        unsubscribe();
-        resolve(message.image);
-      });
-      sendToApp({ type: 'pickImage', generationId: this.config.generationId });
-    });
+  readonly pickImage = async (): Promise<InsertedImage | null> => {
+    const { generationId } = this.config;
+    return (await requestFromApp({ type: 'pickImage', generationId }, 'imagePicked')).image;
+  };
+
+  readonly readClipboard = async (): Promise<string> =>
+    (await requestFromApp({ type: 'readClipboard' }, 'clipboardRead')).text;
+
+  readonly writeClipboard = (text: string): void => {
+    if (this.mode === 'live') sendToApp({ type: 'writeClipboard', text });
+    else void navigator.clipboard.writeText(text);
+  };
 
   /** Opens an http, https or mailto address outside the editor, and ignores any other. */
   readonly openLink = (url: string): void => {
     if (!/^(https?|mailto):/i.test(url)) return;
-    if (window.ReactNativeWebView) sendToApp({ type: 'openLink', url });
+    if (this.mode === 'live') sendToApp({ type: 'openLink', url });
     else window.open(url, '_blank', 'noopener,noreferrer');
   };
 
   /** Asks the app for landscape without a status bar, and to keep the screen on. */
   readonly setPresenting = (isPresenting: boolean): void =>
     sendToApp({ type: 'presenting', isPresenting });
+
+  // The token is in the address because an <img> cannot send a header.
+  private buildUrl(path: string): string {
+    return `/editor/${path}?token=${this.config.token}`;
+  }
 }

@@ -18,7 +18,21 @@ export function subscribeToApp(listener: (message: AppMessage) => void): () => v
       listener(JSON.parse(event.data) as AppMessage);
     }
   };
-  // Android's WebView dispatches on `document` and iOS on `window`. Capturing receives both.
-  window.addEventListener('message', handleMessage, { capture: true });
-  return () => window.removeEventListener('message', handleMessage, { capture: true });
+  window.addEventListener('message', handleMessage);
+  return () => window.removeEventListener('message', handleMessage);
+}
+
+/** Sends `message` and resolves to the app's next message of `replyType`. */
+export function requestFromApp<Type extends AppMessage['type']>(
+  message: PageMessage,
+  replyType: Type,
+): Promise<Extract<AppMessage, { type: Type }>> {
+  return new Promise((resolve) => {
+    const unsubscribe = subscribeToApp((reply) => {
+      if (reply.type !== replyType) return;
+      unsubscribe();
+      resolve(reply as Extract<AppMessage, { type: Type }>);
+    });
+    sendToApp(message);
+  });
 }

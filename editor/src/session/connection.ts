@@ -10,7 +10,7 @@ const SILENCE_TIMEOUT_MS = 12_000;
 
 const FAILURES_BY_REFUSAL: Record<string, Failure> = {
   unauthenticated: 'access_lost',
-  permission_denied: 'access_lost',
+  not_found: 'access_lost',
   document_full: 'document_full',
   schema_mismatch: 'crashed',
 };

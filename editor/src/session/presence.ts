@@ -1,5 +1,6 @@
 import { getUserColor } from '@app/infrastructure/theme/tokens';
 import { throttle } from 'es-toolkit/compat';
+import { fromBase64, toBase64 } from 'lib0/buffer';
 import {
   applyAwarenessUpdate,
   encodeAwarenessUpdate,
@@ -24,7 +25,7 @@ export function createParticipant(person: Person): Participant {
 export function synchronizePresence(socket: EditorSocket, awareness: Awareness): void {
   const sendLocalState = throttle(() => {
     if (socket.connected) {
-      socket.emit('presence', encodeAwarenessUpdate(awareness, [awareness.clientID]));
+      socket.emit('presence', toBase64(encodeAwarenessUpdate(awareness, [awareness.clientID])));
     }
   }, PRESENCE_INTERVAL_MS);
   // Setting the state again raises its clock, so that clients that removed it accept it.
@@ -38,7 +39,7 @@ export function synchronizePresence(socket: EditorSocket, awareness: Awareness):
   socket.on('presence', ({ socketId, user, awarenessUpdate }) => {
     // The server's name for the sender replaces whatever the sender wrote.
     const verifiedUpdate = modifyAwarenessUpdate(
-      new Uint8Array(awarenessUpdate),
+      fromBase64(awarenessUpdate),
       (state: object | null) => state && { ...state, socketId, user: createParticipant(user) },
     );
     applyAwarenessUpdate(awareness, verifiedUpdate, SERVER_ORIGIN);

@@ -19,11 +19,8 @@ export interface PageConfig {
   access: Access;
   canComment: boolean;
   user: Person | null;
-  /** Authenticates the socket, for this document only. */
-  token: string | null;
-  stateUrl: string;
-  /** Contains `RESOURCE_ID` where the id of a resource belongs. */
-  resourceUrlTemplate: string;
+  /** Authenticates the page's requests and its socket, for this document only. */
+  token: string;
 }
 
 export interface DocumentStatus {
@@ -36,7 +33,7 @@ export interface DocumentStatus {
 export interface PresenceMessage {
   socketId: string;
   user: Person;
-  awarenessUpdate: ArrayBuffer;
+  awarenessUpdate: string;
 }
 
 type Acknowledge<Result> = (response: Result | { error: string }) => void;
@@ -56,8 +53,7 @@ interface ClientEvents {
     stateVector: Uint8Array,
     acknowledge: Acknowledge<{ sequence: number; update: ArrayBuffer }>,
   ) => void;
-  presence: (awarenessUpdate: Uint8Array) => void;
-  save: (acknowledge: Acknowledge<{ isSaved: boolean }>) => void;
+  presence: (awarenessUpdate: string) => void;
 }
 
 export type EditorSocket = Socket<ServerEvents, ClientEvents>;

@@ -15,6 +15,9 @@ export const pageMessageSchema = z.discriminatedUnion('type', [
     update: z.string().nullable(),
   }),
   z.object({ type: z.literal('pickImage'), generationId: z.string() }),
+  // Android's WebView gives a page no access to the clipboard.
+  z.object({ type: z.literal('readClipboard') }),
+  z.object({ type: z.literal('writeClipboard'), text: z.string() }),
   z.object({ type: z.literal('openComments') }),
   z.object({ type: z.literal('openLink'), url: z.string().regex(/^(https?|mailto):/i) }),
   z.object({ type: z.literal('presenting'), isPresenting: z.boolean() }),
@@ -29,4 +32,7 @@ export interface InsertedImage {
   height: number;
 }
 
-export type AppMessage = { type: 'back' } | { type: 'imagePicked'; image: InsertedImage | null };
+export type AppMessage =
+  | { type: 'back' }
+  | { type: 'imagePicked'; image: InsertedImage | null }
+  | { type: 'clipboardRead'; text: string };
