@@ -13,7 +13,7 @@ from ranzen.ooxml.relationships import (
     remove_relationships,
 )
 
-# Copies share these targets. PowerPoint demands that any other part, such as a chart, has one owner.
+# Copies share these targets. PowerPoint demands one owner for any other part, such as a chart.
 SHARED_KINDS = ("image", "hdphoto", "media", "audio", "video", "slide", "customXml")
 # These apply to a whole page although no attribute refers to them.
 PAGE_KINDS = ("themeOverride", "vmlDrawing")

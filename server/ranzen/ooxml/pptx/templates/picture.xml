@@ -2,7 +2,7 @@
   <p:nvPicPr>
     <p:cNvPr id="0" name="Picture"/><p:cNvPicPr><a:picLocks noChangeAspect="1"/></p:cNvPicPr><p:nvPr/>
   </p:nvPicPr>
-  <p:blipFill><a:blip/><a:stretch><a:fillRect/></a:stretch></p:blipFill>
+  <p:blipFill><a:blip r:embed="image"/><a:stretch><a:fillRect/></a:stretch></p:blipFill>
   <p:spPr>
     <a:xfrm><a:off x="0" y="0"/><a:ext cx="3600000" cy="3600000"/></a:xfrm>
     <a:prstGeom prst="rect"><a:avLst/></a:prstGeom>

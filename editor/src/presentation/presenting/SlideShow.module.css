@@ -1,0 +1,68 @@
+.dialog {
+  width: 100%;
+  max-width: none;
+  height: 100%;
+  max-height: none;
+  padding: 0;
+  overflow: hidden;
+  border: 0;
+}
+
+/* The show is dark in both colour schemes. */
+.show {
+  --color-primary: var(--color-accent);
+  --color-surface: #1e1e1e;
+  --color-border: #333;
+  --color-text: #f0f0f0;
+  --color-secondary-text: #aaa;
+
+  display: flex;
+  flex-direction: column;
+  height: 100%;
+  background: #000;
+  color: var(--color-text);
+}
+
+.screen {
+  position: relative;
+  flex: 1;
+  outline: 0;
+  touch-action: none;
+}
+
+.page,
+.end {
+  position: absolute;
+  inset: 0;
+  display: grid;
+}
+
+.page[inert] {
+  visibility: hidden;
+  opacity: 0;
+}
+
+.end {
+  place-items: center;
+  margin: 0 64px;
+  text-align: center;
+}
+
+/* The controls lie in the black bar that a 16:9 slide leaves: above it, or on a phone beside it. */
+.controls {
+  position: absolute;
+  top: var(--space-sm);
+  left: var(--space-sm);
+  display: flex;
+  align-items: center;
+  border-radius: var(--radius-control);
+  background: rgb(0 0 0 / 60%);
+  color: var(--color-secondary-text);
+  font-size: var(--font-size-secondary);
+}
+
+@media (min-aspect-ratio: 16/9) {
+  .controls {
+    flex-direction: column;
+  }
+}
