@@ -81,11 +81,20 @@ export function PresentationEditor(): ReactNode {
   );
 
   return (
-    <EditorLayout history={history} headerActions={presentButton} menuItems={menuItems} footer={footer}>
+    <EditorLayout
+      history={history}
+      headerActions={presentButton}
+      menuItems={menuItems}
+      footer={footer}
+    >
       <div className={styles.workspace}>
         {isWideScreen && strip}
         <div className={styles.slideArea}>
-          {slide ? <Canvas slide={slide} slideIndex={slideIndex} selectedShape={shape} /> : <EmptyState />}
+          {slide ? (
+            <Canvas slide={slide} slideIndex={slideIndex} selectedShape={shape} />
+          ) : (
+            <EmptyState />
+          )}
           {areNotesOpen && !isEditingText && slide?.notes && (
             <Notes text={slide.notes} isEditable={isEditable} />
           )}

@@ -4,6 +4,7 @@ import type { EditHistory } from '@/components/EditorLayout';
 import { showSnackbar } from '@/components/Snackbar';
 import { commonTexts } from '@/localization/commonTexts';
 
+import { isChangedBy } from './model/history';
 import type { Presentation } from './model/Presentation';
 import { usePresentation } from './presentationContext';
 import { selectSlide, useViewStore } from './viewStore';
@@ -26,8 +27,8 @@ export function offerUndo(presentation: Presentation, message: string): void {
 
 /** Also shows the slide that the step changed. */
 function stepHistory({ undoManager, getSlides }: Presentation, direction: 'undo' | 'redo'): void {
-  const showChangedSlide = undoManager.on('stack-item-popped', ({ changedParentTypes }) => {
-    const slide = getSlides().find(({ record }) => changedParentTypes.has(record));
+  const showChangedSlide = undoManager.on('stack-item-popped', (change) => {
+    const slide = getSlides().find(({ record }) => isChangedBy(change, record));
     if (slide && slide.id !== useViewStore.getState().slideId) selectSlide(slide.id);
   });
   undoManager[direction]();

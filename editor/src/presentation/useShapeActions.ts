@@ -5,7 +5,13 @@ import { useEditorSession } from '@/session/sessionContext';
 
 import type { Frame } from './model/design';
 import type { SharedRecord } from './model/entries';
-import { addPicture, deleteShape, duplicateShape, insertShape, isContentLocked } from './model/shapes';
+import {
+  addPicture,
+  deleteShape,
+  duplicateShape,
+  insertShape,
+  isContentLocked,
+} from './model/shapes';
 import type { Shape, Slide } from './model/snapshots';
 import { computeGrid, ensureCell } from './model/tables';
 import { usePresentation } from './presentationContext';

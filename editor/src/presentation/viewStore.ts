@@ -13,8 +13,16 @@ export interface TextTarget {
 }
 
 export type SheetName =
-  | 'layouts' | 'slideMenu' | 'background' | 'shapes' | 'newTable'
-  | 'fill' | 'outline' | 'order' | 'shapeMenu' | 'tableMenu';
+  | 'layouts'
+  | 'slideMenu'
+  | 'background'
+  | 'shapes'
+  | 'newTable'
+  | 'fill'
+  | 'outline'
+  | 'order'
+  | 'shapeMenu'
+  | 'tableMenu';
 
 interface ViewState {
   slideId: string | null;

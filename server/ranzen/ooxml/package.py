@@ -71,6 +71,11 @@ class Package:
     def part_names(self) -> list[str]:
         return list(self._parts)
 
+    @property
+    def is_strict(self) -> bool:
+        root_types = {entry.type for entry in self.get_relationships(PACKAGE_ROOT).values()}
+        return f"{STRICT_RELATIONSHIPS}/officeDocument" in root_types
+
     def has_part(self, part_name: str) -> bool:
         return part_name in self._parts
 
@@ -154,9 +159,7 @@ class Package:
 
     def get_relationship_type(self, kind: str) -> str:
         """Return the type for a new relationship: Strict in a Strict file, else Transitional."""
-        root_types = {entry.type for entry in self.get_relationships(PACKAGE_ROOT).values()}
-        is_strict = f"{STRICT_RELATIONSHIPS}/officeDocument" in root_types
-        return f"{STRICT_RELATIONSHIPS if is_strict else TRANSITIONAL_RELATIONSHIPS}/{kind}"
+        return f"{STRICT_RELATIONSHIPS if self.is_strict else TRANSITIONAL_RELATIONSHIPS}/{kind}"
 
     def add_relationship(
         self, source_part: str, relationship_type: str, target: str, *, is_external: bool = False

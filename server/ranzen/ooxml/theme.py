@@ -8,6 +8,8 @@ from ranzen.ooxml.elements import get_local_name
 from ranzen.ooxml.package import Element, Package
 
 THEME_CONTENT_TYPE = "application/vnd.openxmlformats-officedocument.theme+xml"
+TRANSITIONAL_DRAWING_NAMESPACE = "http://schemas.openxmlformats.org/drawingml/2006/main"
+STRICT_DRAWING_NAMESPACE = "http://purl.oclc.org/ooxml/drawingml/main"
 DEFAULT_THEME_PATH = Path(__file__).with_name("default_theme.xml")
 DEFAULT_FONT = "Calibri"
 DEFAULT_COLORS = {"dk1": "000000", "lt1": "FFFFFF"}
@@ -36,7 +38,10 @@ def read_theme(package: Package, source_part: str) -> Theme:
 
 
 def add_default_theme(package: Package, source_part: str, theme_part: str) -> None:
-    package.write_part(theme_part, DEFAULT_THEME_PATH.read_bytes(), THEME_CONTENT_TYPE)
+    xml = DEFAULT_THEME_PATH.read_text(encoding="utf-8")
+    if package.is_strict:
+        xml = xml.replace(TRANSITIONAL_DRAWING_NAMESPACE, STRICT_DRAWING_NAMESPACE)
+    package.write_part(theme_part, xml.encode(), THEME_CONTENT_TYPE)
     package.add_relationship(source_part, package.get_relationship_type("theme"), theme_part)
 
 

@@ -66,7 +66,9 @@ def test_relationship_resolves_across_directories():
 
 def test_copied_part_shares_only_the_given_kinds():
     package = create_related_parts(
-        ("chart1.xml", "image", "image1.png"), ("chart1.xml", "package", "book1.xlsx")
+        (PACKAGE_ROOT, "chart", "chart1.xml"),
+        ("chart1.xml", "image", "image1.png"),
+        ("chart1.xml", "package", "book1.xlsx"),
     )
 
     copy_name = copy_part(package, "chart1.xml", shared_kinds=["image"])

@@ -1,4 +1,10 @@
-import { useRef, type CSSProperties, type MouseEvent, type PointerEvent, type ReactNode } from 'react';
+import {
+  useRef,
+  type CSSProperties,
+  type MouseEvent,
+  type PointerEvent,
+  type ReactNode,
+} from 'react';
 
 import { useIsEditable } from '@/session/sessionContext';
 
@@ -65,7 +71,9 @@ export function Canvas({ slide, slideIndex, selectedShape }: CanvasProps): React
       }
       const isZoomed = viewport.scale > getFittingScale(presentation.design, canvasSize);
       if (!isZoomed && !useViewStore.getState().textTarget) {
-        return createSwipeGesture(position, (step) => selectSlideAt(presentation, slideIndex + step));
+        return createSwipeGesture(position, (step) =>
+          selectSlideAt(presentation, slideIndex + step),
+        );
       }
     }
     return createViewportGesture(positions, projection, setViewport);

@@ -66,7 +66,11 @@ export function createShapeGesture(
 
   return {
     onMove: (positions) => {
-      useViewStore.setState({ shapeId: shape.id, textTarget: null, draft: computeDraft(positions) });
+      useViewStore.setState({
+        shapeId: shape.id,
+        textTarget: null,
+        draft: computeDraft(positions),
+      });
     },
     onEnd: (positions) => {
       setShapeFrame(presentation, shape, computeDraft(positions).frame);

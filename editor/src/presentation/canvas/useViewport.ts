@@ -28,7 +28,11 @@ export function useViewport(
     const initialViewport =
       textView?.editor === editor
         ? viewport
-        : zoomToText(toSlideArea(view.dom.getBoundingClientRect()), getFontSize(editor), canvasSize);
+        : zoomToText(
+            toSlideArea(view.dom.getBoundingClientRect()),
+            getFontSize(editor),
+            canvasSize,
+          );
     const caret = toSlideArea(view.coordsAtPos(state.selection.head));
     setTextView({ editor, viewport: revealArea(constrain(initialViewport), caret, canvasSize) });
   });

@@ -71,7 +71,10 @@ export class GraphicRenderer {
   }
 
   private buildModel(layoutId: string, graphic: Graphic): [PresentationData, SlideData] {
-    const files = createPackageFiles({ ...graphic.parts, [SLIDE_PART]: { ...graphic, kind: 'slide' } });
+    const files = createPackageFiles({
+      ...graphic.parts,
+      [SLIDE_PART]: { ...graphic, kind: 'slide' },
+    });
     const { layouts, masters, themes, layoutToMaster, masterToTheme } = this.loadLayout(layoutId);
     const model: PresentationData = {
       ...buildPresentation(files, { lazySlides: true }),

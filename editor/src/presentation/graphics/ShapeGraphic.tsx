@@ -34,7 +34,19 @@ export function ShapeGraphic({ layoutId, backdrop, shape, frame }: ShapeGraphicP
       if (rendering.element.isConnected) setIsDrawn(hasOutput && !hasUnsupportedChart(graphic));
     });
     return rendering.dispose;
-  }, [renderer, layoutId, backdrop, definition, width, height, flipX, flipY, fill, outlineColor, outlineWidth]);
+  }, [
+    renderer,
+    layoutId,
+    backdrop,
+    definition,
+    width,
+    height,
+    flipX,
+    flipY,
+    fill,
+    outlineColor,
+    outlineWidth,
+  ]);
 
   const showsPlaceholder = !isDrawn && !isPath;
   const scale = `${frame.width / width || 1} ${frame.height / height || 1}`;

@@ -20,7 +20,7 @@ export function createUndoManager(slides: SharedRecord, origin: unknown): Y.Undo
       return;
     }
     const isUntouched = ({ meta }: { meta: Map<string, SharedRecord[]> }) =>
-      !meta.get(CREATED_RECORDS)?.some((record) => transaction.changedParentTypes.has(record));
+      !meta.get(CREATED_RECORDS)?.some((record) => isChangedBy(transaction, record));
     undoManager.undoStack = undoManager.undoStack.filter(isUntouched);
     undoManager.redoStack = undoManager.redoStack.filter(isUntouched);
   });
@@ -28,6 +28,14 @@ export function createUndoManager(slides: SharedRecord, origin: unknown): Y.Undo
     stackItem.meta.set(CREATED_RECORDS, createdRecords);
   });
   return undoManager;
+}
+
+/** Returns whether the change affected `record` or anything inside it. */
+export function isChangedBy(
+  change: { changedParentTypes: ReadonlyMap<unknown, unknown> },
+  record: SharedRecord,
+): boolean {
+  return change.changedParentTypes.has(record);
 }
 
 function findCreatedRecords(event: unknown): unknown[] {

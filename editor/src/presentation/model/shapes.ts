@@ -64,7 +64,9 @@ export function addPicture(
   const coverage = placeholder ? 1 : PICTURE_COVERAGE;
   const scale = coverage * Math.min(area.width / image.width, area.height / image.height);
   const frame = { ...template.frame, width: image.width * scale, height: image.height * scale };
-  const record = createRecord({ definition: { ...template.definition, imageId: image.resourceId } });
+  const record = createRecord({
+    definition: { ...template.definition, imageId: image.resourceId },
+  });
   const shapes = slide.shapes.filter(({ id }) => id !== placeholder?.id);
   const shapeId = insertShape(presentation, { ...slide, shapes }, record, centerFrame(frame, area));
   if (placeholder) presentation.amendEdit(() => slide.shapeCollection.delete(placeholder.id));

@@ -6,7 +6,11 @@ import { createEmptyText } from './sharedText';
 import type { Slide } from './snapshots';
 
 /** Returns the id of the new slide, which follows `previousSlide` or else comes first. */
-export function addSlide(presentation: Presentation, layout: Layout, previousSlide?: Slide): string {
+export function addSlide(
+  presentation: Presentation,
+  layout: Layout,
+  previousSlide?: Slide,
+): string {
   const placeholders = layout.placeholders.map((template, position) => [
     template.definition.source,
     createShapeRecord(template, { position }),

@@ -20,7 +20,13 @@ const NOTES_STYLE: TextStyle = {
   levels: [],
 };
 
-export function Notes({ text, isEditable }: { text: Y.XmlFragment; isEditable: boolean }): ReactNode {
+export function Notes({
+  text,
+  isEditable,
+}: {
+  text: Y.XmlFragment;
+  isEditable: boolean;
+}): ReactNode {
   return (
     <section aria-label={texts.notes} className={styles.notes}>
       <h2>{texts.notes}</h2>

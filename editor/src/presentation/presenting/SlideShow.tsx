@@ -60,7 +60,9 @@ export function SlideShow({ slide, onClose }: SlideShowProps): ReactNode {
   }));
   const gestureHandlers = useGestures({
     startGesture: ([position]) =>
-      position ? createSwipeGesture(position, (step) => (step > 0 ? showNext() : showPrevious())) : null,
+      position
+        ? createSwipeGesture(position, (step) => (step > 0 ? showNext() : showPrevious()))
+        : null,
     onTap: ({ x }, event) => {
       if (followLink(event)) return;
       if (x < window.innerWidth * BACK_AREA_SHARE) showPrevious();
@@ -70,32 +72,32 @@ export function SlideShow({ slide, onClose }: SlideShowProps): ReactNode {
 
   return (
     <dialog ref={dialogRef} aria-label={texts.present} className={styles.dialog} onCancel={onClose}>
-<div className={styles.show}>
-      <div tabIndex={-1} className={styles.screen} {...gestureHandlers}>
-        {/* The next slide is drawn in advance, so that its pictures are loaded when it shows. */}
-        {slides.slice(index, index + 2).map((entry) => (
-          <div key={entry.id} className={styles.page} inert={hasEnded || entry.id !== slide.id}>
-            <ContainedSlide slide={entry} slideIndex={allSlides.indexOf(entry)} />
-          </div>
-        ))}
-        {hasEnded && <p className={styles.end}>{texts.endOfShow}</p>}
+      <div className={styles.show}>
+        <div tabIndex={-1} className={styles.screen} {...gestureHandlers}>
+          {/* The next slide is drawn in advance, so that its pictures are loaded when it shows. */}
+          {slides.slice(index, index + 2).map((entry) => (
+            <div key={entry.id} className={styles.page} inert={hasEnded || entry.id !== slide.id}>
+              <ContainedSlide slide={entry} slideIndex={allSlides.indexOf(entry)} />
+            </div>
+          ))}
+          {hasEnded && <p className={styles.end}>{texts.endOfShow}</p>}
+        </div>
+        <div className={styles.controls}>
+          <IconButton icon={closeIcon} label={texts.stopPresenting} onClick={onClose} />
+          {slide.notes && (
+            <IconButton
+              icon={notesIcon}
+              label={texts.notes}
+              isActive={showsNotes}
+              onClick={() => setShowsNotes(!showsNotes)}
+            />
+          )}
+          <IconButton icon={previousIcon} label={texts.previousSlide} onClick={showPrevious} />
+          <span role="status">{`${index + 1}/${slides.length}`}</span>
+          <IconButton icon={nextIcon} label={texts.nextSlide} onClick={showNext} />
+        </div>
+        {showsNotes && slide.notes && <Notes text={slide.notes} isEditable={false} />}
       </div>
-      <div className={styles.controls}>
-        <IconButton icon={closeIcon} label={texts.stopPresenting} onClick={onClose} />
-        {slide.notes && (
-          <IconButton
-            icon={notesIcon}
-            label={texts.notes}
-            isActive={showsNotes}
-            onClick={() => setShowsNotes(!showsNotes)}
-          />
-        )}
-        <IconButton icon={previousIcon} label={texts.previousSlide} onClick={showPrevious} />
-        <span role="status">{`${index + 1}/${slides.length}`}</span>
-        <IconButton icon={nextIcon} label={texts.nextSlide} onClick={showNext} />
-      </div>
-      {showsNotes && slide.notes && <Notes text={slide.notes} isEditable={false} />}
-</div>
     </dialog>
   );
 }

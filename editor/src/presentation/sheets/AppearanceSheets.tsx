@@ -18,7 +18,9 @@ const DEFAULT_OUTLINE_COLOR = '#000000';
 export function FillSheet({ shape }: { shape: Shape }): ReactNode {
   const presentation = usePresentation();
   const cellId = useViewStore((state) => state.textTarget?.cellId);
-  const cells = [...(shape.table?.cells.values() ?? [])].filter(({ id }) => !cellId || id === cellId);
+  const cells = [...(shape.table?.cells.values() ?? [])].filter(
+    ({ id }) => !cellId || id === cellId,
+  );
   const fill = shape.table ? (cells[0]?.fill ?? '') : getAppearance(shape).fill;
   const setFill = (color: string | null) => {
     presentation.applyEdit(() => {

@@ -32,7 +32,11 @@ const COLUMN_WIDTHS = range(1, 34);
 export function TableMenuSheet({ shape: { table } }: { shape: Shape }): ReactNode {
   const presentation = usePresentation();
   const cellId = useViewStore((state) => state.textTarget?.cellId);
-  const gridCell = table && computeGrid(table).flat().find(({ id }) => id === cellId);
+  const gridCell =
+    table &&
+    computeGrid(table)
+      .flat()
+      .find(({ id }) => id === cellId);
   const column = gridCell && table.columns[gridCell.start.columns];
   if (!column) return null;
 

@@ -24,7 +24,9 @@ interface ThumbnailProps {
 }
 
 export function Thumbnail({ slide, slideIndex, isCurrent, onPress }: ThumbnailProps): ReactNode {
-  const { setNodeRef, listeners, transform, transition, isDragging } = useSortable({ id: slide.id });
+  const { setNodeRef, listeners, transform, transition, isDragging } = useSortable({
+    id: slide.id,
+  });
   const buttonRef = useRef<HTMLButtonElement>(null);
   useEffect(() => {
     if (isCurrent) buttonRef.current?.scrollIntoView({ block: 'nearest', inline: 'nearest' });

@@ -95,7 +95,11 @@ function serializeStyle(paragraph: Node, format: LevelFormat, textStyle: TextSty
   const lineCount = (lineSpacing?.value ?? 1) - textStyle.lineSpacingReduction;
 
   return serializeDeclarations({
-    ...getTextDeclarations({ ...omit(format, ['highlight', 'verticalAlign']), fontSize, underline }),
+    ...getTextDeclarations({
+      ...omit(format, ['highlight', 'verticalAlign']),
+      fontSize,
+      underline,
+    }),
     'line-height':
       lineSpacing?.unit === 'points'
         ? formatSpacing(lineSpacing)

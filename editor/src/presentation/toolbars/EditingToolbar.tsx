@@ -98,7 +98,11 @@ function TextToolbar({ editor, shape }: { editor: Editor; shape: Shape }): React
       <ListButton editor={editor} />
       <AlignmentButton editor={editor} />
       {shape.table && (
-        <IconButton icon={tableIcon} label={texts.tableMenu} onClick={() => openSheet('tableMenu')} />
+        <IconButton
+          icon={tableIcon}
+          label={texts.tableMenu}
+          onClick={() => openSheet('tableMenu')}
+        />
       )}
     </Toolbar>
   );

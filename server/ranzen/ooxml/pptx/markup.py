@@ -13,6 +13,7 @@ from ranzen.ooxml.package import (
     Element,
     parse_xml,
 )
+from ranzen.ooxml.theme import STRICT_DRAWING_NAMESPACE, TRANSITIONAL_DRAWING_NAMESPACE
 
 EMU_PER_PIXEL = 9525
 EMU_PER_POINT = 12700
@@ -23,13 +24,13 @@ MAX_ATTRIBUTE_VALUE = 2**31 - 1
 
 TEMPLATE_DIRECTORY = Path(__file__).with_name("templates")
 TRANSITIONAL_NAMESPACES = {
-    "a": "http://schemas.openxmlformats.org/drawingml/2006/main",
+    "a": TRANSITIONAL_DRAWING_NAMESPACE,
     "p": "http://schemas.openxmlformats.org/presentationml/2006/main",
     "r": TRANSITIONAL_RELATIONSHIPS,
     "table": "http://schemas.openxmlformats.org/drawingml/2006/table",
 }
 STRICT_NAMESPACES = {
-    "a": "http://purl.oclc.org/ooxml/drawingml/main",
+    "a": STRICT_DRAWING_NAMESPACE,
     "p": "http://purl.oclc.org/ooxml/presentationml/main",
     "r": STRICT_RELATIONSHIPS,
     "table": "http://purl.oclc.org/ooxml/drawingml/table",

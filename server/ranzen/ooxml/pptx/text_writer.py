@@ -139,12 +139,10 @@ class TextWriter:
                 append_element(paragraph, "a:br").append(self._build_run_properties(marks))
             elif (field := self._find_field(child)) is not None:
                 paragraph.append(deepcopy(field))
-        if end_properties is None and not node.children:
-            end_properties = create_element(paragraph, "a:endParaRPr")
-        if end_properties is not None:
+        if not node.children:
+            self._write_marks(append_element(paragraph, "a:endParaRPr"), {}, default_marks)
+        elif end_properties is not None:
             paragraph.append(end_properties)
-            end_marks = read_run_format(end_properties, self._palette)
-            self._write_marks(end_properties, end_marks, end_marks | default_marks)
 
     def _find_field(self, node: Node) -> Element | None:
         index = node.get_integer("source")

@@ -180,7 +180,9 @@ def test_strict_file_stays_strict():
     parts = read_parts(create_package("de"))
     for prefix, namespace in TRANSITIONAL_NAMESPACES.items():
         strict_namespace = STRICT_NAMESPACES[prefix].encode()
-        parts = {name: xml.replace(namespace.encode(), strict_namespace) for name, xml in parts.items()}
+        parts = {
+            name: xml.replace(namespace.encode(), strict_namespace) for name, xml in parts.items()
+        }
     edited = EditedFile(build_archive(parts))
 
     edited.add_shape("textBox", text=create_text("Neu"))

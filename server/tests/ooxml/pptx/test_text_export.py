@@ -5,7 +5,7 @@ from pptx.enum.text import PP_ALIGN
 from pptx.util import Pt
 
 from ranzen.ooxml.pptx.shared_types import write_map
-from ranzen.ooxml.rich_text import Node, Text, write_nodes
+from ranzen.ooxml.rich_text import Text, write_nodes
 from tests.ooxml.pptx.support import (
     EditedFile,
     add_animations,
