@@ -17,8 +17,9 @@ export class FakeNetwork {
   constructor(private readonly server: FakeServer) {}
 
   setCondition(condition: NetworkCondition): void {
+    const isReported = [this.condition, condition].includes('offline');
     this.condition = condition;
-    this.listeners.forEach((listener) => listener(condition !== 'offline'));
+    if (isReported) this.listeners.forEach((listener) => listener(condition !== 'offline'));
   }
 
   readonly subscribeToNetwork: AppServices['subscribeToNetwork'] = (listener) => {

@@ -11,7 +11,7 @@ import type { Operation } from '../domain/operation';
 import type { SendOutcome } from '../domain/OperationQueue';
 import type { UploadFiles } from './UploadFiles';
 
-const RETRYABLE_CLIENT_ERROR_CODES = ['rate_limited', 'upload_incomplete'];
+const RETRYABLE_CLIENT_ERROR_CODES = ['rate_limited', 'upload_interrupted', 'parts_missing'];
 
 export interface UploadProgress {
   operationId: string;

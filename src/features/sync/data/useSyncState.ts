@@ -32,9 +32,10 @@ export function useTransferState(node: Node): TransferState {
     operations.find(({ nodeId }) => nodeId === node.id),
   );
   const sentBytes = useSentBytes(operation?.id);
-  return operation
-    ? getOperationState(operation, sentBytes)
-    : TRANSFER_STATES_BY_SCAN_STATE[node.scanState];
+  if (operation) return getOperationState(operation, sentBytes);
+  // A blocked replacement leaves the file as it was.
+  const hasKeptCleanVersion = node.scanState === 'blocked' && node.currentVersionId !== null;
+  return hasKeptCleanVersion ? 'clean' : TRANSFER_STATES_BY_SCAN_STATE[node.scanState];
 }
 
 export function useStorageState(node: Node): StorageState | null {

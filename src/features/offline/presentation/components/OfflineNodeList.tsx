@@ -5,6 +5,7 @@ import { NodeRow } from '@/features/files/presentation/components/NodeRow';
 import { useOperations } from '@/features/sync/data/queueHooks';
 import { useSyncRuntime } from '@/features/sync/data/syncContext';
 import { applyOperations, sortFoldersFirst } from '@/features/sync/domain/queueOverlay';
+import { NodeSyncStatus } from '@/features/sync/presentation/components/NodeSyncStatus';
 import type { Node } from '@/infrastructure/api/generated/schema';
 import { useSession } from '@/infrastructure/api/session';
 import { useFormatters } from '@/infrastructure/localization';
@@ -63,9 +64,8 @@ function OfflineNodeRow({ node }: { node: Node }): ReactElement {
 
   if (isComplete) {
     const fileCount = t('fileCount', { count: files.length });
-    return (
-      <NodeRow node={node} subtitle={node.kind === 'folder' ? `${total} · ${fileCount}` : total} />
-    );
+    const text = node.kind === 'folder' ? `${total} · ${fileCount}` : total;
+    return <NodeRow node={node} subtitle={<NodeSyncStatus node={node} text={text} />} />;
   }
   return (
     <NodeRow

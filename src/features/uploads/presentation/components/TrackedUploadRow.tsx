@@ -19,7 +19,9 @@ export function TrackedUploadRow({ upload }: { upload: TrackedUpload }): ReactEl
   const isClean = node.scanState === 'clean';
 
   function describeProblem(): string | null {
-    if (node.scanState === 'blocked') return t(`blockedReasons.${node.scanReason ?? 'virus'}`);
+    if (node.scanReason === 'virus') return t('blockedReasons.virus');
+    if (node.scanReason === 'encrypted_archive') return t('blockedReasons.encrypted');
+    if (node.scanState === 'blocked') return t('blockedReasons.unscannable');
     if (node.scanState === 'error') return t('scanFailed');
     return upload.isConflictCopy ? t('conflict') : null;
   }
