@@ -7,6 +7,7 @@ import {
 import type { PropsWithChildren } from 'react';
 
 import { OverlayProvider } from '@/components';
+import { NodeSheetProvider } from '@/features/files/presentation/components/NodeSheetProvider';
 import { useTheme } from '@/infrastructure/theme';
 
 import { createLinkingOptions } from './linking';
@@ -30,9 +31,13 @@ export function RootNavigator({ isSignedIn, initialState, children }: RootNaviga
       initialState={initialState}
     >
       <OverlayProvider>
-        <ScreenStack
-          screens={isSignedIn ? { Tabs: TabNavigator, ...signedInScreens } : signedOutScreens}
-        />
+        {isSignedIn ? (
+          <NodeSheetProvider>
+            <ScreenStack screens={{ Tabs: TabNavigator, ...signedInScreens }} />
+          </NodeSheetProvider>
+        ) : (
+          <ScreenStack screens={signedOutScreens} />
+        )}
         {children}
       </OverlayProvider>
     </NavigationContainer>

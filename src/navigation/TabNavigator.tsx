@@ -1,7 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { RouteProp } from '@react-navigation/native';
+import { NavigationContainerRefContext, type RouteProp } from '@react-navigation/native';
+import { use, useState } from 'react';
 
 import { Icon, type IconName } from '@/components';
+import { CreateSheet } from '@/features/files/presentation/components/CreateSheet';
+import { getRouteFolderId } from '@/features/files/presentation/routeFolders';
 import { useCommonTranslation } from '@/infrastructure/localization';
 
 import { tabScreens, type TabParamList } from './screens';
@@ -19,25 +22,34 @@ const TABS = [
 
 export function TabNavigator() {
   const t = useCommonTranslation();
+  const container = use(NavigationContainerRefContext);
+  const [createTarget, setCreateTarget] = useState<{ folderId?: string } | null>(null);
+
+  function openCreateSheet() {
+    const route = container?.getCurrentRoute();
+    setCreateTarget({ folderId: route && getRouteFolderId(route.key) });
+  }
+
   return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => (
-        <TabBar {...props} onCreate={() => props.navigation.navigate('FilesTab')} />
-      )}
-    >
-      {TABS.map(({ name, titleKey, icon }) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={TabStack}
-          options={{
-            title: t(titleKey),
-            tabBarIcon: ({ color }) => <Icon name={icon} size={26} tint={color} />,
-          }}
-        />
-      ))}
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} onCreate={openCreateSheet} />}
+      >
+        {TABS.map(({ name, titleKey, icon }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={TabStack}
+            options={{
+              title: t(titleKey),
+              tabBarIcon: ({ color }) => <Icon name={icon} size={26} tint={color} />,
+            }}
+          />
+        ))}
+      </Tab.Navigator>
+      {createTarget && <CreateSheet {...createTarget} onClose={() => setCreateTarget(null)} />}
+    </>
   );
 }
 

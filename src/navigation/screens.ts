@@ -22,7 +22,10 @@ import { spacesScreens, type SpacesParamList } from '@/features/spaces/presentat
 import { syncScreens, type SyncParamList } from '@/features/sync/presentation/routes';
 import { trashScreens, type TrashParamList } from '@/features/trash/presentation/routes';
 
-export type TabParamList = Record<'FilesTab' | 'SpacesTab' | 'SearchTab' | 'AccountTab', undefined>;
+export type TabParamList = Record<
+  'FilesTab' | 'SpacesTab' | 'SearchTab' | 'AccountTab',
+  NavigatorScreenParams<FilesParamList & SpacesParamList> | undefined
+>;
 
 export type AppParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

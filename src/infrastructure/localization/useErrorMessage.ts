@@ -10,7 +10,10 @@ type KnownErrorCode = keyof typeof de.errors;
 const errorSchema = z
   .object({
     code: z.string(),
-    details: z.object({ freeBytes: z.number(), extension: z.string() }).partial().catch({}),
+    details: z
+      .object({ freeBytes: z.number(), extension: z.string(), maxNodeCount: z.number() })
+      .partial()
+      .catch({}),
   })
   .catch({ code: 'unknown', details: {} });
 
@@ -25,13 +28,14 @@ export function getErrorCode(error: unknown): string {
 /** Returns a function that turns any thrown value into a sentence for the user. */
 export function useErrorMessage(): (error: unknown) => string {
   const t = useCommonTranslation();
-  const { formatByteCount } = useFormatters();
+  const { formatByteCount, formatNumber } = useFormatters();
 
   return (error) => {
     const { code, details } = errorSchema.parse(error);
     return t(`errors.${isKnownErrorCode(code) ? code : 'unknown'}`, {
       freeSize: formatByteCount(details.freeBytes ?? 0),
-      extension: (details.extension ?? '').replace(/^\./, ''),
+      extension: details.extension ?? '',
+      maxNodeCount: formatNumber(details.maxNodeCount ?? 0),
     });
   };
 }

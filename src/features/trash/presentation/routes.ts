@@ -1,3 +1,5 @@
+import { TrashScreen } from './screens/TrashScreen';
+
 export type TrashParamList = { Trash: { spaceId?: string } };
 
-export const trashScreens = {};
+export const trashScreens = { Trash: TrashScreen };

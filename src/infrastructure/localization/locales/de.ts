@@ -60,6 +60,10 @@ export const de = {
     directory_unavailable:
       'Das Schulverzeichnis antwortet gerade nicht. Versuch es später noch einmal.',
     file_missing: 'Die Datei ist nicht mehr auf diesem Gerät. Lade sie noch einmal hoch.',
+    queue_full: 'Es warten schon 1.500 Änderungen. Versuch es wieder, wenn sie gesendet sind.',
+    move_into_descendant: 'Ein Ordner kann nicht in sich selbst abgelegt werden.',
+    depth_limit_exceeded: 'Ordner lassen sich höchstens 64 Ebenen tief verschachteln.',
+    copy_limit_exceeded: 'Es lassen sich höchstens %{maxNodeCount} Elemente auf einmal kopieren.',
     last_manager: 'Ein Raum braucht mindestens eine Leitung. Ernenne zuerst eine andere Person.',
     assignment_closed: 'Diese Aufgabe ist geschlossen.',
     not_submitted: 'Diese Arbeit ist gerade nicht abgegeben.',

@@ -9,17 +9,13 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import type { ViewerProps } from './ViewerProps';
+
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
 
-interface ZoomableImageProps {
-  uri: string;
-  label: string;
-  onError: () => void;
-}
-
 /** Zooms with a pinch or a double tap, and pans while it is zoomed. */
-export function ZoomableImage({ uri, label, onError }: ZoomableImageProps) {
+export function ImageViewer({ uri, label, onFailure }: ViewerProps) {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const transform = useSharedValue({ scale: 1, x: 0, y: 0 });
 
@@ -71,7 +67,7 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps) {
             contentFit="contain"
             cachePolicy="none"
             allowDownscaling={false}
-            onError={onError}
+            onError={() => onFailure('damaged')}
             style={styles.image}
           />
         </Animated.View>

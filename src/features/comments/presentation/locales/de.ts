@@ -1,0 +1,15 @@
+export const de = {
+  emptyTitle: 'Noch keine Kommentare',
+  emptyMessage: 'Stell eine Frage oder gib eine Rückmeldung.',
+  label: 'Kommentar',
+  placeholder: 'Kommentar schreiben …',
+  send: 'Senden',
+  edited: 'bearbeitet',
+  editTitle: 'Kommentar bearbeiten',
+  menu: 'Aktionen für den Kommentar von %{name}',
+  deleteTitle: 'Kommentar löschen?',
+  deleteMessage: 'Das lässt sich nicht rückgängig machen.',
+  empty: 'Gib einen Kommentar ein.',
+  tooLong: 'Ein Kommentar darf höchstens 5.000 Zeichen haben.',
+  offline: 'Zum Senden brauchst du eine Verbindung. Dein Text bleibt erhalten.',
+};

@@ -1,0 +1,61 @@
+import { Fragment, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Icon, Text, Touchable } from '@/components';
+import type { Node } from '@/infrastructure/api/generated/schema';
+import { sizes, spacing } from '@/infrastructure/theme';
+
+import { useFilesTranslation } from '../useFilesTranslation';
+import { useNodeLabels } from '../useNodeLabels';
+
+type Breadcrumb = Pick<Node, 'id' | 'name'>;
+
+interface BreadcrumbsProps {
+  ancestors: readonly Breadcrumb[];
+  currentName: string;
+  onSelect: (ancestor: Breadcrumb) => void;
+}
+
+export function Breadcrumbs({ ancestors, currentName, onSelect }: BreadcrumbsProps) {
+  const t = useFilesTranslation();
+  const { getDisplayName } = useNodeLabels();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      role="navigation"
+      aria-label={t('breadcrumbs')}
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      style={styles.bar}
+      contentContainerStyle={styles.path}
+    >
+      {ancestors.map((ancestor) => (
+        <Fragment key={ancestor.id}>
+          <Touchable role="link" onPress={() => onSelect(ancestor)} style={styles.link}>
+            <Text variant="label" color="secondaryText">
+              {getDisplayName(ancestor)}
+            </Text>
+          </Touchable>
+          <Icon name="chevron-right" size={16} color="secondaryText" />
+        </Fragment>
+      ))}
+      <Text variant="label" weight="semibold" color="primary">
+        {currentName}
+      </Text>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { marginTop: -6 },
+  path: { minHeight: sizes.touchTarget, alignItems: 'center', gap: spacing.xs },
+  link: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,127 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, Button, Chip, ScrollContent, Text, useSnackbar } from '@/components';
+import { useOpenIn } from '@/features/offline/presentation/useOpenIn';
+import { useIsOnline } from '@/infrastructure/api/connectivity';
+import type { Node } from '@/infrastructure/api/generated/schema';
+import { spacing } from '@/infrastructure/theme';
+
+import { useRescanMutation } from '../../data/nodeMutations';
+import type { LocalNodeDetail } from '../../data/nodeQueries';
+import { getEditableExtension } from '../../domain/fileTypes';
+import { getExtension } from '../../domain/nodeNames';
+import { useOpenNodeSheet } from '../nodeSheets';
+import { PreviewCard } from '../preview/PreviewCard';
+import { useFilesTranslation } from '../useFilesTranslation';
+import { FileMetadata } from './FileMetadata';
+import { TagChips } from './TagChips';
+
+export function FileOverview({
+  node,
+  onRefresh,
+}: {
+  node: LocalNodeDetail;
+  onRefresh: () => unknown;
+}) {
+  const t = useFilesTranslation();
+  const openSheet = useOpenNodeSheet();
+  const isOnline = useIsOnline();
+  const hasContent = node.currentVersionId !== null;
+  const canEdit = node.capabilities.canEdit && hasContent;
+  const editableExtension = getEditableExtension(node.name);
+
+  return (
+    <ScrollContent onRefresh={onRefresh}>
+      <ScanNotice node={node} />
+      <PreviewCard node={node} />
+      {hasContent && <MainActions node={node} />}
+      {canEdit && editableExtension && (
+        <Banner
+          isInline
+          tone="neutral"
+          message={t('detail.needsConversion', {
+            extension: getExtension(node.name),
+            editableExtension,
+          })}
+        />
+      )}
+      {(canEdit || node.tags.length > 0) && (
+        <TagChips node={node}>
+          {canEdit && (
+            <Chip
+              isDashed
+              icon="add"
+              label={t('tags.chip')}
+              accessibilityLabel={t('tags.add')}
+              isDisabled={!isOnline}
+              onPress={() => openSheet({ type: 'tags', node })}
+            />
+          )}
+        </TagChips>
+      )}
+      <FileMetadata node={node} />
+    </ScrollContent>
+  );
+}
+
+function MainActions({ node }: { node: Node }) {
+  const t = useFilesTranslation();
+  const openSheet = useOpenNodeSheet();
+  const isOnline = useIsOnline();
+  const { openNode } = useOpenIn();
+  const { canShare, canEdit } = node.capabilities;
+  return (
+    <>
+      <View style={styles.actions}>
+        <Button
+          icon="open-in-new"
+          label={t('actions.openIn')}
+          onPress={() => openNode(node)}
+          style={styles.action}
+        />
+        {canShare && (
+          <Button
+            variant="secondary"
+            icon="person-add"
+            label={t('actions.share')}
+            isDisabled={!isOnline}
+            onPress={() => openSheet({ type: 'share', node })}
+            style={styles.action}
+          />
+        )}
+      </View>
+      {canEdit && !isOnline && (
+        <Text variant="secondary" align="center">
+          {t('detail.offline')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function ScanNotice({ node }: { node: Node }) {
+  const t = useFilesTranslation();
+  const rescan = useRescanMutation(node.id);
+  const { showError } = useSnackbar();
+
+  if (node.scanState === 'blocked')
+    return <Banner isInline tone="error" icon="block" message={t('scan.blockedMessage')} />;
+  if (node.scanState !== 'error') return null;
+  return (
+    <Banner
+      isInline
+      icon="gpp-maybe"
+      message={t('scan.errorMessage')}
+      action={{
+        label: t('scan.retry'),
+        isLoading: rescan.isPending,
+        onPress: () => rescan.mutate(undefined, { onError: showError }),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  action: { flexGrow: 1, minWidth: '45%' },
+});

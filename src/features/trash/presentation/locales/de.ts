@@ -1,0 +1,20 @@
+export const de = {
+  title: 'Papierkorb',
+  retention: 'Gelöschtes bleibt 30 Tage hier und belegt so lange Speicher.',
+  emptyTitle: 'Der Papierkorb ist leer',
+  deletedAt: 'Gelöscht: %{time}',
+  deletedBy: 'Von %{name} gelöscht',
+  daysLeft: { one: 'noch 1 Tag', other: 'noch %{count} Tage' },
+  restore: 'Wiederherstellen',
+  restored: '„%{name}“ wiederhergestellt',
+  open: 'Öffnen',
+  deletePermanently: 'Endgültig löschen',
+  deleteTitle: '„%{name}“ endgültig löschen?',
+  deleteMessage:
+    'Auch alle Versionen und Kommentare werden gelöscht. Das lässt sich nicht rückgängig machen.',
+  deleted: '„%{name}“ endgültig gelöscht',
+  emptyTrash: 'Papierkorb leeren',
+  emptyTrashShort: 'Leeren',
+  emptyTrashTitle: 'Alles im Papierkorb endgültig löschen?',
+  emptied: 'Papierkorb geleert',
+};
