@@ -70,6 +70,7 @@ export class FakeDevice {
       copyText: async (text) => {
         this.clipboardText = text;
       },
+      readClipboardText: async () => this.clipboardText,
       haptics: { play: () => {} },
       setOrientation: async (orientation) => {
         this.orientation = orientation;

@@ -85,6 +85,7 @@ export interface AppServices {
   shareFile: (uri: string, mimeType: string) => Promise<void>;
   openUrl: (url: string) => Promise<void>;
   copyText: (text: string) => Promise<void>;
+  readClipboardText: () => Promise<string>;
   haptics: { play: (feedback: HapticFeedback) => void };
   setOrientation: (orientation: 'landscape' | 'default') => Promise<void>;
   /** Reads the self-contained page that renders PDFs in a WebView. */

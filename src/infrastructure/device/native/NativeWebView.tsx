@@ -43,6 +43,8 @@ export function NativeWebView({
       onRenderProcessGone={onProcessTerminated}
       scrollEnabled={scrollEnabled}
       nestedScrollEnabled={scrollEnabled}
+      // Android's font scale would enlarge text without the slides and cells around it.
+      textZoom={100}
       bounces={false}
       overScrollMode="never"
       allowsLinkPreview={false}

@@ -55,6 +55,7 @@ export function createNativeServices(apiUrl: string): AppServices {
     copyText: async (text) => {
       await Clipboard.setStringAsync(text);
     },
+    readClipboardText: () => Clipboard.getStringAsync(),
     haptics: { play: playHapticFeedback },
     setOrientation: (orientation) => lockAsync(ORIENTATION_LOCKS[orientation]),
     loadPdfViewerHtml: async () => new File(await getPdfViewerUri()).text(),
