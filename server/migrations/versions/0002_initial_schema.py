@@ -594,8 +594,19 @@ def upgrade() -> None:
         sa.Column("created_by_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
-            "(grantee_type = 'user') = (grantee_user_id IS NOT NULL) AND (grantee_type = 'class') = (grantee_group_id IS NOT NULL) AND (grantee_type = 'space') = (grantee_space_id IS NOT NULL) AND (grantee_type = 'link') = (token IS NOT NULL)",
-            name=op.f("ck_shares_grantee_matches_type"),
+            "(grantee_type = 'class') = (grantee_group_id IS NOT NULL)",
+            name=op.f("ck_shares_has_group"),
+        ),
+        sa.CheckConstraint(
+            "(grantee_type = 'link') = (token IS NOT NULL)", name=op.f("ck_shares_has_token")
+        ),
+        sa.CheckConstraint(
+            "(grantee_type = 'space') = (grantee_space_id IS NOT NULL)",
+            name=op.f("ck_shares_has_space"),
+        ),
+        sa.CheckConstraint(
+            "(grantee_type = 'user') = (grantee_user_id IS NOT NULL)",
+            name=op.f("ck_shares_has_user"),
         ),
         sa.CheckConstraint(
             "permission = 'view' OR (permission = 'download') = (grantee_type = 'link')",

@@ -69,7 +69,8 @@ class SchulconnexDirectory:
     def __init__(self, settings: Settings, page_size: int = PAGE_SIZE) -> None:
         issuer = settings.directory_issuer
         self._page_size = page_size
-        self._client = FlaskOAuth2App(
+        # The type stubs of Authlib leave the methods of this class untyped.
+        self._client: Any = FlaskOAuth2App(
             FlaskIntegration("user_directory"),
             client_id=settings.directory_client_id,
             client_secret=settings.directory_client_secret.get_secret_value(),

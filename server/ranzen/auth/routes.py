@@ -1,6 +1,7 @@
 from ranzen.auth import sessions, sign_in
-from ranzen.auth.schemas import AuthConfig, Session, SessionPath, SignInRequest, SignInResult
+from ranzen.auth.schemas import AuthConfig, Session, SignInRequest, SignInResult
 from ranzen.pagination import Page, PageQuery
+from ranzen.schemas import IdPath
 from ranzen.web import allow_anonymous, create_blueprint, get_actor, get_context
 
 blueprint = create_blueprint("auth", __name__)
@@ -30,5 +31,5 @@ def list_sessions(query: PageQuery) -> Page[Session]:
 
 
 @blueprint.delete("/me/sessions/<uuid:id>", responses={204: None})
-def revoke_session(path: SessionPath) -> None:
+def revoke_session(path: IdPath) -> None:
     sessions.revoke_session(get_context(), get_actor(), path.id)

@@ -39,7 +39,3 @@ class Session(ApiModel):
     is_current: bool
     last_active_at: datetime
     created_at: datetime
-
-
-class SessionPath(RequestModel):
-    id: UUID

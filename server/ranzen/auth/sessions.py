@@ -4,12 +4,12 @@ from collections.abc import Collection, Sequence
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-import jwt
 from sqlalchemy import ColumnElement, bindparam, case, delete, select, update
 
 from ranzen.accounts.actor import ACTOR_QUERY, Actor, build_actor
 from ranzen.auth import schemas
 from ranzen.auth.models import AuthSession
+from ranzen.auth.tokens import read_token, sign_token
 from ranzen.clock import get_current_time
 from ranzen.context import ServiceContext
 from ranzen.database import build_id_filter
@@ -22,7 +22,6 @@ TRUSTED_DEVICE_IDLE_TIMEOUT = timedelta(days=30)
 SHARED_DEVICE_IDLE_TIMEOUT = timedelta(minutes=30)
 # Activity is stored at this resolution, so most requests write nothing.
 ACTIVITY_RESOLUTION = timedelta(seconds=30)
-TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "session"
 
 EXPIRY_TIME = AuthSession.last_active_at + case(
@@ -52,8 +51,7 @@ def create_session(
     )
     context.session.add(auth_session)
     publish_change(context, Topic.USER, user_id)
-    claims = {"sid": str(auth_session.id), "aud": TOKEN_AUDIENCE}
-    return jwt.encode(claims, context.settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return sign_token(context.settings, TOKEN_AUDIENCE, {"sid": str(auth_session.id)})
 
 
 def authenticate_token(
@@ -130,11 +128,9 @@ def _delete_sessions(context: ServiceContext, condition: ColumnElement[bool]) ->
 
 
 def _decode_session_id(context: ServiceContext, token: str) -> UUID:
-    secret_key = context.settings.secret_key.get_secret_value()
-    try:
-        claims = jwt.decode(token, secret_key, [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE)
-    except jwt.InvalidTokenError as error:
-        raise UnauthenticatedError("the session token is invalid") from error
+    claims = read_token(context.settings, TOKEN_AUDIENCE, token)
+    if claims is None:
+        raise UnauthenticatedError("the session token is invalid")
     return UUID(claims["sid"])
 
 

@@ -19,4 +19,4 @@ def get_notification_summary() -> NotificationSummary:
 
 @blueprint.post("/notifications/read", responses={204: None})
 def mark_notifications_read(body: ReadMarker) -> None:
-    service.mark_notifications_read(get_context(), get_actor(), body.until)
+    service.mark_notifications_read(get_context(), get_actor(), body)

@@ -30,3 +30,5 @@ class NotificationSummary(ApiModel):
 class ReadMarker(RequestModel):
     until: AwareDatetime
     """`createdAt` of the newest notification that the user has seen."""
+    id: UUID | None = None
+    """Marks only this notification."""

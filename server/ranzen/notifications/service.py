@@ -1,5 +1,3 @@
-from datetime import datetime
-
 from sqlalchemy import func, or_, select, update
 
 from ranzen.accounts.actor import Actor
@@ -42,16 +40,17 @@ def count_unread_notifications(context: ServiceContext, actor: Actor) -> int:
     return context.session.scalars(statement.with_only_columns(func.count())).one()
 
 
-def mark_notifications_read(context: ServiceContext, actor: Actor, until: datetime) -> None:
-    context.session.execute(
-        update(Notification)
-        .where(
-            Notification.recipient_id == actor.user_id,
-            Notification.created_at <= until,
-            Notification.read_at.is_(None),
-        )
-        .values(read_at=get_current_time())
+def mark_notifications_read(
+    context: ServiceContext, actor: Actor, marker: schemas.ReadMarker
+) -> None:
+    statement = update(Notification).where(
+        Notification.recipient_id == actor.user_id,
+        Notification.created_at <= marker.until,
+        Notification.read_at.is_(None),
     )
+    if marker.id is not None:
+        statement = statement.where(Notification.id == marker.id)
+    context.session.execute(statement.values(read_at=get_current_time()))
     publish_change(context, Topic.NOTIFICATIONS, actor.user_id)
 
 

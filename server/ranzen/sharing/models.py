@@ -25,13 +25,14 @@ class SharePermission(StrEnum):
 class Share(Base):
     __tablename__ = "shares"
     __table_args__ = (
+        CheckConstraint("(grantee_type = 'user') = (grantee_user_id IS NOT NULL)", name="has_user"),
         CheckConstraint(
-            "(grantee_type = 'user') = (grantee_user_id IS NOT NULL)"
-            " AND (grantee_type = 'class') = (grantee_group_id IS NOT NULL)"
-            " AND (grantee_type = 'space') = (grantee_space_id IS NOT NULL)"
-            " AND (grantee_type = 'link') = (token IS NOT NULL)",
-            name="grantee_matches_type",
+            "(grantee_type = 'class') = (grantee_group_id IS NOT NULL)", name="has_group"
         ),
+        CheckConstraint(
+            "(grantee_type = 'space') = (grantee_space_id IS NOT NULL)", name="has_space"
+        ),
+        CheckConstraint("(grantee_type = 'link') = (token IS NOT NULL)", name="has_token"),
         CheckConstraint(
             "permission = 'view' OR (permission = 'download') = (grantee_type = 'link')",
             name="permission_matches_type",

@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints, model_validator
 
 from ranzen.accounts.models import GroupKind, Role
+from ranzen.nodes.schemas import Node
 from ranzen.pagination import PageQuery
 from ranzen.schemas import ApiModel, RequestModel
 from ranzen.sharing.models import GranteeType, SharePermission
@@ -63,31 +64,24 @@ class Share(ApiModel):
     created_at: datetime
 
 
-class ShareCreation(RequestModel):
+class ShareUpdate(RequestModel):
+    permission: SharePermission | None = None
+    password: NewPassword | None = None
+    """Only for a link. Null removes the password."""
+    expiry_date: date | None = None
+    """Null means no expiry, or for a link the school's `defaultLinkDays` from today."""
+
+
+class ShareCreation(ShareUpdate):
     grantee_type: GranteeType
     grantee_id: UUID | None = None
     permission: SharePermission
-    password: NewPassword | None = None
-    expiry_date: date | None = None
-    """For a link, the default is the school's `defaultLinkDays` from today."""
 
     @model_validator(mode="after")
     def validate_grantee(self) -> Self:
         if (self.grantee_id is None) != (self.grantee_type is GranteeType.LINK):
             raise ValueError("granteeId is required for a user, class or space, and not for a link")
         return self
-
-
-class ShareUpdate(RequestModel):
-    """An omitted field stays as it is. Null removes the password or the expiry date."""
-
-    permission: SharePermission | None = None
-    password: NewPassword | None = None
-    expiry_date: date | None = None
-
-
-class SharePath(RequestModel):
-    id: UUID
 
 
 class LinkAvailability(StrEnum):
@@ -104,3 +98,23 @@ class LinkPolicy(ApiModel):
     min_expiry_date: date
     default_expiry_date: date
     max_expiry_date: date
+
+
+class ShareDirection(StrEnum):
+    RECEIVED = "received"
+    GIVEN = "given"
+
+
+class SharedNodeQuery(PageQuery):
+    direction: ShareDirection = ShareDirection.RECEIVED
+
+
+class SharedNode(ApiModel):
+    node: Node
+    shared_at: datetime
+    shared_by_name: str
+    grantees: list[Grantee]
+    """Those of the shares that the caller gave, or through which the caller receives the node."""
+    has_link: bool
+    needs_renewal: bool
+    """A share that the caller gave does not cover its whole group."""

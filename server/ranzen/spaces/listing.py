@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import ScalarSelect, exists, func, select
 
 from ranzen.accounts.actor import Actor
 from ranzen.accounts.models import School
@@ -17,7 +17,7 @@ from ranzen.spaces import schemas
 from ranzen.spaces.models import Space, SpaceMember, SpaceRole, SpaceSchool, get_highest_space_role
 
 # The highest `default_space_quota_bytes` among the schools of the selected Space.
-DEFAULT_QUOTA = (
+DEFAULT_QUOTA: ScalarSelect[int] = (
     select(func.max(School.default_space_quota_bytes))
     .join(SpaceSchool)
     .where(SpaceSchool.space_id == Space.id)

@@ -19,9 +19,9 @@ from ranzen.permissions.coverage import compute_join_deadline
 from ranzen.permissions.grantees import require_reachable_grantee
 from ranzen.permissions.memberships import build_has_manager_filter, list_space_user_ids
 from ranzen.sharing.models import GranteeType
-from ranzen.signals import access_changed
 from ranzen.spaces.errors import LastManagerError
 from ranzen.spaces.models import Space, SpaceMember, SpaceRole, SpaceSchool
+from ranzen.spaces.service import announce_lost_access
 
 
 def set_user_role(
@@ -111,8 +111,7 @@ def _change_members(context: ServiceContext, actor: Actor, space_id: UUID) -> It
     publish_change(context, Topic.SPACE, space_id)
     for user_id in user_ids | previous_user_ids:
         publish_change(context, Topic.USER, user_id)
-    # Shares with the space as their grantee can be in any drive.
-    access_changed.send(context, drive_id=None)
+    announce_lost_access(context, space_id)
 
 
 def _find_member(

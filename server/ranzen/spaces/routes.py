@@ -1,6 +1,7 @@
 from http import HTTPStatus
 
 from ranzen.pagination import Page, PageQuery
+from ranzen.schemas import IdPath
 from ranzen.spaces import listing, member_listing, members, service
 from ranzen.spaces.schemas import (
     GroupRoleUpdate,
@@ -8,7 +9,6 @@ from ranzen.spaces.schemas import (
     SpaceCreation,
     SpaceGroupPath,
     SpaceMember,
-    SpacePath,
     SpaceUpdate,
     SpaceUserPath,
     UserRoleUpdate,
@@ -31,24 +31,24 @@ def create_space(body: SpaceCreation) -> tuple[Space, int]:
 
 
 @blueprint.get("/spaces/<uuid:id>", responses={200: Space})
-def get_space(path: SpacePath) -> Space:
+def get_space(path: IdPath) -> Space:
     return listing.get_space(get_context(), get_actor(), path.id)
 
 
 @blueprint.patch("/spaces/<uuid:id>", responses={200: Space})
-def update_space(path: SpacePath, body: SpaceUpdate) -> Space:
+def update_space(path: IdPath, body: SpaceUpdate) -> Space:
     context, actor = get_context(), get_actor()
     service.update_space(context, actor, path.id, body)
     return listing.get_space(context, actor, path.id)
 
 
 @blueprint.delete("/spaces/<uuid:id>", responses={204: None})
-def delete_space(path: SpacePath) -> None:
+def delete_space(path: IdPath) -> None:
     service.delete_space(get_context(), get_actor(), path.id)
 
 
 @blueprint.get("/spaces/<uuid:id>/members", responses={200: Page[SpaceMember]})
-def list_space_members(path: SpacePath, query: PageQuery) -> Page[SpaceMember]:
+def list_space_members(path: IdPath, query: PageQuery) -> Page[SpaceMember]:
     return member_listing.list_members(get_context(), get_actor(), path.id, query)
 
 

@@ -1,11 +1,11 @@
+import unicodedata
 from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from ranzen.adapters.schulconnex import normalize_text
-from ranzen.schemas import ApiModel, RequestModel
+from ranzen.schemas import ApiModel, IdPath, RequestModel
 from ranzen.sharing.schemas import Grantee
 from ranzen.spaces.models import SpaceRole, SpaceType
 
@@ -13,7 +13,7 @@ MAX_SPACE_NAME_LENGTH = 255
 
 
 def normalize_space_name(name: str) -> str:
-    if normalized_name := normalize_text(name):
+    if normalized_name := " ".join(unicodedata.normalize("NFC", name).split()):
         return normalized_name
     raise ValueError("name is blank")
 
@@ -72,13 +72,9 @@ class GroupRoleUpdate(RequestModel):
     role: Literal[SpaceRole.VIEWER, SpaceRole.EDITOR]
 
 
-class SpacePath(RequestModel):
-    id: UUID
-
-
-class SpaceUserPath(SpacePath):
+class SpaceUserPath(IdPath):
     user_id: UUID
 
 
-class SpaceGroupPath(SpacePath):
+class SpaceGroupPath(IdPath):
     group_id: UUID

@@ -9,8 +9,10 @@ from ranzen.context import ServiceContext
 from ranzen.drives.service import create_drive, get_space_drive
 from ranzen.errors import PermissionDeniedError
 from ranzen.live.events import Topic, publish_change
+from ranzen.nodes.models import Node
 from ranzen.permissions import require_space_role, require_staff
 from ranzen.permissions.memberships import list_space_user_ids
+from ranzen.sharing.models import Share
 from ranzen.signals import access_changed
 from ranzen.spaces.listing import DEFAULT_QUOTA
 from ranzen.spaces.models import Space, SpaceMember, SpaceRole, SpaceSchool
@@ -52,8 +54,7 @@ def delete_space(context: ServiceContext, actor: Actor, space_id: UUID) -> None:
     space = require_space_role(context, actor, space_id, SpaceRole.MANAGER)
     space.deleted_at = get_current_time()
     publish_space_change(context, space_id)
-    # Shares with the space as their grantee end too, and they can be in any drive.
-    access_changed.send(context, drive_id=None)
+    announce_lost_access(context, space_id)
 
 
 def restore_space(context: ServiceContext, space: Space) -> None:
@@ -66,6 +67,14 @@ def publish_space_change(context: ServiceContext, space_id: UUID) -> None:
     publish_change(context, Topic.SPACE, space_id)
     for user_id in list_space_user_ids(context, space_id):
         publish_change(context, Topic.USER, user_id)
+
+
+def announce_lost_access(context: ServiceContext, space_id: UUID) -> None:
+    """Have open sockets rechecked in the space, and in the drives that share with it."""
+    sharing_drive_ids = select(Node.drive_id).join(Share).where(Share.grantee_space_id == space_id)
+    own_drive_id = get_space_drive(context, space_id).id
+    for drive_id in {own_drive_id, *context.session.scalars(sharing_drive_ids)}:
+        access_changed.send(context, drive_id=drive_id)
 
 
 def _set_quota(context: ServiceContext, space_id: UUID, quota_bytes: int) -> None:

@@ -9,6 +9,8 @@ from werkzeug.serving import make_server
 from dev.fake_directory.app import create_directory_app
 from dev.fake_directory.directory import FakeDirectory
 
+REDIRECT_URI = "ranzen://auth/callback"
+
 
 @contextmanager
 def serve_wsgi_app(wsgi_app):
@@ -37,3 +39,13 @@ def fake_directory(directory_app):
     """An empty directory, which accepts the fixed codes."""
     directory_app.extensions["directory"] = FakeDirectory()
     return directory_app.extensions["directory"]
+
+
+def sign_in(client, code, **overrides):
+    """Sign in with a fixed code of the fake directory."""
+    body = {"code": code, "nonce": code, "codeVerifier": "any", "redirectUri": REDIRECT_URI}
+    return client.post("/auth/callback", json=body | overrides)
+
+
+def build_auth_headers(sign_in_response):
+    return {"Authorization": f"Bearer {sign_in_response.json['token']}"}

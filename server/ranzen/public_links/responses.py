@@ -1,0 +1,38 @@
+"""The bytes that a link serves: downloads, and the media of a preview."""
+
+from flask import Response
+
+from ranzen.context import ServiceContext
+from ranzen.errors import NotFoundError, PermissionDeniedError
+from ranzen.nodes.models import Node
+from ranzen.previews.responses import build_thumbnail_response
+from ranzen.public_links.archive import build_folder_response
+from ranzen.public_links.content import get_preview_type
+from ranzen.public_links.schemas import PublicPreviewType
+from ranzen.sharing.models import Share, SharePermission
+from ranzen.versions.history import require_current_version, require_download_version
+from ranzen.versions.responses import build_content_response
+
+BROWSER_IMAGE_MIMES = frozenset(
+    f"image/{subtype}" for subtype in ("avif", "bmp", "gif", "jpeg", "png", "svg+xml", "webp")
+)
+
+
+def build_link_download(context: ServiceContext, link: Share, node: Node) -> Response:
+    """Send a file, or a folder as a zip file."""
+    if link.permission is not SharePermission.DOWNLOAD:
+        raise PermissionDeniedError(f"the link has permission={link.permission}")
+    if not node.is_file:
+        return build_folder_response(context, node)
+    return build_content_response(require_download_version(context, node), node.name, node.mime)
+
+
+def build_media_response(context: ServiceContext, node: Node) -> Response:
+    """Send what the browser draws itself. A view link releases the bytes of no other file."""
+    preview_type = get_preview_type(node)
+    if preview_type in (None, PublicPreviewType.TEXT, PublicPreviewType.OFFICE):
+        raise NotFoundError(f"mime={node.mime} is not previewed from its bytes")
+    version = require_current_version(context, node)
+    if preview_type is PublicPreviewType.IMAGE and node.mime not in BROWSER_IMAGE_MIMES:
+        return build_thumbnail_response(version)
+    return build_content_response(version, node.name, node.mime, is_inline=True)
