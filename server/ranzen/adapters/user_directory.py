@@ -11,9 +11,9 @@ from authlib.common.errors import AuthlibBaseError
 from authlib.integrations.base_client import OAuthError
 from authlib.integrations.flask_client import FlaskIntegration, FlaskOAuth2App
 from pydantic import BaseModel, ConfigDict, TypeAdapter, ValidationError
-from ranzen.settings import Settings
 
 from ranzen.adapters.schulconnex import PersonRecord
+from ranzen.settings import Settings
 
 SCOPES = ("openid", "person-info")
 REQUEST_TIMEOUT_SECONDS = 10

@@ -1,3 +1,5 @@
+import { NotificationsScreen } from './screens/NotificationsScreen';
+
 export type NotificationsParamList = { Notifications: undefined };
 
-export const notificationsScreens = {};
+export const notificationsScreens = { Notifications: NotificationsScreen };

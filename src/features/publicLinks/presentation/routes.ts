@@ -1,3 +1,12 @@
-export type PublicLinksParamList = { PublicLink: { token: string } };
+import type { LinkNodeProps } from './components/LinkNodeView';
+import { PublicLinkNodeScreen, PublicLinkScreen } from './screens/PublicLinkScreen';
 
-export const publicLinksScreens = {};
+export type PublicLinksParamList = {
+  PublicLink: { token: string };
+  PublicLinkNode: LinkNodeProps;
+};
+
+export const publicLinksScreens = {
+  PublicLink: PublicLinkScreen,
+  PublicLinkNode: PublicLinkNodeScreen,
+};

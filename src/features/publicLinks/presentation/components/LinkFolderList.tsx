@@ -1,0 +1,44 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import { CardRow, EmptyState, QueryList, ScrollContent } from '@/components';
+import { FileIcon } from '@/features/files/presentation/components/FileIcon';
+import { hasErrorCode } from '@/infrastructure/api/ApiError';
+import { useFormatters } from '@/infrastructure/localization';
+
+import { useLinkChildrenQuery } from '../../data/publicLinkQueries';
+import { usePublicLinksTranslation } from '../usePublicLinksTranslation';
+import { LinkErrorState } from './LinkErrorState';
+import type { LinkNodeProps } from './LinkNodeView';
+
+export function LinkFolderList({ access, node: folder }: LinkNodeProps) {
+  const t = usePublicLinksTranslation();
+  const { formatByteCount } = useFormatters();
+  const navigation = useNavigation();
+  const query = useLinkChildrenQuery(access, folder.id);
+
+  if (hasErrorCode(query.error, 'link_unavailable')) {
+    return (
+      <ScrollContent>
+        <LinkErrorState error={query.error} onRetry={query.refetch} />
+      </ScrollContent>
+    );
+  }
+  return (
+    <QueryList
+      query={query}
+      items={query.data ?? []}
+      getKey={({ id }) => id}
+      renderItem={(node) => (
+        <CardRow
+          title={node.name}
+          isFileName
+          subtitle={node.kind === 'folder' ? t('folder') : formatByteCount(node.sizeBytes)}
+          leading={<FileIcon name={node.name} kind={node.kind} />}
+          indicator="chevron"
+          onPress={() => navigation.dispatch(StackActions.push('PublicLinkNode', { access, node }))}
+        />
+      )}
+      emptyState={<EmptyState icon="folder" message={t('emptyFolder')} />}
+    />
+  );
+}
