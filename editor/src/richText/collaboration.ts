@@ -1,5 +1,6 @@
 import { Extension, type Extensions } from '@tiptap/core';
-import { Collaboration } from '@tiptap/extension-collaboration';
+import { Collaboration, isChangeOrigin } from '@tiptap/extension-collaboration';
+import { Plugin } from '@tiptap/pm/state';
 import { yCursorPlugin, ySyncPlugin, ySyncPluginKey, type CursorUser } from '@tiptap/y-tiptap';
 import type { Awareness } from 'y-protocols/awareness';
 import * as Y from 'yjs';
@@ -59,6 +60,19 @@ function createSyncExtension(fragment: Y.XmlFragment, undoManager: Y.UndoManager
   });
 }
 
+/** Keeps a format that was chosen for the next character when a co-editor's edit arrives first. */
+const StoredMarkRetention = Extension.create({
+  name: 'storedMarkRetention',
+  addProseMirrorPlugins: () => [
+    new Plugin({
+      appendTransaction: (transactions, { storedMarks }, state) =>
+        storedMarks && !state.storedMarks && transactions.some(isChangeOrigin)
+          ? state.tr.setStoredMarks(storedMarks)
+          : null,
+    }),
+  ],
+});
+
 /** Binds an editor to `fragment`, and shows the carets and selections of co-editors. */
 export function createCollaborationExtensions(options: CollaborationOptions): Extensions {
   const { fragment, awareness, undoManager } = options;
@@ -67,5 +81,6 @@ export function createCollaborationExtensions(options: CollaborationOptions): Ex
       ? createSyncExtension(fragment, undoManager)
       : Collaboration.configure({ fragment }),
     createCaretExtension(awareness),
+    StoredMarkRetention,
   ];
 }

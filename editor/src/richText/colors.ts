@@ -49,6 +49,11 @@ export function isNearlyBlack(color: string): boolean {
   return maximum < DARK_CHANNEL && maximum - Math.min(...channels) < NEUTRAL_CHANNEL_SPREAD;
 }
 
+export function isDark(color: string): boolean {
+  const [red, green, blue] = getChannels(color);
+  return 0.299 * red + 0.587 * green + 0.114 * blue < DARK_CHANNEL;
+}
+
 export function isNearlyWhite(color: string): boolean {
   return Math.min(...getChannels(color)) > LIGHT_CHANNEL;
 }

@@ -1,6 +1,6 @@
 import { createValueMark } from './marks';
 
-const SAFE_URL = /^(https?:\/\/|mailto:|tel:)\S/i;
+const SAFE_URL = /^(https?:\/\/|mailto:)\S/i;
 
 /** Imported files can link to any scheme. Only these are rendered as an address or opened. */
 export function isSafeUrl(value: unknown): value is string {

@@ -105,7 +105,6 @@ def read_paragraph_format(properties: Element | None) -> Format:
         "listId": get_value(find_child(children.get("numPr"), "numId")),
         "listLevel": list_level and min(max(list_level, 0), MAX_LIST_LEVEL),
         "hasContextualSpacing": get_toggle(children.get("contextualSpacing")),
-        "hasPageBreakBefore": get_toggle(children.get("pageBreakBefore")),
         "isRightToLeft": get_toggle(children.get("bidi")),
         "shading": read_shading(children.get("shd")),
         "tabStops": _read_tab_stops(children["tabs"]) if "tabs" in children else None,

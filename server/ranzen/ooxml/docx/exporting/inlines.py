@@ -19,7 +19,7 @@ ELEMENTS_BY_CHARACTER = {value: name for name, value in CHARACTERS_BY_ELEMENT.it
     "\n": "br"
 }
 SPECIAL_CHARACTER = re.compile(f"([{''.join(ELEMENTS_BY_CHARACTER)}])")
-ALLOWED_NEW_LINK = re.compile(r"(https?://|mailto:|tel:|#)\S", re.IGNORECASE)
+ALLOWED_NEW_LINK = re.compile(r"(https?://|mailto:|#)\S", re.IGNORECASE)
 XML_SPACE = "{http://www.w3.org/XML/1998/namespace}space"
 
 

@@ -1,0 +1,27 @@
+import { uniq } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import { Dialog } from '@/components/Dialog';
+
+import type { DeletionRequest } from '../editing/lockedContentGuard';
+import { getLockedLabel, texts } from '../texts';
+
+export function DeletionDialog(props: {
+  request: DeletionRequest;
+  onClose: () => void;
+}): ReactNode {
+  const { request, onClose } = props;
+  return (
+    <Dialog
+      isDestructive
+      title={texts.locked.confirmTitle}
+      message={texts.locked.confirmMessage(uniq(request.kinds.map(getLockedLabel)).join(', '))}
+      confirmLabel={texts.delete}
+      onCancel={onClose}
+      onConfirm={() => {
+        request.confirm();
+        onClose();
+      }}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { useEditor, type Editor } from '@tiptap/react';
+import { useEffect, useState } from 'react';
+
+import { showSnackbar } from '@/components/Snackbar';
+import { useEditorSession, useIsEditable } from '@/session/sessionContext';
+
+import type { DeletionRequest } from '../editing/lockedContentGuard';
+import { createTextExtensions } from '../extensions';
+import { readDefinitions } from '../model/definitions';
+import { DocumentRenderer } from '../rendering/DocumentRenderer';
+import { texts } from '../texts';
+
+const EDITOR_PROPS = {
+  attributes: { role: 'textbox', 'aria-multiline': 'true', 'aria-label': texts.document },
+  scrollMargin: 32,
+};
+
+export interface TextEditorProps {
+  editor: Editor;
+  renderer: DocumentRenderer;
+}
+
+/** `onDeletionRequest` must not change between renders. */
+export function useTextEditor(
+  onDeletionRequest: (request: DeletionRequest) => void,
+): TextEditorProps {
+  const { document, awareness, getResourceUrl } = useEditorSession();
+  const isEditable = useIsEditable();
+  const [renderer] = useState(
+    () => new DocumentRenderer(readDefinitions(document), getResourceUrl),
+  );
+  const [extensions] = useState(() =>
+    createTextExtensions({
+      awareness,
+      renderer,
+      onDeletionRequest,
+      onPastedContentOmitted: () => showSnackbar(texts.image.notPasted),
+    }),
+  );
+  const editor = useEditor({ extensions, editable: isEditable, editorProps: EDITOR_PROPS });
+  useEffect(() => editor.setEditable(isEditable, false), [editor, isEditable]);
+  return { editor, renderer };
+}

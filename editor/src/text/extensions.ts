@@ -1,0 +1,68 @@
+import { Extension, type Extensions } from '@tiptap/core';
+import { Document } from '@tiptap/extension-document';
+import { Gapcursor, Placeholder, Selection } from '@tiptap/extensions';
+import type { Awareness } from 'y-protocols/awareness';
+
+import { createCollaborationExtensions } from '@/richText/collaboration';
+import { createRichTextExtensions } from '@/richText/extensions';
+import { createValueMark } from '@/richText/marks';
+
+import { createClipboard } from './editing/clipboard';
+import { insertPageBreak } from './editing/insertion';
+import { AutomaticLinks } from './editing/links';
+import { createLockedContentGuard, type DeletionRequest } from './editing/lockedContentGuard';
+import { createParagraphEditing, getListAttributes } from './editing/paragraphs';
+import { Search } from './editing/search';
+import { TableEditing } from './editing/tables';
+import { getInheritedFormat } from './model/blockFormat';
+import type { DocumentRenderer } from './rendering/DocumentRenderer';
+import { atoms } from './schema/atoms';
+import { createParagraph } from './schema/paragraph';
+import { createTableNodes } from './schema/tables';
+import { texts } from './texts';
+
+interface TextExtensionOptions {
+  awareness: Awareness;
+  renderer: DocumentRenderer;
+  onDeletionRequest: (request: DeletionRequest) => void;
+  onPastedContentOmitted: () => void;
+}
+
+const TrackedInsertion = createValueMark('trackedInsertion').extend({
+  inclusive: false,
+  keepOnSplit: false,
+});
+
+export function createTextExtensions(options: TextExtensionOptions): Extensions {
+  const { awareness, renderer } = options;
+  const { definitions } = renderer;
+  // Of two extensions with the same shortcut, the later one is asked first.
+  return [
+    Document,
+    createParagraph(definitions),
+    createParagraphEditing(definitions),
+    ...createTableNodes(definitions),
+    ...createRichTextExtensions({
+      getInheritedFormat: (paragraph, parent) => getInheritedFormat(definitions, paragraph, parent),
+      getListAttributes: (listType, tr) => getListAttributes(definitions, listType, tr),
+    }),
+    ...atoms,
+    TrackedInsertion,
+    ...createCollaborationExtensions({ fragment: awareness.doc.getXmlFragment('body'), awareness }),
+    Gapcursor,
+    Placeholder.configure({ placeholder: texts.placeholder }),
+    Selection,
+    Search,
+    TableEditing,
+    AutomaticLinks,
+    createClipboard(definitions.sourceId, options.onPastedContentOmitted),
+    createLockedContentGuard(options.onDeletionRequest),
+    Extension.create({
+      name: 'textDocument',
+      addKeyboardShortcuts: () => ({
+        'Mod-Enter': ({ editor }) => editor.commands.command(insertPageBreak),
+      }),
+      addProseMirrorPlugins: () => [renderer.createPlugin()],
+    }),
+  ];
+}
