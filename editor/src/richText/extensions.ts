@@ -1,3 +1,9 @@
+// Carlito has the metrics of Calibri. A browser loads only the files that a document needs.
+import '@fontsource/carlito/400.css';
+import '@fontsource/carlito/400-italic.css';
+import '@fontsource/carlito/700.css';
+import '@fontsource/carlito/700-italic.css';
+
 import type { Extensions } from '@tiptap/core';
 import { HardBreak } from '@tiptap/extension-hard-break';
 import { Text } from '@tiptap/extension-text';

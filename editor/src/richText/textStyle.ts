@@ -13,7 +13,7 @@ export function getFontStack(fontFamily: string): string {
   const name = `"${fontFamily.replace(/[^\p{L}\p{N} _-]/gu, '')}"`;
   if (MONOSPACE_FONT.test(fontFamily)) return `${name}, "Courier New", monospace`;
   if (SERIF_FONT.test(fontFamily)) return `${name}, "Times New Roman", serif`;
-  if (/calibri/i.test(fontFamily)) return `${name}, Carlito, sans-serif`;
+  if (/calibri|aptos/i.test(fontFamily)) return `${name}, Carlito, Arial, sans-serif`;
   if (/comic/i.test(fontFamily)) return `${name}, "Chalkboard SE", casual, sans-serif`;
   return `${name}, Arial, sans-serif`;
 }

@@ -1,6 +1,3 @@
-import '@fontsource/carlito/latin-400.css';
-import '@fontsource/carlito/latin-700.css';
-
 import { mountEditor } from '@/session/mountEditor';
 
 import { TextEditor } from './components/TextEditor';

@@ -1,7 +1,7 @@
 /** Formats as CSS. document.css reads the custom properties, which inherit like Word's defaults. */
 import { pick } from 'es-toolkit';
 
-import { getFillCssColor, getTextCssColor, isDark, isHexColor } from '@/richText/colors';
+import { getFillCssColor, isDark, isHexColor } from '@/richText/colors';
 import { isListItem, type Format } from '@/richText/format';
 import { parseTextAlignment } from '@/richText/paragraph';
 import { formatPoints, getTextDeclarations, type Declarations } from '@/richText/textStyle';
