@@ -100,8 +100,9 @@ def build_commands(settings: DevSettings) -> list[list[str]]:
     schedule_path = settings.dev_data_directory / f"beat-schedule-{PORT}"
     commands = [
         build_api_command("dev", f"{DEV_HOST}:{PORT}", worker_count=1),
-        build_celery_command("dev", "worker", "--concurrency", "2"),
-        build_celery_command("dev", "beat", "--schedule", str(schedule_path)),
+        build_celery_command(
+            "dev", "worker", "--concurrency", "2", "--beat", "--schedule", str(schedule_path)
+        ),
     ]
     if settings.directory_issuer == FAKE_DIRECTORY_URL:
         commands.append([sys.executable, "-m", "dev.fake_directory"])

@@ -4,12 +4,13 @@ import os
 import signal
 import subprocess
 import sys
+import time
 from collections.abc import Iterable
 from contextlib import suppress
 
 from ranzen.settings import SERVER_DIRECTORY
 
-STOP_TIMEOUT_SECONDS = 5
+STOP_TIMEOUT_SECONDS = 3
 
 
 def build_api_command(entry_package: str, address: str, worker_count: int) -> list[str]:
@@ -38,9 +39,10 @@ def stop_process_groups(processes: Iterable[subprocess.Popen[bytes]]) -> None:
     processes = list(processes)
     for process in processes:
         process.terminate()
+    deadline = time.monotonic() + STOP_TIMEOUT_SECONDS
     for process in processes:
         with suppress(subprocess.TimeoutExpired):
-            process.wait(STOP_TIMEOUT_SECONDS)
+            process.wait(deadline - time.monotonic())
         kill_process_group(process)
 
 

@@ -3,4 +3,4 @@
 from dev.app import create_dev_app
 from ranzen.celery_worker import create_worker
 
-celery = create_worker(create_dev_app())
+celery = create_worker(create_dev_app(), __name__)

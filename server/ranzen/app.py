@@ -53,7 +53,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Application:
 
 
 def _create_socketio(app: Application, adapters: Adapters) -> SocketIO:
-    return SocketIO(
+    return SocketIO(  # type: ignore[call-arg]
         app,
         client_manager=adapters.socket_manager,
         async_mode="gevent",

@@ -3,7 +3,7 @@
 from typing import Any
 
 import structlog
-from celery import Celery
+from celery import Celery, shared_task
 from flask import Flask
 
 from ranzen.adapters.job_queue import create_celery
@@ -13,10 +13,12 @@ from ranzen.web.context import get_runtime, open_context
 HARD_TIME_LIMIT_MARGIN_SECONDS = 15
 
 
-def create_worker(app: Flask) -> Celery:
+def create_worker(app: Flask, entry_module: str) -> Celery:
+    """Each pool process is a new interpreter that imports `entry_module` to get its tasks."""
     celery = create_celery(get_runtime(app).settings)
+    celery.conf.imports = [entry_module]
     for job in JOBS.values():
-        _register_task(celery, app, job)
+        _register_task(app, job)
     celery.conf.beat_schedule = {
         job.name: {
             "task": job.name,
@@ -39,12 +41,11 @@ def run_job(app: Flask, job: Job[...], /, *args: Any, **kwargs: Any) -> None:
         job.run(context, *args, **kwargs)
 
 
-def _register_task(celery: Celery, app: Flask, job: Job[...]) -> None:
+def _register_task(app: Flask, job: Job[...]) -> None:
     time_limit_seconds = int(job.time_limit.total_seconds())
 
-    @celery.task(
+    @shared_task(
         name=job.name,
-        shared=False,
         soft_time_limit=time_limit_seconds,
         time_limit=time_limit_seconds + HARD_TIME_LIMIT_MARGIN_SECONDS,
     )

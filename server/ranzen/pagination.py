@@ -3,10 +3,11 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from functools import cache
+from types import GenericAlias
 from typing import Any, Generic, TypeVar
 
 import sqlalchemy as sa
-from pydantic import Field, TypeAdapter
+from pydantic import ConfigDict, Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy.orm import Session
 
@@ -27,6 +28,9 @@ class PageQuery(RequestModel):
 
 
 class Page(ApiModel, Generic[ItemT]):
+    # Looking for the source of each `Page[...]` would add seconds to every process start.
+    model_config = ConfigDict(use_attribute_docstrings=False)
+
     items: list[ItemT]
     next_cursor: str | None = None
 
@@ -44,7 +48,9 @@ def fetch_page(
     `sort_keys` must be non-null and unique together, so end them with the primary key. Their
     values are appended to each row: read a row by name or index instead of unpacking it.
     """
-    columns = [key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)]
+    columns: list[sa.Label[Any]] = [
+        key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)
+    ]
     if query.cursor:
         values = decode_cursor(query.cursor, *(column.type.python_type for column in columns))
         position = sa.tuple_(*sort_keys)
@@ -73,4 +79,5 @@ def decode_cursor(cursor: str, *value_types: type) -> tuple[Any, ...]:
 
 @cache
 def _get_tuple_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
-    return TypeAdapter(tuple.__class_getitem__(value_types))
+    tuple_type: Any = GenericAlias(tuple, value_types)
+    return TypeAdapter(tuple_type)

@@ -3,4 +3,4 @@
 from ranzen.celery_worker import create_worker
 from ranzen.production import create_production_app
 
-celery = create_worker(create_production_app())
+celery = create_worker(create_production_app(), __name__)

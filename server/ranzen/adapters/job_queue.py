@@ -52,7 +52,7 @@ class CeleryJobQueue:
 
 
 def create_celery(settings: Settings) -> Celery:
-    celery = Celery("ranzen")
+    celery = Celery("ranzen", set_as_current=False)
     celery.conf.update(
         broker_url=settings.redis_url,
         broker_transport_options={
@@ -70,6 +70,8 @@ def create_celery(settings: Settings) -> Celery:
         worker_prefetch_multiplier=1,
         # Forked children would share the parent's S3 connections and read each other's responses.
         worker_pool_start_method="spawn",
+        # A spawned child imports the whole application before it reports for work.
+        worker_proc_alive_timeout=120,
         worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
     )

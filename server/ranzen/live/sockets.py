@@ -4,8 +4,9 @@ from dataclasses import dataclass, field
 from uuid import UUID
 
 from flask import request
-from flask_socketio import ConnectionRefusedError, SocketIO, disconnect, join_room, leave_room
+from flask_socketio import SocketIO, disconnect, join_room, leave_room
 from pydantic import ValidationError
+from socketio.exceptions import ConnectionRefusedError
 
 from ranzen.accounts.actor import Actor
 from ranzen.auth.sessions import authenticate_session, authenticate_token

@@ -1,7 +1,5 @@
 """New folders and new office documents."""
 
-from importlib import import_module
-
 from ranzen.accounts.actor import Actor
 from ranzen.context import ServiceContext
 from ranzen.errors import ValidationFailedError
@@ -11,6 +9,7 @@ from ranzen.nodes.file_types import DOCUMENT_EXTENSIONS
 from ranzen.nodes.models import DocumentType, Node
 from ranzen.nodes.names import OnConflict, append_to_name
 from ranzen.nodes.tree import insert_node, require_name
+from ranzen.ooxml.formats import OFFICE_FORMATS
 from ranzen.permissions import Capability
 from ranzen.scanning.firewall import enforce_firewall
 from ranzen.versions.models import VersionSource
@@ -33,8 +32,7 @@ def create_node(context: ServiceContext, actor: Actor, creation: schemas.NodeCre
     if creation.on_conflict is OnConflict.FAIL:
         require_name(node, name)
     if document_type:
-        office_format = import_module(f"ranzen.ooxml{DOCUMENT_EXTENSIONS[document_type]}")
-        content = office_format.create_package(actor.language.value)
+        content = OFFICE_FORMATS[document_type.value].create_package(actor.language.value)
         store_version(context, node, content, actor.user_id, VersionSource.NEW_DOCUMENT)
     return node
 

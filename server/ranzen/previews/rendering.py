@@ -24,7 +24,7 @@ class PasswordRequiredError(Exception):
 def render_thumbnail(file_path: Path, is_pdf: bool) -> bytes:
     """Return a WebP image without the original's metadata, such as a photo's location."""
     try:
-        image = _render_first_page(file_path) if is_pdf else _load_image(file_path)
+        image = _render_first_page(file_path) if is_pdf else load_image(file_path, THUMBNAIL_SIZE)
         output = BytesIO()
         image.convert("RGBA").save(output, "WEBP", quality=THUMBNAIL_QUALITY)
     except pypdfium2.PdfiumError as error:
@@ -36,10 +36,10 @@ def render_thumbnail(file_path: Path, is_pdf: bool) -> bytes:
     return output.getvalue()
 
 
-def _load_image(file_path: Path) -> Image.Image:
+def load_image(file_path: Path, max_size: int) -> Image.Image:
     pillow_heif.register_heif_opener()
     with Image.open(file_path, formats=IMAGE_FORMATS) as image:
-        image.thumbnail((THUMBNAIL_SIZE, THUMBNAIL_SIZE))
+        image.thumbnail((max_size, max_size))
         return ImageOps.exif_transpose(image)
 
 

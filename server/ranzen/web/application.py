@@ -49,6 +49,6 @@ class Application(OpenAPI):
                 return Response(status=HTTPStatus.NO_CONTENT)
             case BaseModel():
                 return Response(rv.model_dump_json(), mimetype="application/json")
-            case (BaseModel() as model, *status_and_headers):
-                return super().make_response((self.make_response(model), *status_and_headers))
+            case (BaseModel() as model, int(status)):
+                return super().make_response((self.make_response(model), status))
         return super().make_response(rv)
