@@ -1,5 +1,6 @@
 /* global jest, beforeEach */
 import { configure } from '@testing-library/react-native';
+import { setMaxListeners } from 'node:events';
 
 import { useAppearanceStore } from '@/infrastructure/theme/appearanceStore';
 
@@ -15,6 +16,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+
+// Node warns of a leak above ten listeners, and every background task listens to a session's signal.
+setMaxListeners(50);
 
 // On the fake clock. It covers the first retries and polls.
 configure({ asyncUtilTimeout: 5000 });
