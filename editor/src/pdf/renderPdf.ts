@@ -62,7 +62,8 @@ function renderNearbyPages(pageViews: PageView[], getPixelWidth: () => number): 
     if (isIntersecting) {
       nearbyViews.add(pageView);
       void pageView.render(getPixelWidth());
-    } else if (nearbyViews.delete(pageView)) {
+    } else {
+      nearbyViews.delete(pageView);
       pageView.release();
     }
   });

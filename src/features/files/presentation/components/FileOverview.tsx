@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, Chip, ScrollContent, Text, useSnackbar } from '@/components';
@@ -64,21 +65,36 @@ export function FileOverview({
   );
 }
 
+/** At most two buttons; the header's menu has every action. */
 function MainActions({ node }: { node: Node }) {
   const t = useFilesTranslation();
   const openSheet = useOpenNodeSheet();
   const isOnline = useIsOnline();
+  const navigation = useNavigation();
   const { openNode } = useOpenIn();
+  const isEditable = node.kind === 'officeDoc' && !node.isEncrypted;
   const { canShare, canEdit } = node.capabilities;
   return (
     <>
       <View style={styles.actions}>
-        <Button
-          icon="open-in-new"
-          label={t('actions.openIn')}
-          onPress={() => openNode(node)}
-          style={styles.action}
-        />
+        {isEditable && (
+          <Button
+            icon={canEdit ? 'edit' : 'visibility'}
+            label={t(canEdit ? 'actions.edit' : 'actions.view')}
+            isDisabled={!isOnline}
+            onPress={() => navigation.navigate('Editor', { nodeId: node.id })}
+            style={styles.action}
+          />
+        )}
+        {!(isEditable && canShare) && (
+          <Button
+            variant={isEditable ? 'secondary' : 'primary'}
+            icon="open-in-new"
+            label={t('actions.openIn')}
+            onPress={() => openNode(node)}
+            style={styles.action}
+          />
+        )}
         {canShare && (
           <Button
             variant="secondary"
@@ -90,7 +106,7 @@ function MainActions({ node }: { node: Node }) {
           />
         )}
       </View>
-      {canEdit && !isOnline && (
+      {(canEdit || isEditable) && !isOnline && (
         <Text variant="secondary" align="center">
           {t('detail.offline')}
         </Text>

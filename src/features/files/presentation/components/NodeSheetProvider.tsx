@@ -1,5 +1,7 @@
 import { useState, type PropsWithChildren } from 'react';
 
+import { ShareSheet } from '@/features/sharing/presentation/components/ShareSheet';
+
 import { OpenNodeSheetContext, type NodeSheet } from '../nodeSheets';
 import { useFilesTranslation } from '../useFilesTranslation';
 import { useNodeCommands } from '../useNodeCommands';
@@ -32,6 +34,8 @@ function ActiveSheet({ sheet, onClose }: { sheet: NodeSheet; onClose: () => void
       return <RenameSheet node={sheet.node} onClose={onClose} />;
     case 'tags':
       return <TagsSheet node={sheet.node} onClose={onClose} />;
+    case 'share':
+      return <ShareSheet node={sheet.node} onClose={onClose} />;
     case 'move':
     case 'copy': {
       const transferNodes = sheet.type === 'move' ? moveNodes : copyNodes;

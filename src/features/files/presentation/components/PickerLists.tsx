@@ -1,4 +1,15 @@
-import { EmptyState, GroupedCard, IconTile, NextPageFooter, QueryContent, Row } from '@/components';
+import {
+  EmptyState,
+  GroupedCard,
+  IconTile,
+  NextPageFooter,
+  QueryContent,
+  Row,
+  SectionLabel,
+} from '@/components';
+import { useSharedNodeListQuery } from '@/features/sharing/data/shareQueries';
+import { useSpacesQuery } from '@/features/spaces/data/spaceQueries';
+import { SpaceIcon } from '@/features/spaces/presentation/components/SpaceIcon';
 import type { Node } from '@/infrastructure/api/generated/schema';
 import { useCurrentUser } from '@/infrastructure/api/session';
 
@@ -17,15 +28,36 @@ interface PickerListProps {
 export function PickerLocations(props: PickerListProps) {
   const t = useFilesTranslation();
   const { rootNodeId } = useCurrentUser();
+  const spaces = useSpacesQuery().data ?? [];
+  const sharedQuery = useSharedNodeListQuery('received');
+  const sharedNodes = sharedQuery.data?.map(({ node }) => node) ?? [];
   return (
-    <GroupedCard>
-      <Row
-        title={t('myFiles')}
-        leading={<IconTile icon="person" size={TILE_SIZE} />}
-        indicator="chevron"
-        onPress={() => props.onOpenFolder(rootNodeId)}
-      />
-    </GroupedCard>
+    <>
+      <GroupedCard>
+        <Row
+          title={t('myFiles')}
+          leading={<IconTile icon="person" size={TILE_SIZE} />}
+          indicator="chevron"
+          onPress={() => props.onOpenFolder(rootNodeId)}
+        />
+        {spaces.map((space) => (
+          <Row
+            key={space.id}
+            title={space.name}
+            leading={<SpaceIcon type={space.type} size={TILE_SIZE} />}
+            indicator="chevron"
+            onPress={() => props.onOpenFolder(space.rootNodeId)}
+          />
+        ))}
+      </GroupedCard>
+      {sharedNodes.some(props.isListed) && (
+        <>
+          <SectionLabel>{t('sharedWithMe')}</SectionLabel>
+          <PickerRows nodes={sharedNodes} {...props} />
+        </>
+      )}
+      {sharedQuery.hasNextPage && <NextPageFooter query={sharedQuery} />}
+    </>
   );
 }
 

@@ -54,6 +54,8 @@ export const de = {
   },
   actions: {
     menu: 'Aktionen für %{name}',
+    edit: 'Bearbeiten',
+    view: 'Ansehen',
     share: 'Teilen',
     openIn: 'Öffnen in …',
     rename: 'Umbenennen',

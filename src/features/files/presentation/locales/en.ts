@@ -60,6 +60,8 @@ export const en: typeof de = {
   },
   actions: {
     menu: 'Actions for %{name}',
+    edit: 'Edit',
+    view: 'View',
     share: 'Share',
     openIn: 'Open in…',
     rename: 'Rename',

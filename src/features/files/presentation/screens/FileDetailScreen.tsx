@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 
 import { Header, QueryFallbackScreen, Screen, UnderlinedTabs } from '@/components';
+import { CommentThread } from '@/features/comments/presentation/components/CommentThread';
 import { useIsUnsentNode } from '@/features/sync/data/queueHooks';
 import { VersionList } from '@/features/versions/presentation/components/VersionList';
 
@@ -50,6 +51,7 @@ export function FileDetailScreen({ route }: StaticScreenProps<FileDetailParams>)
         }
       />
       {activeTab === 'overview' && <FileOverview node={node} onRefresh={query.refetch} />}
+      {activeTab === 'comments' && <CommentThread node={node} />}
       {activeTab === 'versions' && <VersionList node={node} />}
     </Screen>
   );

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 
 import { Header, Screen, SegmentedControl } from '@/components';
+import { NotificationButton } from '@/features/notifications/presentation/components/NotificationButton';
+import { OfflineNodeList } from '@/features/offline/presentation/components/OfflineNodeList';
+import { SharedNodeList } from '@/features/sharing/presentation/components/SharedNodeList';
 import { SyncBanner } from '@/features/sync/presentation/components/SyncBanner';
 import { queryKeys } from '@/infrastructure/api/queryKeys';
 import { useCurrentUser, useSession } from '@/infrastructure/api/session';
@@ -17,7 +20,16 @@ export function FilesScreen() {
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('mine');
   return (
     <Screen>
-      <Header isRoot title={t('title')} actions={<>{segment === 'mine' && <SortButton />}</>}>
+      <Header
+        isRoot
+        title={t('title')}
+        actions={
+          <>
+            {segment === 'mine' && <SortButton />}
+            <NotificationButton />
+          </>
+        }
+      >
         <SegmentedControl
           options={SEGMENTS.map((value) => ({ value, label: t(`segments.${value}`) }))}
           value={segment}
@@ -26,6 +38,8 @@ export function FilesScreen() {
       </Header>
       <SyncBanner />
       {segment === 'mine' && <MyFiles />}
+      {segment === 'shared' && <SharedNodeList />}
+      {segment === 'offline' && <OfflineNodeList />}
     </Screen>
   );
 }
