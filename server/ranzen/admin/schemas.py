@@ -1,13 +1,15 @@
 import re
 import unicodedata
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, computed_field
 
 from ranzen.accounts.models import Role
+from ranzen.accounts.school_time import get_day_ending_at
+from ranzen.nodes.models import NodeKind
 from ranzen.pagination import PageQuery
 from ranzen.scanning.models import ScanResult
 from ranzen.schemas import ApiModel, RequestModel
@@ -39,10 +41,6 @@ BlockedExtensions = Annotated[
     Field(max_length=MAX_BLOCKED_EXTENSION_COUNT),
     AfterValidator(lambda extensions: sorted(set(extensions))),
 ]
-
-
-class IdPath(RequestModel):
-    id: UUID
 
 
 class School(ApiModel):
@@ -88,10 +86,17 @@ class NameQuery(PageQuery):
     q: SearchText = ""
 
 
+class UserState(StrEnum):
+    ACTIVE = "active"
+    # The directory no longer lists the user, and the deactivation awaits confirmation.
+    PENDING = "pending"
+    INACTIVE = "inactive"
+
+
 class SchoolUserQuery(NameQuery):
     role: Role | None = None
     group_id: UUID | None = None
-    active: bool | None = None
+    state: UserState | None = None
 
 
 class SchoolUser(ApiModel):
@@ -99,8 +104,7 @@ class SchoolUser(ApiModel):
     display_name: str
     role: Role
     class_names: list[str]
-    active: bool
-    is_deactivation_pending: bool
+    state: UserState
     quota_bytes: int
     used_bytes: int
 
@@ -124,12 +128,16 @@ class SchoolSpace(ApiModel):
 class SchoolLink(ApiModel):
     id: UUID
     node_name: str
-    is_folder: bool
+    node_kind: NodeKind
     creator_name: str
     permission: SharePermission
     has_password: bool
     expires_at: datetime
     created_at: datetime
+
+    @computed_field
+    def expiry_date(self) -> date:
+        return get_day_ending_at(self.expires_at)
 
 
 class ScanEventQuery(NameQuery):
@@ -199,10 +207,10 @@ class CategoryUsage(ApiModel):
 
 
 class DriveUsage(ApiModel):
-    user_id: UUID | None
-    space_id: UUID | None
+    owner_id: UUID
+    """The id of the user or the space."""
+    is_space: bool
     name: str
-    category: StorageCategory
     quota_bytes: int
     used_bytes: int
 

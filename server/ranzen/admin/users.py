@@ -1,13 +1,14 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import case, func, select
 
 from ranzen.accounts.actor import Actor
 from ranzen.accounts.models import Group, GroupKind, GroupMembership, SchoolMembership, User
 from ranzen.admin import schemas
+from ranzen.admin.errors import UserActiveError
 from ranzen.admin.lists import build_name_filter, load_page
-from ranzen.admin.schemas import AuditAction, AuditDetails
+from ranzen.admin.schemas import AuditAction, AuditDetails, UserState
 from ranzen.admin.scope import AdminScope, require_admin_scope
 from ranzen.auth.sessions import revoke_user_sessions
 from ranzen.context import ServiceContext
@@ -18,6 +19,13 @@ from ranzen.errors import NotFoundError
 from ranzen.nodes.models import NATURAL_COLLATION
 from ranzen.pagination import Page, PageQuery
 from ranzen.permissions import require_school_admin
+from ranzen.trash.purging import empty_drive
+
+USER_STATE = case(
+    (~User.active, UserState.INACTIVE.value),
+    (User.is_deactivation_pending, UserState.PENDING.value),
+    else_=UserState.ACTIVE.value,
+)
 
 
 def list_users(
@@ -34,8 +42,7 @@ def list_users(
         select(
             User.id,
             User.display_name,
-            User.active,
-            User.is_deactivation_pending,
+            USER_STATE.label("state"),
             SchoolMembership.role,
             Drive.quota_bytes,
             Drive.used_bytes,
@@ -50,8 +57,8 @@ def list_users(
         statement = statement.where(SchoolMembership.role == query.role)
     if query.group_id is not None:
         statement = statement.where(groups.where(Group.id == query.group_id).exists())
-    if query.active is not None:
-        statement = statement.where(User.active == query.active)
+    if query.state is not None:
+        statement = statement.where(query.state.value == USER_STATE)
     sort_keys = (User.display_name.collate(NATURAL_COLLATION), User.id)
     return load_page(context, schemas.SchoolUser, statement, query, sort_keys)
 
@@ -84,6 +91,15 @@ def sign_out_user(context: ServiceContext, actor: Actor, user_id: UUID) -> None:
     [(user, _, scope)] = _lock_accounts(context, actor, [user_id])
     revoke_user_sessions(context, [user_id])
     scope.record_action(AuditAction.USER_SIGNED_OUT, AuditDetails(name=user.display_name))
+
+
+def delete_user_storage(context: ServiceContext, actor: Actor, user_id: UUID) -> None:
+    [(user, drive, scope)] = _lock_accounts(context, actor, [user_id])
+    if user.active:
+        raise UserActiveError(f"user_id={user_id} is active")
+    details = AuditDetails(name=user.display_name, size_bytes=drive.used_bytes)
+    empty_drive(context, drive)
+    scope.record_action(AuditAction.USER_STORAGE_DELETED, details)
 
 
 def _lock_accounts(

@@ -1,24 +1,21 @@
 """Reads the text of a file. The index job runs this in a subprocess with time and memory limits."""
 
-import codecs
 import re
 import unicodedata
 import zipfile
 from collections.abc import Callable, Iterator
-from itertools import takewhile
 from pathlib import Path
 
-import charset_normalizer
 import pypdfium2
 from lxml import etree
 from python_calamine import CalamineWorkbook, SheetTypeEnum
 
 from ranzen.ooxml.package import parse_xml
+from ranzen.text_decoding import read_text_prefix
 
 MAX_TEXT_LENGTH = 2_000_000
 # No supported encoding needs more than four bytes for a character.
 MAX_PLAIN_TEXT_BYTES = 4 * MAX_TEXT_LENGTH
-UTF8_CONTINUATION_BYTES = range(0x80, 0xC0)
 
 # Soft hyphens, zero-width characters, and PDFium's marks for a hyphen at the end of a line.
 INVISIBLE_CHARACTERS = re.compile("[\x02\xad\u200b\u2060\ufeff\ufffe]")
@@ -72,15 +69,7 @@ def _clean_text(text: str) -> str:
 
 def _read_plain_text(file_path: Path) -> Iterator[str]:
     with file_path.open("rb") as file:
-        content = file.read(MAX_PLAIN_TEXT_BYTES)
-        # Complete the last character, since a truncated one makes valid UTF-8 undecodable.
-        if not content.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)):
-            content += bytes(takewhile(lambda byte: byte in UTF8_CONTINUATION_BYTES, file.read(3)))
-    best_match = charset_normalizer.from_bytes(
-        content, cp_isolation=["utf_8", "utf_16", "cp1252"], threshold=10, steps=1, chunk_size=1
-    ).best()
-    if best_match is not None:
-        yield str(best_match)
+        yield read_text_prefix(file, MAX_PLAIN_TEXT_BYTES)
 
 
 def _read_pdf(file_path: Path) -> Iterator[str]:

@@ -8,6 +8,7 @@ from ranzen.search.folding import build_spelling_pattern
 
 LEADING_CONTEXT_LENGTH = 30
 TRAILING_CONTEXT_LENGTH = 110
+NEVER_MATCHING_PATTERN = "(?!)"
 
 
 @dataclass(frozen=True)
@@ -21,7 +22,7 @@ class TextRange:
 def compile_highlight_pattern(folded_texts: Iterable[str]) -> re.Pattern[str]:
     """Match each of `folded_texts` in any spelling, up to the end of the word."""
     longest_first = sorted(set(folded_texts), key=len, reverse=True)
-    alternatives = "|".join(build_spelling_pattern(text) for text in longest_first)
+    alternatives = "|".join(map(build_spelling_pattern, longest_first)) or NEVER_MATCHING_PATTERN
     return re.compile(rf"(?:{alternatives})(?:(?<=[^\W\d_])[^\W\d_]*)?")
 
 

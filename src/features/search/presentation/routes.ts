@@ -1,3 +1,5 @@
+import { SearchScreen } from './screens/SearchScreen';
+
 export type SearchParamList = { Search: undefined };
 
-export const searchScreens = { Search: () => null };
+export const searchScreens = { Search: SearchScreen };

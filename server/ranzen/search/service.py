@@ -1,0 +1,100 @@
+"""Runs a search. Rights are a condition of the query, so they apply before the limit."""
+
+import re
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import and_, or_, select
+
+from ranzen.accounts.actor import Actor
+from ranzen.context import ServiceContext
+from ranzen.database import build_id_filter
+from ranzen.errors import ValidationFailedError
+from ranzen.nodes import schemas as node_schemas
+from ranzen.nodes.describing import describe_nodes
+from ranzen.nodes.models import Node
+from ranzen.pagination import AnyRow, Page
+from ranzen.search.filters import build_query_filters, build_searchable_filter
+from ranzen.search.locations import load_locations
+from ranzen.search.matching import TermMatcher, build_term_matcher
+from ranzen.search.models import SearchChunk
+from ranzen.search.ranking import fetch_matches
+from ranzen.search.schemas import SearchLocation, SearchQuery, SearchResult, Snippet
+from ranzen.search.snippets import compile_highlight_pattern, cut_snippet, find_highlights
+from ranzen.search.terms import parse_terms
+
+MAX_TERM_COUNT = 32
+RECENT_FILE_COUNT = 20
+
+
+def search_nodes(context: ServiceContext, actor: Actor, query: SearchQuery) -> Page[SearchResult]:
+    terms = parse_terms(query.q)
+    if len(terms) > MAX_TERM_COUNT:
+        raise ValidationFailedError(f"q has {len(terms)} terms, expected at most {MAX_TERM_COUNT}")
+    filters = build_query_filters(actor, query)
+    if not terms and not filters:
+        return Page(items=[])
+
+    matchers = [build_term_matcher(context, term) for term in terms]
+    candidate_filter = and_(build_searchable_filter(actor), *filters)
+    rows, next_cursor = fetch_matches(context, candidate_filter, matchers, query)
+    return Page(items=_describe_results(context, actor, rows, matchers), next_cursor=next_cursor)
+
+
+def list_recent_files(context: ServiceContext, actor: Actor) -> Page[SearchResult]:
+    rows = context.session.execute(
+        select(Node.id, Node.ancestor_ids)
+        .where(build_searchable_filter(actor), Node.is_file)
+        .order_by(Node.updated_at.desc(), Node.id)
+        .limit(RECENT_FILE_COUNT)
+    ).all()
+    return Page(items=_describe_results(context, actor, rows, matchers=[]))
+
+
+def _describe_results(
+    context: ServiceContext, actor: Actor, rows: Sequence[AnyRow], matchers: Sequence[TermMatcher]
+) -> list[SearchResult]:
+    if not rows:
+        return []
+    nodes = describe_nodes(context, actor, [row.id for row in rows])
+    locations = load_locations(context, actor, {row.id: row.ancestor_ids for row in rows})
+    passages = _load_matching_passages(context, list(nodes), matchers)
+    pattern = compile_highlight_pattern(
+        text for matcher in matchers for text in (matcher.term.folded_text, matcher.stem)
+    )
+    return [
+        _build_result(nodes[row.id], locations[row.id], passages.get(row.id), pattern)
+        for row in rows
+        if row.id in nodes
+    ]
+
+
+def _load_matching_passages(
+    context: ServiceContext, node_ids: Sequence[UUID], matchers: Sequence[TermMatcher]
+) -> dict[UUID, str | None]:
+    """Return the text of each node's first chunk among those that match the most terms."""
+    if not matchers:
+        return {}
+    chunk_filters = [matcher.chunk_filter for matcher in matchers]
+    best_chunk = (
+        select(SearchChunk.text)
+        .where(SearchChunk.version_id == Node.current_version_id, or_(*chunk_filters).is_(True))
+        .order_by(SearchChunk.number)
+        .limit(1)
+    )
+    statement = select(Node.id, best_chunk.scalar_subquery())
+    rows = context.session.execute(statement.where(build_id_filter(Node.id, node_ids)))
+    return dict(rows.all())
+
+
+def _build_result(
+    node: node_schemas.Node, location: SearchLocation, passage: str | None, pattern: re.Pattern[str]
+) -> SearchResult:
+    text = passage and cut_snippet(passage, pattern)
+    return SearchResult(
+        node=node,
+        location=location,
+        name_highlights=find_highlights(node.name, pattern),
+        matched_tags=[tag for tag in node.tags if pattern.search(tag)],
+        snippet=Snippet(text=text, highlights=find_highlights(text, pattern)) if text else None,
+    )

@@ -1,0 +1,52 @@
+import { Badge, CardRow, Text } from '@/components';
+import { FileIcon } from '@/features/files/presentation/components/FileIcon';
+import { useOpenNode } from '@/features/files/presentation/useOpenNode';
+import type { SearchResult } from '@/infrastructure/api/generated/schema';
+
+import { useSearchTranslation } from '../useSearchTranslation';
+import { HighlightedText } from './HighlightedText';
+
+interface SearchResultRowProps {
+  result: SearchResult;
+  onOpen?: () => void;
+}
+
+export function SearchResultRow({ result, onOpen }: SearchResultRowProps) {
+  const t = useSearchTranslation();
+  const openNode = useOpenNode();
+  const { node, location, snippet } = result;
+  const locationNames =
+    location.scope === 'space'
+      ? location.names
+      : [t(`locations.${location.scope}`), ...location.names];
+
+  function handlePress() {
+    onOpen?.();
+    openNode(node);
+  }
+
+  return (
+    <CardRow
+      isFileName
+      leading={<FileIcon name={node.name} kind={node.kind} />}
+      title={<HighlightedText text={node.name} highlights={result.nameHighlights} />}
+      subtitle={
+        <>
+          <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+            {locationNames.join(' › ')}
+          </Text>
+          {result.matchedTags.map((tag) => (
+            <Badge key={tag} label={tag} icon="sell" tone="primary" />
+          ))}
+        </>
+      }
+      onPress={handlePress}
+    >
+      {snippet && (
+        <Text variant="label" weight="regular" numberOfLines={2}>
+          <HighlightedText {...snippet} />
+        </Text>
+      )}
+    </CardRow>
+  );
+}
