@@ -1,0 +1,16 @@
+"""Lets the server render its HTML pages without a build of the editor workspace."""
+
+import json
+
+import pytest
+
+from ranzen.nodes.models import DocumentType
+
+
+@pytest.fixture
+def page_manifest(settings, tmp_path, monkeypatch):
+    pages = [*DocumentType, "publicLink"]
+    manifest = {f"src/{page}/main.ts": {"file": f"assets/{page}.js"} for page in pages}
+    (tmp_path / ".vite").mkdir()
+    (tmp_path / ".vite" / "manifest.json").write_text(json.dumps(manifest))
+    monkeypatch.setattr(settings, "web_asset_directory", tmp_path)
