@@ -28,7 +28,10 @@ def _copy_authorization_to_header() -> None:
 
 
 def _adapt_page_to_iframe(response: Response) -> Response:
-    if AUTHORIZATION_PARAMETER in request.args and response.mimetype == "text/html":
+    if (
+        request.headers.get("Sec-Fetch-Dest", "iframe") == "iframe"
+        and response.mimetype == "text/html"
+    ):
         response.set_data(response.get_data().replace(b"<head>", f"<head>{BRIDGE_SCRIPT}".encode()))
         policy = response.content_security_policy
         policy.script_src = f"{policy.script_src} 'nonce-{BRIDGE_NONCE}'"

@@ -810,6 +810,77 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "generations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("node_id", sa.Uuid(), nullable=False),
+        sa.Column("base_version_id", sa.Uuid(), nullable=False),
+        sa.Column("head_version_number", sa.Integer(), nullable=False),
+        sa.Column("head_sha256", sa.Text(), nullable=True),
+        sa.Column(
+            "document_type",
+            sa.Enum(
+                "text",
+                "spreadsheet",
+                "presentation",
+                name="documenttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("schema_version", sa.Integer(), nullable=False),
+        sa.Column("is_public", sa.Boolean(), nullable=False),
+        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "import_state",
+            sa.Enum("pending", "ready", "failed", name="importstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("import_due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("snapshot", sa.LargeBinary(), nullable=False),
+        sa.Column("snapshot_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_author_id", sa.Uuid(), nullable=True),
+        sa.Column("saved_sequence", sa.Integer(), nullable=False),
+        sa.Column("save_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_export_failed", sa.Boolean(), nullable=False),
+        sa.Column("conflict_node_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "(save_due_at IS NULL) = (saved_sequence = last_sequence)",
+            name=op.f("ck_generations_unsaved_updates_have_due_time"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["base_version_id"], ["versions.id"], name=op.f("fk_generations_base_version_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["last_author_id"], ["users.id"], name=op.f("fk_generations_last_author_id")
+        ),
+        sa.ForeignKeyConstraint(["node_id"], ["nodes.id"], name=op.f("fk_generations_node_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_generations")),
+    )
+    op.create_index(
+        op.f("ix_generations_base_version_id"), "generations", ["base_version_id"], unique=False
+    )
+    op.create_index(op.f("ix_generations_expires_at"), "generations", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_generations_node_id"), "generations", ["node_id"], unique=False)
+    op.create_index(
+        op.f("ix_generations_save_due_at"),
+        "generations",
+        ["save_due_at"],
+        unique=False,
+        postgresql_where=sa.text("save_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_generations_open",
+        "generations",
+        ["node_id", "is_public"],
+        unique=True,
+        postgresql_where=sa.text("NOT is_closed"),
+    )
+    op.create_table(
         "search_chunks",
         sa.Column("version_id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), nullable=False),
@@ -855,6 +926,71 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("version_id", "holder_id", name=op.f("pk_version_pins")),
     )
     op.create_index(op.f("ix_version_pins_holder_id"), "version_pins", ["holder_id"], unique=False)
+    op.create_table(
+        "document_resources",
+        sa.Column("generation_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("object_key", sa.Text(), nullable=False),
+        sa.Column("offset", sa.BigInteger(), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["generation_id"],
+            ["generations.id"],
+            name=op.f("fk_document_resources_generation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("generation_id", "id", name=op.f("pk_document_resources")),
+    )
+    op.create_table(
+        "document_updates",
+        sa.Column("generation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["generation_id"],
+            ["generations.id"],
+            name=op.f("fk_document_updates_generation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("generation_id", "sequence", name=op.f("pk_document_updates")),
+    )
+    op.create_table(
+        "edit_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("generation_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum("live", "preview", "public", name="editormode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_drive_full", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_page_loaded", sa.Boolean(), nullable=False),
+        sa.Column("socket_id", sa.Text(), nullable=True),
+        sa.Column("connected_until", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("can_edit", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_edit_sessions_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["generation_id"],
+            ["generations.id"],
+            name=op.f("fk_edit_sessions_generation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_edit_sessions")),
+    )
+    op.create_index(
+        op.f("ix_edit_sessions_auth_session_id"), "edit_sessions", ["auth_session_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_edit_sessions_generation_id"), "edit_sessions", ["generation_id"], unique=False
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1047,6 +1183,11 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_notifications_assignment_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_edit_sessions_generation_id"), table_name="edit_sessions")
+    op.drop_index(op.f("ix_edit_sessions_auth_session_id"), table_name="edit_sessions")
+    op.drop_table("edit_sessions")
+    op.drop_table("document_updates")
+    op.drop_table("document_resources")
     op.drop_index(op.f("ix_version_pins_holder_id"), table_name="version_pins")
     op.drop_table("version_pins")
     op.drop_table("search_index_requests")
@@ -1054,6 +1195,18 @@ def downgrade() -> None:
         op.f("ix_search_chunks_words"), table_name="search_chunks", postgresql_using="gin"
     )
     op.drop_table("search_chunks")
+    op.drop_index(
+        "uq_generations_open", table_name="generations", postgresql_where=sa.text("NOT is_closed")
+    )
+    op.drop_index(
+        op.f("ix_generations_save_due_at"),
+        table_name="generations",
+        postgresql_where=sa.text("save_due_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_generations_node_id"), table_name="generations")
+    op.drop_index(op.f("ix_generations_expires_at"), table_name="generations")
+    op.drop_index(op.f("ix_generations_base_version_id"), table_name="generations")
+    op.drop_table("generations")
     op.drop_index(op.f("ix_assignments_template_version_id"), table_name="assignments")
     op.drop_index(op.f("ix_assignments_space_id"), table_name="assignments")
     op.drop_table("assignments")

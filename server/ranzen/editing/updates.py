@@ -1,0 +1,44 @@
+"""Accepts an update: it is committed first, and only then broadcast and acknowledged."""
+
+from uuid import UUID
+
+from ranzen.accounts.actor import Actor
+from ranzen.context import ServiceContext
+from ranzen.editing.access import require_editable_generation
+from ranzen.editing.document_state import append_update, decode_update
+from ranzen.editing.schemas import UnsentUpdate
+from ranzen.editing.tasks import compact_document, enqueue_due_saves
+
+NAMESPACE = "/editor"
+COMPACTION_INTERVAL_UPDATES = 500
+
+
+def accept_update(
+    context: ServiceContext,
+    generation_id: UUID,
+    author_id: UUID,
+    encoded_update: str,
+    sender_socket_id: str | None = None,
+) -> int:
+    """Return the update's sequence number. The caller has checked rights."""
+    sequence = append_update(context, generation_id, author_id, decode_update(encoded_update))
+    context.run_after_commit(
+        lambda: context.runtime.socketio.emit(
+            "update",
+            {"sequence": sequence, "update": encoded_update},
+            to=str(generation_id),
+            namespace=NAMESPACE,
+            skip_sid=sender_socket_id,
+        )
+    )
+    if sequence % COMPACTION_INTERVAL_UPDATES == 0:
+        compact_document.enqueue(context, generation_id)
+    return sequence
+
+
+def accept_unsent_update(
+    context: ServiceContext, actor: Actor, node_id: UUID, unsent: UnsentUpdate
+) -> None:
+    _, generation = require_editable_generation(context, actor, node_id, unsent.generation_id)
+    accept_update(context, generation.id, actor.user_id, unsent.update)
+    enqueue_due_saves.run(context, generation.id)

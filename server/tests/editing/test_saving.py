@@ -1,0 +1,161 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+from sqlalchemy import func, select, update
+
+from ranzen.clock import get_current_time
+from ranzen.drives.models import Drive
+from ranzen.editing import saving
+from ranzen.editing.models import EditSession, Generation
+from ranzen.editing.tasks import delete_unused_generations, enqueue_due_saves
+from ranzen.subprocess_limits import SubprocessLimitError
+from tests.support.editors import download_text, get_text
+from tests.support.files import get_json, list_versions, update_node
+
+
+@pytest.fixture
+def run_job_later(context, run_jobs):
+    def run_job_later(job, delay):
+        with time_machine.travel(get_current_time() + delay):
+            job.run(context)
+            context.commit()
+            run_jobs()
+
+    return run_job_later
+
+
+def list_version_numbers(user, node_id):
+    return [version["number"] for version in list_versions(user, node_id)]
+
+
+def count_generations(context):
+    return context.session.scalar(select(func.count(Generation.id)))
+
+
+def test_each_explicit_save_adds_a_version(editor, teacher, node_id):
+    for text in ("a", "b"):
+        editor.type_text(text)
+        editor.save()
+
+    assert list_version_numbers(teacher, node_id) == [3, 2, 1]
+
+
+def test_opening_without_editing_adds_no_version(editor, teacher, node_id, run_jobs):
+    editor.save()
+    editor.disconnect()
+    run_jobs()
+
+    assert list_version_numbers(teacher, node_id) == [1]
+
+
+def test_last_editor_leaving_adds_a_version(editor, viewer, teacher, node_id, run_jobs):
+    editor.type_text("a")
+    editor.disconnect()
+    run_jobs()
+
+    assert list_version_numbers(teacher, node_id) == [2, 1]
+
+
+def test_leaving_before_a_co_editor_adds_no_version(editor, co_editor, teacher, node_id, run_jobs):
+    editor.type_text("a")
+    editor.disconnect()
+    run_jobs()
+
+    assert list_version_numbers(teacher, node_id) == [1]
+
+
+def test_socket_that_ends_without_disconnect_leads_to_a_version(
+    editor, teacher, node_id, run_job_later
+):
+    editor.type_text("a")
+
+    run_job_later(enqueue_due_saves, timedelta(seconds=30))
+
+    assert list_version_numbers(teacher, node_id) == [2, 1]
+
+
+@pytest.mark.parametrize(("minutes", "expected_numbers"), [(5, [1]), (10, [2, 1])])
+def test_ten_minutes_of_editing_add_a_version(
+    context, editor, teacher, node_id, run_job_later, minutes, expected_numbers
+):
+    editor.type_text("a")
+    lease_end = get_current_time() + timedelta(hours=1)
+    context.session.execute(update(EditSession).values(connected_until=lease_end))
+
+    run_job_later(enqueue_due_saves, timedelta(minutes=minutes))
+
+    assert list_version_numbers(teacher, node_id) == expected_numbers
+
+
+def test_version_names_the_author_of_the_last_edit(editor, co_editor, teacher, node_id):
+    co_editor.type_text("a")
+    editor.save()
+
+    assert list_versions(teacher, node_id)[0]["authorName"] == "Emma Schneider"
+
+
+def test_download_contains_live_edits(editor, teacher, node_id):
+    editor.type_text(" Welt")
+
+    assert download_text(teacher, node_id) == "Hallo Welt"
+
+
+def test_copy_contains_live_edits(editor, teacher, node_id):
+    editor.type_text(" Welt")
+
+    copy = get_json(teacher.client.post(f"/nodes/{node_id}/copy", json={}))
+
+    assert download_text(teacher, copy["id"]) == "Hallo Welt"
+
+
+def test_save_is_not_refused_for_quota(context, editor, teacher, node_id):
+    context.session.get_one(Drive, teacher.actor.drive_id).quota_bytes = 1
+    context.commit()
+    editor.type_text(" Welt")
+
+    assert download_text(teacher, node_id) == "Hallo Welt"
+
+
+def test_viewer_cannot_save(viewer):
+    assert viewer.save().status_code == 403
+
+
+def test_failed_export_is_repeated_later(editor, teacher, node_id, run_jobs, run_job_later):
+    def fail_export(*_arguments):
+        raise SubprocessLimitError
+
+    editor.type_text(" Welt")
+    editor.disconnect()
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setattr(saving, "export_file", fail_export)
+        with pytest.raises(SubprocessLimitError):
+            run_jobs()
+
+    run_job_later(enqueue_due_saves, timedelta(minutes=10))
+
+    assert download_text(teacher, node_id) == "Hallo Welt"
+
+
+def test_unused_generation_is_deleted_after_90_days(context, editor, run_job_later):
+    run_job_later(delete_unused_generations, timedelta(days=91))
+
+    assert count_generations(context) == 0
+
+
+def test_generation_with_unsaved_edits_is_never_deleted(
+    editor, open_editor, teacher, node_id, run_job_later
+):
+    editor.type_text(" Welt")
+
+    run_job_later(delete_unused_generations, timedelta(days=91))
+
+    assert get_text(open_editor(teacher, node_id).document) == "Hallo Welt"
+
+
+def test_permanent_deletion_removes_the_generation(context, editor, teacher, node_id):
+    update_node(teacher, node_id, deleted=True)
+
+    teacher.client.delete(f"/trash/{node_id}")
+
+    assert count_generations(context) == 0
