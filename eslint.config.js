@@ -43,6 +43,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
+  // Playwright requires a destructuring pattern as the first parameter of a fixture.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   restrictImports(['index.ts', 'src/**', 'editor/src/**'], [DEV_CODE]),
   restrictImports(['src/components/**'], [DEV_CODE, FEATURES]),
   restrictImports(['src/infrastructure/**'], [DEV_CODE, FEATURES, PRESENTATION]),

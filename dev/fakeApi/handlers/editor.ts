@@ -1,4 +1,37 @@
-import type { FakeServer } from '../FakeServer';
+import type { UnsentUpdate } from '@/infrastructure/api/generated/schema';
+
+import { FAKE_API_URL, type FakeServer } from '../FakeServer';
 import type { FakeState } from '../FakeState';
 
-export function registerEditorHandlers(_server: FakeServer, _state: FakeState): void {}
+const URL_LIFETIME_MS = 60_000;
+
+export function registerEditorHandlers(
+  server: FakeServer,
+  state: FakeState,
+): { receivedUpdates: UnsentUpdate[] } {
+  const receivedUpdates: UnsentUpdate[] = [];
+
+  server.handle('post', '/nodes/{id}/edit-session', ({ params, query }) => {
+    const pageQuery = new URLSearchParams({
+      name: state.getNode(params.id).name,
+      mode: query.mode ?? 'live',
+      theme: query.theme ?? 'light',
+    });
+    return {
+      url: `${FAKE_API_URL}/editor/pages/${state.createId()}?${pageQuery}`,
+      expiresAt: new Date(Date.now() + URL_LIFETIME_MS).toISOString(),
+    };
+  });
+
+  server.handle('post', '/nodes/{id}/document-updates', ({ body }) => {
+    receivedUpdates.push(body);
+  });
+
+  server.handle('post', '/nodes/{id}/document-images', ({ body }) => ({
+    resourceId: state.addContent(body),
+    width: 400,
+    height: 300,
+  }));
+
+  return { receivedUpdates };
+}

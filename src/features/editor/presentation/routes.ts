@@ -1,3 +1,6 @@
-export type EditorParamList = { Editor: { nodeId: string } };
+import { EditorCommentsScreen } from './screens/EditorCommentsScreen';
+import { EditorScreen } from './screens/EditorScreen';
 
-export const editorScreens = {};
+export type EditorParamList = { Editor: { nodeId: string }; EditorComments: { nodeId: string } };
+
+export const editorScreens = { Editor: EditorScreen, EditorComments: EditorCommentsScreen };

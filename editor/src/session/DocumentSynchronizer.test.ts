@@ -1,0 +1,124 @@
+import { EventEmitter } from 'node:events';
+
+import { fromBase64 } from 'lib0/buffer';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { applyUpdate, Doc, encodeStateAsUpdate } from 'yjs';
+
+import { BROADCAST_GRACE_PERIOD_MS, DocumentSynchronizer } from './DocumentSynchronizer';
+import { MAX_UPDATE_BYTES, type EditorSocket } from './protocol';
+import { createSessionStore } from './sessionStore';
+
+class FakeSocket extends EventEmitter {
+  readonly serverDocument = new Doc();
+  connected = true;
+  losesAcknowledgements = false;
+  refusesUpdates = false;
+  sequence = 0;
+
+  timeout() {
+    return this;
+  }
+
+  async emitWithAck(event: string, payload: string | Uint8Array) {
+    if (event === 'sync') {
+      const update = encodeStateAsUpdate(this.serverDocument, payload as Uint8Array);
+      return { sequence: this.sequence, update };
+    }
+    if (this.refusesUpdates) return { error: 'permission_denied' };
+    applyUpdate(this.serverDocument, fromBase64(payload as string));
+    this.sequence += 1;
+    if (this.losesAcknowledgements) throw new Error('socket has been disconnected');
+    return { sequence: this.sequence };
+  }
+
+  async sendStatus() {
+    this.emit('status', { access: 'edit', sequence: this.sequence, hasExportFailed: false });
+    await vi.advanceTimersByTimeAsync(BROADCAST_GRACE_PERIOD_MS);
+  }
+}
+
+function startSynchronizer(socketState: Partial<FakeSocket> = {}) {
+  const document = new Doc();
+  const socket = Object.assign(new FakeSocket(), socketState);
+  const store = createSessionStore('edit');
+  const persistUnsentUpdate = vi.fn();
+  new DocumentSynchronizer({
+    document,
+    socket: socket as unknown as EditorSocket,
+    store,
+    persistUnsentUpdate,
+  }).start(0);
+
+  async function typeText(...words: string[]) {
+    for (const word of words) document.getText().insert(document.getText().length, word);
+    await vi.advanceTimersByTimeAsync(0);
+  }
+  return { document, socket, store, persistUnsentUpdate, typeText };
+}
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+it('sends edits that were made while another was in flight', async () => {
+  const { socket, typeText } = startSynchronizer();
+
+  await typeText('Hund', ' und', ' Katze');
+
+  expect(socket.serverDocument.getText().toString()).toBe('Hund und Katze');
+});
+
+it('sends offline edits after the reconnect', async () => {
+  const { socket, typeText } = startSynchronizer({ connected: false });
+  await typeText('Hund');
+
+  socket.connected = true;
+  await socket.sendStatus();
+
+  expect(socket.serverDocument.getText().toString()).toBe('Hund');
+});
+
+it.each([{ losesAcknowledgements: true }, { refusesUpdates: true }])(
+  'keeps an edit unsent with %o',
+  async (socketState) => {
+    const { store, typeText } = startSynchronizer(socketState);
+
+    await typeText('Hund');
+
+    expect(store.getState().hasUnsentEdits).toBe(true);
+  },
+);
+
+it('gives the app all unsent edits as one update', async () => {
+  const { persistUnsentUpdate, typeText } = startSynchronizer({ connected: false });
+  await typeText('Hund', ' und', ' Katze');
+
+  const recoveredDocument = new Doc();
+  applyUpdate(recoveredDocument, fromBase64(persistUnsentUpdate.mock.lastCall?.[0]));
+
+  expect(recoveredDocument.getText().toString()).toBe('Hund und Katze');
+});
+
+it("clears the app's copy after the acknowledgement", async () => {
+  const { persistUnsentUpdate, typeText } = startSynchronizer();
+
+  await typeText('Hund');
+
+  expect(persistUnsentUpdate).toHaveBeenLastCalledWith(null);
+});
+
+it('catches up after a lost broadcast', async () => {
+  const { document, socket } = startSynchronizer({ sequence: 1 });
+  socket.serverDocument.getText().insert(0, 'Katze');
+
+  await socket.sendStatus();
+
+  expect(document.getText().toString()).toBe('Katze');
+});
+
+it('refuses an edit above the size limit', async () => {
+  const { store, typeText } = startSynchronizer();
+
+  await typeText('x'.repeat(MAX_UPDATE_BYTES));
+
+  expect(store.getState().failure).toBe('update_too_large');
+});

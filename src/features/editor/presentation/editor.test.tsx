@@ -1,0 +1,181 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { createFakeApi } from '../../../../dev/fakeApi/createFakeApi';
+import { FakeApiError } from '../../../../dev/fakeApi/FakeServer';
+import { advanceTime, renderScreen, restartApp } from '../../../../dev/testing/renderApp';
+import type { PageMessage } from '../domain/bridgeMessages';
+
+const UNSENT_UPDATE = { generationId: 'generation-1', update: 'AAA=' };
+
+async function sendFromPage(message: PageMessage) {
+  await act(async () => screen.getByLabelText('Editor').props.onMessage(JSON.stringify(message)));
+}
+
+async function openEditor() {
+  const api = createFakeApi();
+  const node = api.addNode({ name: 'Brief.docx', kind: 'officeDoc', documentType: 'text' });
+  const app = await renderScreen('Editor', { nodeId: node.id }, { api });
+  await screen.findByLabelText('Editor');
+  await sendFromPage({ type: 'ready' });
+  return app;
+}
+
+async function openEditorWithUnsentUpdate() {
+  const app = await openEditor();
+  await sendFromPage({ type: 'unsentUpdate', ...UNSENT_UPDATE });
+  return app;
+}
+
+async function closeWithRefusedUpdate() {
+  const app = await openEditorWithUnsentUpdate();
+  const refusal = new FakeApiError(403, 'permission_denied');
+  app.api.failNext('post', '/nodes/{id}/document-updates', refusal);
+  await sendFromPage({ type: 'close' });
+  await advanceTime(1000);
+  await userEvent.press(screen.getByRole('button', { name: 'Show' }));
+  return app;
+}
+
+describe('editor screen', () => {
+  it('loads the page with the session token', async () => {
+    await openEditor();
+
+    expect(screen.getByLabelText('Editor').props.source.headers.Authorization).toMatch(/^Bearer ./);
+  });
+
+  it("restricts the WebView to the editor's origin", async () => {
+    const { device } = await openEditor();
+
+    expect(screen.getByLabelText('Editor').props.allowedOrigin).toBe(device.services.apiUrl);
+  });
+
+  it('closes when the page asks for it', async () => {
+    await openEditor();
+
+    await sendFromPage({ type: 'close' });
+
+    expect(screen.queryByLabelText('Editor')).toBeNull();
+  });
+
+  it('offers a retry when the page fails to load', async () => {
+    await openEditor();
+
+    fireEvent(screen.getByLabelText('Editor'), 'loadError');
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
+  it('loads a new page when the system ends the WebView process', async () => {
+    await openEditor();
+    const firstUrl = screen.getByLabelText('Editor').props.source.uri;
+
+    fireEvent(screen.getByLabelText('Editor'), 'processTerminated');
+
+    expect((await screen.findByLabelText('Editor')).props.source.uri).not.toBe(firstUrl);
+  });
+
+  it('opens the comments over the editor', async () => {
+    await openEditor();
+
+    await sendFromPage({ type: 'openComments' });
+
+    expect(await screen.findByRole('heading', { name: 'Comments' })).toBeOnTheScreen();
+  });
+
+  it('opens only web and mail links', async () => {
+    const { device } = await openEditor();
+
+    await sendFromPage({ type: 'openLink', url: 'tel:110' });
+    await sendFromPage({ type: 'openLink', url: 'https://schule.example' });
+
+    expect(device.openedUrls).toEqual(['https://schule.example']);
+  });
+
+  it('turns to landscape while presenting', async () => {
+    const { device } = await openEditor();
+
+    await sendFromPage({ type: 'presenting', isPresenting: true });
+
+    expect(device.orientation).toBe('landscape');
+  });
+});
+
+describe('inserted images', () => {
+  it('gives the page the uploaded image', async () => {
+    const { device } = await openEditor();
+    device.pickFiles({ name: 'Foto.jpg' });
+
+    await sendFromPage({ type: 'pickImage', generationId: 'generation-1' });
+
+    expect(JSON.parse(device.webViewMessages[0]).image).toHaveProperty('resourceId');
+  });
+
+  it('says why an image was refused', async () => {
+    const { api, device } = await openEditor();
+    api.failNext('post', '/nodes/{id}/document-images', new FakeApiError(422, 'image_blocked'));
+    device.pickFiles({ name: 'Foto.jpg' });
+
+    await sendFromPage({ type: 'pickImage', generationId: 'generation-1' });
+
+    expect(await screen.findByText('The virus scan blocked this image.')).toBeOnTheScreen();
+  });
+});
+
+describe('unsent edits', () => {
+  it('sends them after the WebView process ends', async () => {
+    const { api } = await openEditorWithUnsentUpdate();
+
+    fireEvent(screen.getByLabelText('Editor'), 'processTerminated');
+    await advanceTime(1000);
+
+    expect(api.editor.receivedUpdates).toEqual([UNSENT_UPDATE]);
+  });
+
+  it('sends them after the app restarts', async () => {
+    const app = await openEditorWithUnsentUpdate();
+
+    await restartApp(app);
+    await advanceTime(1000);
+
+    expect(app.api.editor.receivedUpdates).toEqual([UNSENT_UPDATE]);
+  });
+
+  it('sends them on reconnect after the editor was closed offline', async () => {
+    const { api, device } = await openEditorWithUnsentUpdate();
+    act(() => device.setConnected(false));
+    await sendFromPage({ type: 'close' });
+    await advanceTime(1000);
+
+    act(() => device.setConnected(true));
+    await advanceTime(1000);
+
+    expect(api.editor.receivedUpdates).toEqual([UNSENT_UPDATE]);
+  });
+
+  it('does not send edits that the server has acknowledged', async () => {
+    const app = await openEditorWithUnsentUpdate();
+    await sendFromPage({ type: 'unsentUpdate', ...UNSENT_UPDATE, update: null });
+
+    await restartApp(app);
+    await advanceTime(1000);
+
+    expect(app.api.editor.receivedUpdates).toEqual([]);
+  });
+
+  it('keeps refused edits for a retry', async () => {
+    const { api } = await closeWithRefusedUpdate();
+
+    await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await advanceTime(1000);
+
+    expect(api.editor.receivedUpdates).toEqual([UNSENT_UPDATE]);
+  });
+
+  it('removes refused edits when the user discards them', async () => {
+    await closeWithRefusedUpdate();
+
+    await userEvent.press(screen.getByRole('button', { name: 'Discard' }));
+
+    expect(screen.queryByText('Changes to “Brief.docx” not saved')).toBeNull();
+  });
+});

@@ -1,0 +1,22 @@
+export const de = {
+  editor: 'Editor',
+  opening: 'Dokument wird geöffnet …',
+  preview: 'Dokumentvorschau',
+  comments: 'Kommentare',
+  previewOffline: 'Die Vorschau braucht eine Verbindung.',
+  previewFailed: 'Die Vorschau konnte nicht geladen werden.',
+  image: {
+    uploading: 'Bild wird hochgeladen und geprüft …',
+    image_blocked: 'Die Virenprüfung hat dieses Bild blockiert.',
+    image_unreadable: 'Diese Datei lässt sich nicht als Bild öffnen.',
+    payload_too_large: 'Ein Bild darf höchstens 25 MB groß sein.',
+    document_too_large: 'Mit diesem Bild wäre das Dokument größer als 100 MB.',
+  },
+  refusedEdit: {
+    banner: 'Änderungen an „%{name}“ nicht gespeichert',
+    show: 'Anzeigen',
+    message:
+      'Das Dokument wurde gelöscht oder du darfst es nicht mehr bearbeiten. Deine letzten Änderungen bleiben auf diesem Gerät, bis du sie verwirfst.',
+    discard: 'Verwerfen',
+  },
+};

@@ -1,0 +1,77 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type RefObject, useEffect, useRef, useState } from 'react';
+
+import { useSession } from '@/infrastructure/api/session';
+import { useServices, type WebViewHandle } from '@/infrastructure/device/services';
+
+import { useUnsentEditQueue } from '../data/UnsentEditProvider';
+import type { EditSession } from '../data/useEditSession';
+import type { AppMessage, PageMessage } from '../domain/bridgeMessages';
+import { useImagePicker } from './useImagePicker';
+
+type PageState = 'loading' | 'ready' | 'presenting' | 'closed';
+
+interface EditorBridge {
+  webViewRef: RefObject<WebViewHandle | null>;
+  pageState: PageState;
+  isUploadingImage: boolean;
+  handleMessage: (message: PageMessage) => Promise<void>;
+}
+
+/** The app's side of the conversation with one editor page. */
+export function useEditorBridge(
+  { pageId, reloadPage, error }: EditSession,
+  file: { nodeId: string; fileName: string },
+): EditorBridge {
+  const navigation = useNavigation();
+  const { openUrl, copyText, readClipboardText } = useServices();
+  const { recordUserActivity } = useSession();
+  const unsentEdits = useUnsentEditQueue();
+  const { pickImage, isUploading } = useImagePicker(file.nodeId);
+  const webViewRef = useRef<WebViewHandle>(null);
+  const [pageState, setPageState] = useState<PageState>('loading');
+
+  function sendToPage(message: AppMessage): void {
+    webViewRef.current?.postMessage(JSON.stringify(message));
+  }
+
+  // The page closes its top sheet or waits for unsent edits, and then answers with `close`.
+  const isPageRunning = !error && (pageState === 'ready' || pageState === 'presenting');
+  usePreventRemove(isPageRunning, () => sendToPage({ type: 'back' }));
+  useEffect(() => {
+    if (pageState === 'closed') navigation.goBack();
+  }, [pageState, navigation]);
+  useEffect(() => () => unsentEdits.requestSending(pageId), [unsentEdits, pageId]);
+
+  async function handleMessage(message: PageMessage): Promise<void> {
+    switch (message.type) {
+      case 'ready':
+        return setPageState('ready');
+      case 'presenting':
+        return setPageState(message.isPresenting ? 'presenting' : 'ready');
+      case 'close':
+        return setPageState('closed');
+      case 'reload':
+        return reloadPage();
+      case 'userActivity':
+        return recordUserActivity();
+      case 'openLink':
+        return openUrl(message.url);
+      case 'readClipboard':
+        return sendToPage({ type: 'clipboardRead', text: await readClipboardText() });
+      case 'writeClipboard':
+        return copyText(message.text);
+      case 'openComments':
+        return navigation.navigate('EditorComments', { nodeId: file.nodeId });
+      case 'pickImage':
+        return sendToPage({ type: 'imagePicked', image: await pickImage(message.generationId) });
+      case 'unsentUpdate': {
+        const { generationId, update } = message;
+        if (update === null) return unsentEdits.removeEdit(pageId);
+        return unsentEdits.storeEdit(pageId, { formatVersion: 1, ...file, generationId, update });
+      }
+    }
+  }
+
+  return { webViewRef, pageState, isUploadingImage: isUploading, handleMessage };
+}
