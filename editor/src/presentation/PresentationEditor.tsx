@@ -9,7 +9,6 @@ import { useEditorSession, useIsEditable } from '@/session/sessionContext';
 import { Canvas } from './canvas/Canvas';
 import { EditingShortcuts } from './EditingShortcuts';
 import { EmptyState } from './EmptyState';
-import type { Slide } from './model/snapshots';
 import { Notes } from './notes/Notes';
 import { usePresentation, useSlides } from './presentationContext';
 import styles from './PresentationEditor.module.css';

@@ -60,7 +60,7 @@ export function useAutofit(
       record.unobserveDeep(scheduleFit);
       cancelAnimationFrame(frameRequest);
     };
-  }, [record]);
+  }, [record, presentation]);
 }
 
 function findFittingFontScale(content: HTMLElement, availableHeight: number): number {

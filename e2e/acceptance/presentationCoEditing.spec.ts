@@ -1,0 +1,78 @@
+import { expect, test } from '../support/presentationFixtures';
+
+test('two people type into one text box at once', async ({ openDeck }) => {
+  const { editor, invitePerson, downloadSlides } = await openDeck('sample');
+  const coEditor = await invitePerson('edit');
+  await editor.editText(editor.shapes.first());
+  await coEditor.editText(coEditor.shapes.first());
+  await coEditor.page.keyboard.press('Home');
+  await coEditor.typeText('D');
+  await expect(editor.textEditor).toHaveText('DVulkane');
+
+  await Promise.all([editor.typeText(' Europas'), coEditor.typeText('ie ')]);
+
+  await expect(editor.textEditor).toHaveText('Die Vulkane Europas');
+  await expect(coEditor.textEditor).toHaveText('Die Vulkane Europas');
+  expect((await downloadSlides())[0].shapes[0].text).toBe('Die Vulkane Europas');
+});
+
+test('the strip shows who is on which slide', async ({ openDeck }) => {
+  const { editor, invitePerson } = await openDeck('sample');
+  const coEditor = await invitePerson('edit');
+
+  await coEditor.showSlide(2);
+
+  await expect(editor.thumbnails.nth(1).getByRole('img', { name: 'Emma Schneider' })).toBeVisible();
+});
+
+test('concurrent reorder, delete and edit converge with no slide doubled', async ({ openDeck }) => {
+  const { editor, invitePerson, downloadSlides } = await openDeck('sample', { canDisconnect: true });
+  const coEditor = await invitePerson('edit');
+  await editor.session.disconnect();
+
+  await editor.showSlide(2);
+  await editor.tapButtons('Slide options', 'Move slide earlier');
+  await editor.editText(editor.shapes.first());
+  await editor.typeText('!');
+  await editor.tapButtons('Done');
+  await coEditor.showSlide(2);
+  await coEditor.tapButtons('Slide options', 'Move slide later');
+  await coEditor.showSlide(1);
+  await coEditor.tapButtons('Slide options', 'Delete slide');
+  await editor.session.reconnect();
+
+  await expect(editor.thumbnails).toHaveCount(4);
+  const titles = (await downloadSlides()).map((slide) => slide.shapes[0].text);
+  expect(titles.toSorted()).toEqual([
+    'Höhen im Vergleich',
+    'Schichtvulkane!',
+    'Unser Modell',
+    'Vulkane in Europa',
+  ]);
+  for (const { thumbnails } of [editor, coEditor]) {
+    await expect(thumbnails.first()).toContainText(titles[0]);
+  }
+});
+
+test('a viewer follows edits but cannot select a shape', async ({ openDeck }) => {
+  const { editor, invitePerson } = await openDeck('new');
+  const viewer = await invitePerson('view');
+
+  await editor.tapCenter(editor.shapes.first());
+  await editor.typeText('Vulkane');
+
+  await expect(viewer.shapes.first()).toHaveText('Vulkane');
+  await viewer.tapCenter(viewer.shapes.first());
+  await expect(viewer.selectedShape).toHaveCount(0);
+});
+
+test('editing ends when a co-editor deletes the shape', async ({ openDeck }) => {
+  const { editor, invitePerson } = await openDeck('sample');
+  const coEditor = await invitePerson('edit');
+  await editor.editText(editor.shapes.first());
+
+  await coEditor.tapCenter(coEditor.shapes.first());
+  await coEditor.tapButtons('Delete');
+
+  await expect(editor.page.getByRole('toolbar', { name: 'Slide tools' })).toBeVisible();
+});
