@@ -4,7 +4,6 @@
  * A collection is a map of records, each with a `position`. A Y.Array has no move operation, and
  * two concurrent moves by delete and insert would double the entry.
  */
-import { uuidv4 } from 'lib0/random';
 import * as Y from 'yjs';
 
 /** Concurrent inserts can tie, and repeated halving exhausts a float's precision. */
@@ -36,7 +35,10 @@ export function insertEntry(
   index: number,
   record: SharedRecord,
 ): string {
-  const id: string = uuidv4();
+  const { doc } = collection;
+  if (!doc) throw new Error('collection is not part of a document');
+  // Yjs identifies its own items in the same way: by the client and its clock.
+  const id = `${doc.clientID}-${Y.getState(doc.store, doc.clientID)}`;
   record.set('position', allocatePosition(siblings, index));
   collection.set(id, record);
   return id;
