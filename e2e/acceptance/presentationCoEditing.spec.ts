@@ -26,7 +26,9 @@ test('the strip shows who is on which slide', async ({ openDeck }) => {
 });
 
 test('concurrent reorder, delete and edit converge with no slide doubled', async ({ openDeck }) => {
-  const { editor, invitePerson, downloadSlides } = await openDeck('sample', { canDisconnect: true });
+  const { editor, invitePerson, downloadSlides } = await openDeck('sample', {
+    canDisconnect: true,
+  });
   const coEditor = await invitePerson('edit');
   await editor.session.disconnect();
 

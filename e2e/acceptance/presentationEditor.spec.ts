@@ -6,7 +6,9 @@ import { getBox, getCenter } from '../support/Touchscreen';
 const SLIDE_WIDTH_EMU = 12_192_000;
 
 test.describe('slides', () => {
-  test('a slide from a layout is saved with its text, notes and background', async ({ openDeck }) => {
+  test('a slide from a layout is saved with its text, notes and background', async ({
+    openDeck,
+  }) => {
     const { editor, downloadSlides } = await openDeck('new');
 
     await editor.tapButtons('New slide', 'Two columns');
@@ -152,7 +154,10 @@ test.describe('zoom', () => {
     const initialWidth = await getWidth();
 
     await touchscreen.pressFingers({ x: 150, y: 400 }, { x: 250, y: 400 });
-    await touchscreen.moveFingers([{ x: -50, y: 0 }, { x: 50, y: 0 }]);
+    await touchscreen.moveFingers([
+      { x: -50, y: 0 },
+      { x: 50, y: 0 },
+    ]);
     await touchscreen.liftFingers();
 
     await expect.poll(getWidth).toBeCloseTo(2 * initialWidth, 0);

@@ -57,7 +57,8 @@ export class PresentationEditor {
   }
 
   async tapButtons(...names: string[]) {
-    for (const name of names) await this.page.getByRole('button', { name, exact: true }).last().tap();
+    for (const name of names)
+      await this.page.getByRole('button', { name, exact: true }).last().tap();
   }
 
   /** Taps the centre of `target`, even where a handle or another shape covers it. */

@@ -2,7 +2,14 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import type { Presentation } from './Presentation';
-import { addShape, addTable, deleteShape, duplicateShape, reorderShape, setShapeFrame } from './shapes';
+import {
+  addShape,
+  addTable,
+  deleteShape,
+  duplicateShape,
+  reorderShape,
+  setShapeFrame,
+} from './shapes';
 import { addSlide, deleteSlide, duplicateSlide, moveSlide } from './slides';
 import { computeGrid, deleteTrack, insertTrack } from './tables';
 import { createClients, FRAME, LAYOUT } from './testPresentation';
@@ -83,7 +90,10 @@ it('keeps one copy of a slide that two people move at once', () => {
 });
 
 it('keeps an edit of a slide that someone else moves', () => {
-  const { clients: [mover, writer], synchronize } = createClients(2, 3);
+  const {
+    clients: [mover, writer],
+    synchronize,
+  } = createClients(2, 3);
 
   moveSlide(mover, mover.getSlides()[0], 2);
   addShape(writer, writer.getSlides()[0], 'rect');
@@ -93,7 +103,10 @@ it('keeps an edit of a slide that someone else moves', () => {
 });
 
 it('does not revive a deleted slide that someone else moves', () => {
-  const { clients: [mover, deleter], synchronize } = createClients(2, 3);
+  const {
+    clients: [mover, deleter],
+    synchronize,
+  } = createClients(2, 3);
 
   moveSlide(mover, mover.getSlides()[0], 2);
   deleteSlide(deleter, deleter.getSlides()[0]);

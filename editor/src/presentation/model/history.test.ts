@@ -6,12 +6,17 @@ import { createClients, LAYOUT } from './testPresentation';
 
 it("undoes only the user's own edit", () => {
   const { clients, synchronize } = createClients(2, 1);
-  const [, coEditorShapeId] = clients.map((client) => addShape(client, client.getSlides()[0], 'rect'));
+  const [, coEditorShapeId] = clients.map((client) =>
+    addShape(client, client.getSlides()[0], 'rect'),
+  );
   synchronize();
 
   clients[0].undoManager.undo();
 
-  expect(clients[0].getSlides()[0].shapes.map(({ id }) => id)).toEqual(['layout#0', coEditorShapeId]);
+  expect(clients[0].getSlides()[0].shapes.map(({ id }) => id)).toEqual([
+    'layout#0',
+    coEditorShapeId,
+  ]);
 });
 
 it('undoes the creation of a slide', () => {
@@ -24,7 +29,10 @@ it('undoes the creation of a slide', () => {
 });
 
 it('does not undo the creation of a slide on which a co-editor has worked', () => {
-  const { clients: [creator, coEditor], synchronize } = createClients(2, 0);
+  const {
+    clients: [creator, coEditor],
+    synchronize,
+  } = createClients(2, 0);
   addSlide(creator, LAYOUT);
   synchronize();
   addShape(coEditor, coEditor.getSlides()[0], 'rect');
@@ -36,7 +44,10 @@ it('does not undo the creation of a slide on which a co-editor has worked', () =
 });
 
 it('restores a deleted slide with its text for everyone', () => {
-  const { clients: [deleter, coEditor], synchronize } = createClients(2, 1);
+  const {
+    clients: [deleter, coEditor],
+    synchronize,
+  } = createClients(2, 1);
   coEditor.getSlides()[0].shapes[0].text.get(0).get(0).insert(0, 'Lava');
   synchronize();
   deleteSlide(deleter, deleter.getSlides()[0]);

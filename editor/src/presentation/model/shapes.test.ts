@@ -71,9 +71,15 @@ describe('a table', () => {
   });
 
   it('starts its bands below the header row', () => {
-    const regions = { wholeTbl: { fill: 'plain' }, firstRow: { fill: 'header' }, band1H: { fill: 'band' } };
+    const regions = {
+      wholeTbl: { fill: 'plain' },
+      firstRow: { fill: 'header' },
+      band1H: { fill: 'band' },
+    };
 
-    const formats = computeGrid(getTable()).map(([cell]) => resolveCellFormat(getTable(), regions, cell));
+    const formats = computeGrid(getTable()).map(([cell]) =>
+      resolveCellFormat(getTable(), regions, cell),
+    );
 
     expect(formats.map(({ fill }) => fill)).toEqual(['header', 'band', 'plain']);
   });
