@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button, Chip, ChipGroup, FormError, SectionLabel, Sheet, TextField } from '@/components';
-
+import { useTagSuggestionsQuery } from '@/features/search/data/searchQueries';
 import type { Node } from '@/infrastructure/api/generated/schema';
 
 import { useTagsMutation } from '../../data/nodeMutations';
@@ -26,7 +26,9 @@ export function TagsSheet({ node: initialNode, onClose }: { node: Node; onClose:
     defaultValues: { input: '' },
   });
   const prefix = useWatch({ control, name: 'input' }).trim();
-  const suggestions: string[] = [];
+  const suggestions = (useTagSuggestionsQuery(prefix).data ?? []).filter(
+    (tag) => !hasTag(node.tags, tag),
+  );
 
   const submitForm = handleSubmit(({ input }) => {
     reset();

@@ -9,6 +9,7 @@ import {
   Screen,
   SegmentedControl,
 } from '@/components';
+import { AssignmentList } from '@/features/assignments/presentation/components/AssignmentList';
 import { CreateButton } from '@/features/files/presentation/components/CreateButton';
 import { FolderContent } from '@/features/files/presentation/components/FolderContent';
 import { QuotaBar, QuotaWarning } from '@/features/files/presentation/components/QuotaBar';
@@ -66,7 +67,7 @@ export function SpaceScreen({ route }: StaticScreenProps<{ spaceId: string }>) {
           onRefresh={query.refetch}
         />
       ) : (
-        null
+        <AssignmentList spaceId={spaceId} canManage={space.myRole === 'manager'} />
       )}
     </Screen>
   );

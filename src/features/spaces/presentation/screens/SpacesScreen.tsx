@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, EmptyState, Header, QueryList, Screen } from '@/components';
+import { OpenAssignments } from '@/features/assignments/presentation/components/OpenAssignments';
 import { SyncBanner } from '@/features/sync/presentation/components/SyncBanner';
 import { useCurrentUser } from '@/infrastructure/api/session';
 
@@ -45,6 +46,7 @@ export function SpacesScreen() {
         getKey={(space) => space.id}
         getSectionTitle={(space) => t(`types.${space.type}.section`)}
         renderItem={(space) => <SpaceRow space={space} />}
+        header={!canCreate && <OpenAssignments />}
         emptyState={
           <EmptyState
             icon="groups"
