@@ -10,15 +10,14 @@ from ranzen.adapters.s3 import S3ObjectStore
 from ranzen.adapters.user_directory import SchulconnexDirectory
 from ranzen.adapters.virus_scanner import ClamdVirusScanner
 from ranzen.app import create_app
-from ranzen.settings import ClamdSettings, S3Settings, Settings, load_settings
+from ranzen.settings import ClamdSettings, S3Settings, Settings
 
 
 class ProductionSettings(Settings, S3Settings, ClamdSettings):
     pass
 
 
-def create_production_app() -> Flask:
-    settings = load_settings(ProductionSettings)
+def create_production_app(settings: ProductionSettings) -> Flask:
     adapters = Adapters(
         object_store=S3ObjectStore(settings),
         virus_scanner=ClamdVirusScanner(settings),

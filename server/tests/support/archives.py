@@ -1,0 +1,28 @@
+import io
+import random
+import zipfile
+
+ENCRYPTED_FLAG = 0x1
+LOCAL_FLAG_OFFSET = 6
+DIRECTORY_FLAG_OFFSET = 8
+
+
+def create_random_bytes(size_bytes, seed=1):
+    return random.Random(seed).randbytes(size_bytes)
+
+
+def create_zip(members, *, is_zip64=False, compression=zipfile.ZIP_DEFLATED):
+    output = io.BytesIO()
+    with zipfile.ZipFile(output, "w", compression) as archive:
+        for name, content in members.items():
+            with archive.open(name, "w", force_zip64=is_zip64) as member:
+                member.write(content)
+    return output.getvalue()
+
+
+def create_encrypted_zip():
+    """zipfile cannot encrypt. Without the password, flagged random bytes look the same."""
+    content = bytearray(create_zip({"secret.bin": create_random_bytes(500)}))
+    content[LOCAL_FLAG_OFFSET] |= ENCRYPTED_FLAG
+    content[content.rindex(b"PK\x01\x02") + DIRECTORY_FLAG_OFFSET] |= ENCRYPTED_FLAG
+    return bytes(content)
