@@ -1,4 +1,4 @@
-"""The order of a sheet's rows or columns. Mirrors editor/src/spreadsheet/model/axis.ts."""
+"""The order of a sheet's rows or columns. Mirrors editor/src/spreadsheet/model/Axis.ts."""
 
 import re
 from bisect import bisect_left, bisect_right

@@ -1,0 +1,48 @@
+import { delay } from 'es-toolkit';
+
+import type { EngineRequest, EngineResponse, WorkerMessage } from './protocol';
+
+const RESTART_DELAY_MS = 3000;
+
+/** Resolves to null if the engine hung or crashed. The next request must then load a workbook. */
+export type RunEngine = (request: EngineRequest, timeoutMs: number) => Promise<EngineResponse | null>;
+
+/** Runs the engine in a Web Worker, and replaces the worker when it hangs or crashes. */
+export class EngineWorker {
+  private readyWorker: Promise<Worker> | undefined;
+
+  /** Starts the download of the engine ahead of the first request. */
+  start(): Promise<Worker> {
+    this.readyWorker ??= startWorker();
+    return this.readyWorker;
+  }
+
+  readonly run: RunEngine = async (request, timeoutMs) => {
+    const worker = await this.start();
+    worker.postMessage(request);
+    const message = await receiveMessage(worker, timeoutMs);
+    if (message.type === 'calculated') return message.response;
+    worker.terminate();
+    this.readyWorker = undefined;
+    return null;
+  };
+}
+
+/** Retries until the script and the WebAssembly module have loaded, which needs a connection. */
+async function startWorker(): Promise<Worker> {
+  for (;;) {
+    const worker = new Worker(new URL('./worker.ts', import.meta.url), { type: 'module' });
+    if ((await receiveMessage(worker)).type === 'ready') return worker;
+    worker.terminate();
+    await delay(RESTART_DELAY_MS);
+  }
+}
+
+function receiveMessage(worker: Worker, timeoutMs?: number): Promise<WorkerMessage> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return new Promise<WorkerMessage>((resolve) => {
+    worker.onmessage = (event: MessageEvent<WorkerMessage>) => resolve(event.data);
+    worker.onerror = () => resolve({ type: 'failed' });
+    if (timeoutMs !== undefined) timer = setTimeout(() => resolve({ type: 'failed' }), timeoutMs);
+  }).finally(() => clearTimeout(timer));
+}

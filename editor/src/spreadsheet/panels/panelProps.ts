@@ -1,0 +1,3 @@
+export interface PanelProps {
+  onClose: () => void;
+}
