@@ -141,7 +141,9 @@ export class Spreadsheet {
       row: sheet.axes.row.findStart(rowId),
       column: sheet.axes.column.findStart(columnId),
     };
-    const activeArea = sheet.getCellArea(area && !containsPosition(area, position) ? getTopLeft(area) : position);
+    const activeArea = sheet.getCellArea(
+      area && !containsPosition(area, position) ? getTopLeft(area) : position,
+    );
     return { active: getTopLeft(activeArea), area: includeMerges(sheet, area ?? activeArea) };
   }
 
@@ -152,7 +154,9 @@ export class Spreadsheet {
   /** Applies an edit to the selection as one undo step, or tells the user why it was refused. */
   edit(applyEdit: (sheet: Sheet, area: Area) => void): boolean {
     if (!this.isEditable) return false;
-    return this.reportRefusal(() => this.workbook.edit(() => applyEdit(this.sheet, this.selection.area)));
+    return this.reportRefusal(() =>
+      this.workbook.edit(() => applyEdit(this.sheet, this.selection.area)),
+    );
   }
 
   /** Returns whether `runAction` ran without a refusal. */

@@ -40,10 +40,18 @@ function SpreadsheetPage(): ReactNode {
     );
   }
 
-  const viewItem = { icon: viewIcon, label: texts.panels.view, onSelect: () => openPanel(spreadsheet, 'view') };
+  const viewItem = {
+    icon: viewIcon,
+    label: texts.panels.view,
+    onSelect: () => openPanel(spreadsheet, 'view'),
+  };
   const editItems = [
     { icon: sortIcon, label: texts.panels.sort, onSelect: () => openPanel(spreadsheet, 'sort') },
-    { icon: functionsIcon, label: texts.panels.functions, onSelect: () => spreadsheet.update({ panel: 'functions' }) },
+    {
+      icon: functionsIcon,
+      label: texts.panels.functions,
+      onSelect: () => spreadsheet.update({ panel: 'functions' }),
+    },
   ];
   return (
     <EditorLayout

@@ -5,7 +5,13 @@ import type { ValueReader } from '../model/regions';
 import { isFormula, isRichText } from '../model/schema';
 import { AXIS_MAP_NAMES, type MapName, type Sheet } from '../model/Sheet';
 import type { Workbook, WorkbookChange } from '../model/Workbook';
-import { describeAllCells, describeCells, describeWorkbook, getConditionalLimit, listFormulaPatterns } from './engineInput';
+import {
+  describeAllCells,
+  describeCells,
+  describeWorkbook,
+  getConditionalLimit,
+  listFormulaPatterns,
+} from './engineInput';
 import type { RunEngine } from './EngineWorker';
 import type { CellResult, EngineRequest } from './protocol';
 
@@ -39,7 +45,8 @@ export class Calculator {
   /** Until the first calculation, formulas show the results that the file holds. */
   readonly getValue: ValueReader = (sheet, position) => {
     const content = sheet.getContent(position);
-    if (content !== undefined && !isFormula(content)) return isRichText(content) ? content.text : content;
+    if (content !== undefined && !isFormula(content))
+      return isRichText(content) ? content.text : content;
     return this.results ? this.getResult(sheet, position)?.value : sheet.getStoredValue(position);
   };
 
@@ -66,7 +73,9 @@ export class Calculator {
 
   /** Changes that arrive during a calculation are handled together by the next one. */
   private scheduleWork(): void {
-    this.pendingWork = this.pendingWork.then(() => this.calculateChanges()).catch((error: unknown) => reportError(error));
+    this.pendingWork = this.pendingWork
+      .then(() => this.calculateChanges())
+      .catch((error: unknown) => reportError(error));
   }
 
   private async calculateChanges(): Promise<void> {
@@ -95,14 +104,19 @@ export class Calculator {
   }
 
   private buildLoadRequest(omittedPatterns: string[]): EngineRequest {
-    const cells = describeAllCells(this.workbook, new Set([...this.excludedPatterns, ...omittedPatterns]));
+    const cells = describeAllCells(
+      this.workbook,
+      new Set([...this.excludedPatterns, ...omittedPatterns]),
+    );
     this.timeoutMs = BASE_TIMEOUT_MS + TIMEOUT_MS_PER_CELL * cells.length;
     return { workbook: describeWorkbook(this.workbook), cells };
   }
 
   /** Bisects for the shortest list of formula patterns on which the engine fails. */
   private async findFailingPattern(): Promise<string> {
-    const patterns = listFormulaPatterns(this.workbook).filter((entry) => !this.excludedPatterns.has(entry));
+    const patterns = listFormulaPatterns(this.workbook).filter(
+      (entry) => !this.excludedPatterns.has(entry),
+    );
     let [low, high] = [0, patterns.length - 1];
     while (low < high) {
       const middle = Math.floor((low + high) / 2);
@@ -121,7 +135,10 @@ export class Calculator {
     if (request.workbook) this.results = new Map(layouts.map(({ sheet }) => [sheet.id, new Map()]));
     layouts.forEach(({ sheet, axes }, sheetIndex) => {
       const entries = response.filter((entry) => entry.sheet === sheetIndex);
-      this.storeResults(sheet.id, new Map(entries.map((entry) => [sheet.getKey(entry, axes), entry.result])));
+      this.storeResults(
+        sheet.id,
+        new Map(entries.map((entry) => [sheet.getKey(entry, axes), entry.result])),
+      );
     });
     this.callbacks.onResults();
     return true;
@@ -131,11 +148,14 @@ export class Calculator {
     results.forEach((result, key) => this.results?.get(sheetId)?.set(key, result));
     const sheet = this.workbook.findSheet(sheetId);
     sheet?.indexCells([...results.keys()].filter((key) => results.get(key)?.value !== undefined));
-    if (sheet && this.hasLocalEdits && this.callbacks.isEditable()) discardOutdatedValues(sheet, results);
+    if (sheet && this.hasLocalEdits && this.callbacks.isEditable())
+      discardOutdatedValues(sheet, results);
   }
 
   private listConditionalLimits(): Position[] {
-    const sheets = this.workbook.sheets.filter(({ settings }) => settings.conditionalFormats.length > 0);
+    const sheets = this.workbook.sheets.filter(
+      ({ settings }) => settings.conditionalFormats.length > 0,
+    );
     return sheets.map(getConditionalLimit);
   }
 }

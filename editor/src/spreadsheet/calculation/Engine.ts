@@ -1,9 +1,22 @@
 import { isEqual } from 'es-toolkit';
 
-import { areOverlapping, countCells, listPositions, spanSize, type Area, type Position } from '../model/areas';
+import {
+  areOverlapping,
+  countCells,
+  listPositions,
+  spanSize,
+  type Area,
+  type Position,
+} from '../model/areas';
 import type { CellValue } from '../model/schema';
 import { EngineModel } from './EngineModel';
-import type { CellResult, EngineCell, EngineFormula, EngineResponse, EngineWorkbook } from './protocol';
+import type {
+  CellResult,
+  EngineCell,
+  EngineFormula,
+  EngineResponse,
+  EngineWorkbook,
+} from './protocol';
 import { RULES } from './rules';
 import { FormulaTranslator } from './translation';
 
@@ -48,7 +61,9 @@ export class Engine {
     }
     this.model.evaluate();
     let results = this.readResults();
-    const failures = [...this.formulas].filter(([key, cell]) => hasFailed(cell, results.get(key)?.result.value));
+    const failures = [...this.formulas].filter(([key, cell]) =>
+      this.hasFailed(cell, results.get(key)?.result.value),
+    );
     if (failures.length > 0) {
       failures.forEach(([, cell]) => this.loadStoredValues(cell));
       this.model.evaluate();
@@ -68,7 +83,8 @@ export class Engine {
     const previous = this.formulas.get(key);
     if (previous) this.clearFormula(previous);
     this.formulas.delete(key);
-    if (typeof content !== 'object' || 'error' in content) return this.model.setValue(sheet, position, content);
+    if (typeof content !== 'object' || 'error' in content)
+      return this.model.setValue(sheet, position, content);
     const translator = new FormulaTranslator(this.workbook, sheet, position.row, content);
     const cell: FormulaCell = {
       ...position,
@@ -103,14 +119,29 @@ export class Engine {
     );
   }
 
+  /** The file has a result for the formula, and the engine lacks something that it needs. */
+  private hasFailed(cell: FormulaCell, value: CellValue | undefined): boolean {
+    if (cell.usesStoredValues || cell.content.storedValues[0] === undefined) return false;
+    const error = typeof value === 'object' ? value.error : '';
+    if (RULES.unsupportedErrors.includes(error)) return true;
+    // A formula from before dynamic arrays never spills in Excel.
+    return (
+      !cell.content.mode &&
+      (error === '#SPILL!' || countCells(this.model.getResultArea(cell.sheet, cell)) > 1)
+    );
+  }
+
   private readResults(): Results {
     const results: Results = new Map();
     for (const cell of this.formulas.values()) {
       const { sheet, usesStoredValues } = cell;
       const area = usesStoredValues ? cell.area : this.model.getResultArea(sheet, cell);
-      if (countCells(area) > RULES.maxResultCells) throw new RangeError('A result exceeds maxResultCells');
+      if (countCells(area) > RULES.maxResultCells)
+        throw new RangeError('A result exceeds maxResultCells');
       listPositions(area).forEach((position, index) => {
-        const value = usesStoredValues ? getStoredValue(cell, index) : this.model.getValue(sheet, position);
+        const value = usesStoredValues
+          ? getStoredValue(cell, index)
+          : this.model.getValue(sheet, position);
         extendResult(results, sheet, position, { value });
       });
     }
@@ -124,10 +155,13 @@ export class Engine {
     let checkCount = 0;
     // Iterating a set also visits the entries that are added meanwhile.
     for (const { sheet, area } of marked) {
-      listPositions(area).forEach((position) => extendResult(results, sheet, position, { isUncomputed: true }));
+      listPositions(area).forEach((position) =>
+        extendResult(results, sheet, position, { isUncomputed: true }),
+      );
       checkCount += cells.length;
       if (checkCount > MAX_DEPENDENCY_CHECKS) continue;
-      const isSource = (precedent: SheetArea): boolean => precedent.sheet === sheet && areOverlapping(precedent.area, area);
+      const isSource = (precedent: SheetArea): boolean =>
+        precedent.sheet === sheet && areOverlapping(precedent.area, area);
       cells.filter((cell) => cell.precedents.some(isSource)).forEach((cell) => marked.add(cell));
     }
   }
@@ -135,7 +169,9 @@ export class Engine {
   private readAppearances(results: Results): void {
     this.workbook.sheets.forEach(({ conditionalFormats }, sheet) => {
       const visitedKeys = new Set<string>();
-      for (const position of conditionalFormats.flatMap((rule) => rule.areas.flatMap(listPositions))) {
+      for (const position of conditionalFormats.flatMap((rule) =>
+        rule.areas.flatMap(listPositions),
+      )) {
         const key = getResultKey(sheet, position);
         if (visitedKeys.has(key) || visitedKeys.size >= MAX_CONDITIONAL_CELLS) continue;
         visitedKeys.add(key);
@@ -149,8 +185,13 @@ export class Engine {
     const previous = this.results;
     this.results = results;
     const removed = [...previous].filter(([key]) => !results.has(key));
-    const changed = [...results].filter(([key, { result }]) => !isEqual(previous.get(key)?.result, result));
-    return [...removed.map(([, entry]) => ({ ...entry, result: {} })), ...changed.map(([, entry]) => entry)];
+    const changed = [...results].filter(
+      ([key, { result }]) => !isEqual(previous.get(key)?.result, result),
+    );
+    return [
+      ...removed.map(([, entry]) => ({ ...entry, result: {} })),
+      ...changed.map(([, entry]) => entry),
+    ];
   }
 }
 
@@ -158,13 +199,12 @@ function getStoredValue({ content }: FormulaCell, index: number): CellValue {
   return content.storedValues[index] ?? { error: content.isExcluded ? '#CALC!' : '#NAME?' };
 }
 
-/** The engine lacks something that the formula needs, and the file has a result for it. */
-function hasFailed(cell: FormulaCell, value: CellValue | undefined): boolean {
-  const isUnsupported = typeof value === 'object' && RULES.unsupportedErrors.includes(value.error);
-  return isUnsupported && !cell.usesStoredValues && cell.content.storedValues[0] !== undefined;
-}
-
-function extendResult(results: Results, sheet: number, { row, column }: Position, fields: CellResult): void {
+function extendResult(
+  results: Results,
+  sheet: number,
+  { row, column }: Position,
+  fields: CellResult,
+): void {
   const key = getResultKey(sheet, { row, column });
   results.set(key, { sheet, row, column, result: { ...results.get(key)?.result, ...fields } });
 }

@@ -55,11 +55,23 @@ export class EngineModel {
     }
   }
 
-  setFormula(sheet: number, position: Position, formula: string, fixedSize?: [number, number]): void {
+  setFormula(
+    sheet: number,
+    position: Position,
+    formula: string,
+    fixedSize?: [number, number],
+  ): void {
     if (!fixedSize) return this.setInput(sheet, position, `=${formula}`);
     const [height, width] = fixedSize;
     ignoreRefusal(() =>
-      this.model.setUserArrayFormula(sheet, position.row, position.column, width, height, `=${formula}`),
+      this.model.setUserArrayFormula(
+        sheet,
+        position.row,
+        position.column,
+        width,
+        height,
+        `=${formula}`,
+      ),
     );
   }
 

@@ -5,7 +5,10 @@ import type { EngineRequest, EngineResponse, WorkerMessage } from './protocol';
 const RESTART_DELAY_MS = 3000;
 
 /** Resolves to null if the engine hung or crashed. The next request must then load a workbook. */
-export type RunEngine = (request: EngineRequest, timeoutMs: number) => Promise<EngineResponse | null>;
+export type RunEngine = (
+  request: EngineRequest,
+  timeoutMs: number,
+) => Promise<EngineResponse | null>;
 
 /** Runs the engine in a Web Worker, and replaces the worker when it hangs or crashes. */
 export class EngineWorker {

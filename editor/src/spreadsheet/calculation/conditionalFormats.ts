@@ -1,5 +1,12 @@
 /** Hands a file's conditional formats to IronCalc, which evaluates them, and reads the outcome. */
-import type { CfRuleInput, Cfvo, Dxf, ExtendedCellStyle, Icon, ValueOperator } from '@ironcalc/wasm';
+import type {
+  CfRuleInput,
+  Cfvo,
+  Dxf,
+  ExtendedCellStyle,
+  Icon,
+  ValueOperator,
+} from '@ironcalc/wasm';
 import { pickBy } from 'es-toolkit';
 
 import type { CellStyle } from '../model/schema';
@@ -16,7 +23,13 @@ const OPERATORS: Record<string, ValueOperator> = {
   notBetween: 'NotBetween',
 };
 /** From the lowest to the highest values. A set of three or four takes some of the five. */
-const ARROW_ICONS: Icon[] = ['ArrowDown', 'ArrowAngleDown', 'ArrowRight', 'ArrowAngleUp', 'ArrowUp'];
+const ARROW_ICONS: Icon[] = [
+  'ArrowDown',
+  'ArrowAngleDown',
+  'ArrowRight',
+  'ArrowAngleUp',
+  'ArrowUp',
+];
 const SYMBOL_ICONS: Icon[] = ['Cross', 'Cross', 'Exclamation', 'Check', 'Check'];
 const ICON_COLORS = ['#D32F2F', '#F08200', '#E0B000', '#7CB342', '#1FA24A'];
 const ICON_SYMBOLS: Partial<Record<Icon, string>> = {
@@ -35,7 +48,13 @@ export function convertRule(rule: EngineConditionalFormat): CfRuleInput {
   const highlight = { format: convertStyle(rule.style), stop_if_true: Boolean(rule.stopsIfTrue) };
   switch (rule.type) {
     case 'cellIs':
-      return { type: 'CellIs', operator: OPERATORS[rule.operator ?? ''] ?? 'Equal', formula, formula2, ...highlight };
+      return {
+        type: 'CellIs',
+        operator: OPERATORS[rule.operator ?? ''] ?? 'Equal',
+        formula,
+        formula2,
+        ...highlight,
+      };
     case 'duplicateValues':
       return { type: 'DuplicateValues', ...highlight };
     case 'uniqueValues':
@@ -43,7 +62,12 @@ export function convertRule(rule: EngineConditionalFormat): CfRuleInput {
     case 'aboveAverage':
       return { type: rule.isReversed ? 'BelowAverage' : 'AboveAverage', ...highlight };
     case 'top10':
-      return { type: rule.isReversed ? 'Bottom10' : 'Top10', rank: rule.rank ?? 0, percent: Boolean(rule.isPercent), ...highlight };
+      return {
+        type: rule.isReversed ? 'Bottom10' : 'Top10',
+        rank: rule.rank ?? 0,
+        percent: Boolean(rule.isPercent),
+        ...highlight,
+      };
     case 'colorScale':
     case 'dataBar':
     case 'iconSet':
@@ -55,7 +79,11 @@ export function convertRule(rule: EngineConditionalFormat): CfRuleInput {
 }
 
 /** The engine's own cells have the default style, so every difference comes from a rule. */
-export function readAppearance({ style, icon, data_bar: bar }: ExtendedCellStyle): ConditionalAppearance | undefined {
+export function readAppearance({
+  style,
+  icon,
+  data_bar: bar,
+}: ExtendedCellStyle): ConditionalAppearance | undefined {
   const { font, fill } = style;
   const changes: CellStyle = pickBy(
     {
@@ -79,19 +107,33 @@ export function readAppearance({ style, icon, data_bar: bar }: ExtendedCellStyle
 
 function convertStyle(style: CellStyle): Dxf {
   const { isBold: b, isItalic: i, isUnderlined: u, isStruck: strike, color, fill } = style;
-  return { font: pickBy({ b, i, u, strike, color: color ?? undefined }, Boolean), ...(fill && { fill: { color: fill } }) };
+  return {
+    font: pickBy({ b, i, u, strike, color: color ?? undefined }, Boolean),
+    ...(fill && { fill: { color: fill } }),
+  };
 }
 
 function convertScaleRule(rule: EngineConditionalFormat): CfRuleInput {
   const limits = rule.thresholds.map(convertThreshold);
   const show_value = !rule.isValueHidden;
   if (rule.type === 'colorScale') {
-    return { type: 'ColorScale', thresholds: limits.map((cfvo, index) => ({ cfvo, color: rule.colors[index] })) };
+    return {
+      type: 'ColorScale',
+      thresholds: limits.map((cfvo, index) => ({ cfvo, color: rule.colors[index] })),
+    };
   }
   if (rule.type === 'dataBar') {
     const [min = null, max = null] = limits;
     const [color] = rule.colors;
-    return { type: 'DataBar', min, max, positive_color: color, negative_color: color, is_gradient: false, show_value };
+    return {
+      type: 'DataBar',
+      min,
+      max,
+      positive_color: color,
+      negative_color: color,
+      is_gradient: false,
+      show_value,
+    };
   }
   const icons = [
     ...(rule.iconSet?.includes('Arrows') ? ARROW_ICONS : []),
@@ -99,7 +141,9 @@ function convertScaleRule(rule: EngineConditionalFormat): CfRuleInput {
   ];
   const thresholds = limits.map((cfvo, index) => {
     const fraction = index / (limits.length - 1);
-    const level = Math.round((rule.isReversed ? 1 - fraction : fraction) * (ICON_COLORS.length - 1));
+    const level = Math.round(
+      (rule.isReversed ? 1 - fraction : fraction) * (ICON_COLORS.length - 1),
+    );
     const is_strict = Boolean(rule.thresholds[index]?.isInclusive);
     return { cfvo, icon: icons[level] ?? 'Circle', color: ICON_COLORS[level], is_strict };
   });

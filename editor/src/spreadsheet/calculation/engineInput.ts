@@ -1,5 +1,12 @@
 /** Describes the current state of the Yjs document by position, as the engine needs it. */
-import { limitArea, listPositions, MAX_ROW, spanLines, spanSize, type Position } from '../model/areas';
+import {
+  limitArea,
+  listPositions,
+  MAX_ROW,
+  spanLines,
+  spanSize,
+  type Position,
+} from '../model/areas';
 import { parseImportedArea, resolveRule } from '../model/rules';
 import { isFormula, isRichText } from '../model/schema';
 import type { Sheet } from '../model/Sheet';
@@ -27,7 +34,11 @@ export function describeAllCells(workbook: Workbook, excludedPatterns: Set<strin
   );
 }
 
-export function describeCells(sheet: Sheet, positions: Position[], excludedPatterns: Set<string>): EngineCell[] {
+export function describeCells(
+  sheet: Sheet,
+  positions: Position[],
+  excludedPatterns: Set<string>,
+): EngineCell[] {
   const sheetIndex = sheet.workbook.sheets.indexOf(sheet);
   return positions.map((position) => ({
     sheet: sheetIndex,
@@ -40,7 +51,9 @@ export function describeCells(sheet: Sheet, positions: Position[], excludedPatte
 /** Typed formulas come last, because they are the likeliest cause of a hang. */
 export function listFormulaPatterns({ sheets }: Workbook): string[] {
   const formulas = sheets
-    .flatMap((sheet) => sheet.listEntries('cells', WHOLE_SHEET).map((entry) => sheet.getContent(entry)))
+    .flatMap((sheet) =>
+      sheet.listEntries('cells', WHOLE_SHEET).map((entry) => sheet.getContent(entry)),
+    )
     .filter(isFormula)
     .sort((first, second) => Number('language' in first) - Number('language' in second));
   return [...new Set(formulas.map(({ formula }) => getFormulaPattern(formula)))];
@@ -48,11 +61,16 @@ export function listFormulaPatterns({ sheets }: Workbook): string[] {
 
 /** Rules often cover whole columns. They are evaluated up to here, a little past the content. */
 export function getConditionalLimit({ extent }: Sheet): Position {
-  const roundUp = (index: number): number => Math.ceil(index / CONDITIONAL_LIMIT_STEP) * CONDITIONAL_LIMIT_STEP;
+  const roundUp = (index: number): number =>
+    Math.ceil(index / CONDITIONAL_LIMIT_STEP) * CONDITIONAL_LIMIT_STEP;
   return { row: roundUp(extent.row), column: roundUp(extent.column) };
 }
 
-function describeContent(sheet: Sheet, position: Position, excludedPatterns: Set<string>): EngineCell['content'] {
+function describeContent(
+  sheet: Sheet,
+  position: Position,
+  excludedPatterns: Set<string>,
+): EngineCell['content'] {
   const content = sheet.getContent(position);
   if (!isFormula(content)) return isRichText(content) ? content.text : content;
   const [height, width] = content.size ?? [1, 1];
@@ -62,7 +80,9 @@ function describeContent(sheet: Sheet, position: Position, excludedPatterns: Set
     size,
     formula: renderFormula(content.formula, sheet, position.row),
     isExcluded: excludedPatterns.has(getFormulaPattern(content.formula)),
-    storedValues: listPositions(spanSize(position, ...size)).map((entry) => sheet.getStoredValue(entry)),
+    storedValues: listPositions(spanSize(position, ...size)).map((entry) =>
+      sheet.getStoredValue(entry),
+    ),
   };
 }
 
@@ -73,7 +93,10 @@ function describeSheet(sheet: Sheet): EngineSheet {
       ...rule,
       formulas,
       areas: areas.map((area) => limitArea(area, getConditionalLimit(sheet))),
-      thresholds: rule.thresholds.map((entry) => ({ ...entry, formula: renderFormula(entry.formula, sheet) })),
+      thresholds: rule.thresholds.map((entry) => ({
+        ...entry,
+        formula: renderFormula(entry.formula, sheet),
+      })),
     };
   });
   return {
@@ -92,7 +115,10 @@ function describeTables(sheet: Sheet): EngineTable[] {
     const area = sheet.resolveArea(table.area);
     const { left } = parseImportedArea(table.area);
     const columnIndexes = new Map(
-      table.columnNames.map((name, offset) => [name.toLowerCase(), sheet.axes.column.findIndex(String(left + offset))]),
+      table.columnNames.map((name, offset) => [
+        name.toLowerCase(),
+        sheet.axes.column.findIndex(String(left + offset)),
+      ]),
     );
     return area ? { ...table, area, columnIndexes } : [];
   });

@@ -69,6 +69,4 @@ export interface CellResult {
 export type EngineResponse = (Position & { sheet: number; result: CellResult })[];
 
 export type WorkerMessage =
-  | { type: 'ready' }
-  | { type: 'failed' }
-  | { type: 'calculated'; response: EngineResponse };
+  { type: 'ready' } | { type: 'failed' } | { type: 'calculated'; response: EngineResponse };

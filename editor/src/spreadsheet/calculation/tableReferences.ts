@@ -17,7 +17,9 @@ export function resolveTableReference(
     const rows = (sections.length > 0 ? sections : ['data']).flatMap((section) =>
       listSectionRows(table, section, ownRow),
     );
-    const indexes = columns.flatMap((column) => table.columnIndexes.get(column.toLowerCase()) ?? []);
+    const indexes = columns.flatMap(
+      (column) => table.columnIndexes.get(column.toLowerCase()) ?? [],
+    );
     if (indexes.length < columns.length) return REFERENCE_ERROR;
     const [first = table.area.left, last = indexes[0] ?? table.area.right] = indexes;
     const area = {

@@ -6,7 +6,12 @@ import { isFunction, isRange, isReference, isWhitespace, tokenTypes, type Token 
 
 import { countCells, type Area } from '../model/areas';
 import type { Formula } from '../model/schema';
-import { offsetFormula, parseArea, splitSheetPrefix, tokenizeFormula } from '../model/storedFormulas';
+import {
+  offsetFormula,
+  parseArea,
+  splitSheetPrefix,
+  tokenizeFormula,
+} from '../model/storedFormulas';
 import { findFunction, normalizeFunctionName } from '../notation/vocabulary';
 import type { EngineWorkbook } from './protocol';
 import { RULES } from './rules';
@@ -60,7 +65,8 @@ export class FormulaTranslator {
   private expandReferences(text: string, depth: number): Token[] {
     const tokens: Token[] = [];
     for (const token of tokenizeFormula(text)) {
-      if (depth > MAX_NAME_DEPTH || tokens.length > MAX_TOKEN_COUNT) throw new UnsupportedFormulaError();
+      if (depth > MAX_NAME_DEPTH || tokens.length > MAX_TOKEN_COUNT)
+        throw new UnsupportedFormulaError();
       tokens.push(...(isReference(token) ? this.expandReference(token, depth) : [token]));
     }
     return tokens;
@@ -68,26 +74,39 @@ export class FormulaTranslator {
 
   private expandReference(token: Token, depth: number): Token[] {
     const { sheetName, target } = splitSheetPrefix(token.value);
-    const sheet = sheetName === undefined ? this.sheet : this.workbook.sheets.findIndex(({ name }) => name === sheetName);
+    const sheet =
+      sheetName === undefined
+        ? this.sheet
+        : this.workbook.sheets.findIndex(({ name }) => name === sheetName);
     if (sheet < 0) throw new UnsupportedFormulaError();
     const area = isRange(token) ? parseArea(target) : undefined;
     if (area) this.precedents.push({ sheet, area });
     if (area || target.startsWith('_xlpm.')) return [token];
-    const definition = resolveTableReference(target, this.workbook, this.row) ?? this.findDefinition(target, sheet);
+    const definition =
+      resolveTableReference(target, this.workbook, this.row) ?? this.findDefinition(target, sheet);
     const tokens = this.expandReferences(definition, depth + 1);
-    return tokens.length === 1 ? tokens : [...tokenizeFormula('('), ...tokens, ...tokenizeFormula(')')];
+    return tokens.length === 1
+      ? tokens
+      : [...tokenizeFormula('('), ...tokens, ...tokenizeFormula(')')];
   }
 
   private findDefinition(name: string, sheet: number): string {
-    const matches = this.workbook.names.filter((entry) => entry.name.toLowerCase() === name.toLowerCase());
+    const matches = this.workbook.names.filter(
+      (entry) => entry.name.toLowerCase() === name.toLowerCase(),
+    );
     const { formula } =
-      matches.find((entry) => entry.sheet === sheet) ?? matches.find((entry) => entry.sheet === undefined) ?? {};
+      matches.find((entry) => entry.sheet === sheet) ??
+      matches.find((entry) => entry.sheet === undefined) ??
+      {};
     if (!formula || hasRelativeReference(formula)) throw new UnsupportedFormulaError();
     return formula;
   }
 
   private translateExpression(nodes: FormulaNode[], isScalar: boolean): string {
-    if (nodes.length > 1 && nodes.some((node) => countReferencedCells(node) > RULES.maxOperandCells)) {
+    if (
+      nodes.length > 1 &&
+      nodes.some((node) => countReferencedCells(node) > RULES.maxOperandCells)
+    ) {
       throw new OversizedResultError();
     }
     const operands: FormulaNode[][] = [[]];
@@ -166,7 +185,9 @@ function isCall(node: FormulaNode): node is Call {
 }
 
 function hasRelativeReference(formula: string): boolean {
-  return offsetFormula(formula, { row: 1, column: 1 }) !== offsetFormula(formula, { row: 0, column: 0 });
+  return (
+    offsetFormula(formula, { row: 1, column: 1 }) !== offsetFormula(formula, { row: 0, column: 0 })
+  );
 }
 
 function countReferencedCells(node: FormulaNode): number {
@@ -176,7 +197,9 @@ function countReferencedCells(node: FormulaNode): number {
 }
 
 function isArray(nodes: FormulaNode[] = []): boolean {
-  return nodes.some((node) => countReferencedCells(node) > 1 || (!isCall(node) && node.value === '{'));
+  return nodes.some(
+    (node) => countReferencedCells(node) > 1 || (!isCall(node) && node.value === '{'),
+  );
 }
 
 /** Nests the tokens by their parentheses. An array constant stays a flat run of tokens. */
@@ -189,7 +212,12 @@ function parseCalls(allTokens: Token[]): FormulaNode[] {
     const previous = tokens[index - 1];
     const current = stack.at(-1);
     const isIntersection = isRange(token) && previous !== undefined && isRange(previous);
-    if (!current || token.type === tokenTypes.UNKNOWN || isIntersection || stack.length > MAX_NESTING_DEPTH) {
+    if (
+      !current ||
+      token.type === tokenTypes.UNKNOWN ||
+      isIntersection ||
+      stack.length > MAX_NESTING_DEPTH
+    ) {
       throw new UnsupportedFormulaError();
     }
     if (token.value === '{' || token.value === '}') isInArray = token.value === '{';

@@ -15,7 +15,9 @@ self.addEventListener('message', ({ data: { workbook, cells } }: MessageEvent<En
       engine?.free();
       engine = new Engine(workbook);
     }
-    sendMessage(engine ? { type: 'calculated', response: engine.calculate(cells) } : { type: 'failed' });
+    sendMessage(
+      engine ? { type: 'calculated', response: engine.calculate(cells) } : { type: 'failed' },
+    );
   } catch {
     // The page replaces this worker, because a panic leaves the module's memory undefined.
     sendMessage({ type: 'failed' });

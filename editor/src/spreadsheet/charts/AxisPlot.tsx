@@ -32,9 +32,17 @@ export function AxisPlot({ chart, values, bounds }: AxisPlotProps): ReactNode {
   const isScatter = chart.type === 'scatter';
   const points = series.flatMap((entry) => entry.points);
   const yTicks = computeTicks([0, ...points.map(({ y }) => y)], TICK_COUNT);
-  const xTicks = isScatter ? computeTicks(points.map(({ x }) => x), TICK_COUNT) : [-0.5, Math.max(1, categories.length) - 0.5];
+  const xTicks = isScatter
+    ? computeTicks(
+        points.map(({ x }) => x),
+        TICK_COUNT,
+      )
+    : [-0.5, Math.max(1, categories.length) - 0.5];
   const labelTicks = (ticks: number[], format?: NumberFormat): AxisLabel[] =>
-    ticks.map((tick) => ({ text: formatValue(tick, format, notation).trim(), fraction: getFraction(tick, ticks) }));
+    ticks.map((tick) => ({
+      text: formatValue(tick, format, notation).trim(),
+      fraction: getFraction(tick, ticks),
+    }));
   const xLabels = isScatter
     ? labelTicks(xTicks, values.categoryFormat)
     : categories.map((text, index) => ({ text, fraction: getFraction(index, xTicks) }));
@@ -54,33 +62,64 @@ export function AxisPlot({ chart, values, bounds }: AxisPlotProps): ReactNode {
     const [across = 0, up = 0] = chart.isHorizontal ? fractions.reverse() : fractions;
     return [plot.left + across * plot.width, plot.top + (1 - up) * plot.height];
   };
-  const formatPoints = (corners: Pick<ChartPoint, 'x' | 'y'>[]): string => corners.map(project).join(' ');
+  const formatPoints = (corners: Pick<ChartPoint, 'x' | 'y'>[]): string =>
+    corners.map(project).join(' ');
 
   const barSeries = chart.type === 'bar' ? series.filter(({ hasLine }) => !hasLine) : [];
   const barWidth = BAR_GROUP_FRACTION / (isStacked(chart) ? 1 : barSeries.length);
   const renderBars = (entry: SeriesValues): ReactNode =>
     entry.points.map(({ x, y, base }) => {
-      const start = x - BAR_GROUP_FRACTION / 2 + (isStacked(chart) ? 0 : barSeries.indexOf(entry) * barWidth);
+      const start =
+        x - BAR_GROUP_FRACTION / 2 + (isStacked(chart) ? 0 : barSeries.indexOf(entry) * barWidth);
       const end = start + barWidth * 0.92;
-      return <polygon key={x} points={formatPoints([{ x: start, y: base }, { x: start, y }, { x: end, y }, { x: end, y: base }])} />;
+      return (
+        <polygon
+          key={x}
+          points={formatPoints([
+            { x: start, y: base },
+            { x: start, y },
+            { x: end, y },
+            { x: end, y: base },
+          ])}
+        />
+      );
     });
   const renderPoints = (entry: SeriesValues): ReactNode => (
     <>
-      {entry.hasLine && <polyline className={styles.line} stroke={entry.color} points={formatPoints(entry.points)} />}
+      {entry.hasLine && (
+        <polyline
+          className={styles.line}
+          stroke={entry.color}
+          points={formatPoints(entry.points)}
+        />
+      )}
       {(!entry.hasLine || entry.points.length <= MAX_MARKERS_ON_LINE) &&
-        entry.points.map(project).map(([x, y], index) => <circle key={index} cx={x} cy={y} r={3.5} />)}
+        entry.points
+          .map(project)
+          .map(([x, y], index) => <circle key={index} cx={x} cy={y} r={3.5} />)}
     </>
   );
 
   return (
     <>
       {yTicks.map((y) => (
-        <polyline key={y} className={styles.gridLine} data-zero={y === 0} points={formatPoints(xTicks.map((x) => ({ x, y })))} />
+        <polyline
+          key={y}
+          className={styles.gridLine}
+          data-zero={y === 0}
+          points={formatPoints(xTicks.map((x) => ({ x, y })))}
+        />
       ))}
       {series.map((entry, index) => (
         <g key={index} fill={entry.color}>
           {barSeries.includes(entry) ? renderBars(entry) : renderPoints(entry)}
-          {entry.hasTrendline && <polyline className={styles.trendline} stroke={entry.color} points={formatPoints(fitTrendline(entry.points))} />}
+          {entry.hasTrendline && (
+            <polyline
+              className={styles.trendline}
+              stroke={entry.color}
+              points={formatPoints(fitTrendline(entry.points))}
+            />
+          )}
         </g>
       ))}
       <LeftAxis {...leftAxis} plot={plot} titleOffset={bounds.left + 5} />
@@ -100,11 +139,19 @@ function LeftAxis({ labels, title, titleOffset, plot }: AxisProps): ReactNode {
   return (
     <>
       {thinLabels(labels, plot.height / 12).map(({ text, fraction }) => (
-        <text key={fraction} x={plot.left - 6} y={plot.top + (1 - fraction) * plot.height} textAnchor="end">
+        <text
+          key={fraction}
+          x={plot.left - 6}
+          y={plot.top + (1 - fraction) * plot.height}
+          textAnchor="end"
+        >
           {shortenLabel(text, MAX_LABEL_WIDTH)}
         </text>
       ))}
-      <text transform={`translate(${titleOffset} ${plot.top + plot.height / 2}) rotate(-90)`} textAnchor="middle">
+      <text
+        transform={`translate(${titleOffset} ${plot.top + plot.height / 2}) rotate(-90)`}
+        textAnchor="middle"
+      >
         {title}
       </text>
     </>
@@ -112,11 +159,19 @@ function LeftAxis({ labels, title, titleOffset, plot }: AxisProps): ReactNode {
 }
 
 function BottomAxis({ labels, title, titleOffset, plot }: AxisProps): ReactNode {
-  const shownLabels = thinLabels(labels, plot.width / Math.min(measureLabels(labels), MAX_LABEL_WIDTH / 2));
+  const shownLabels = thinLabels(
+    labels,
+    plot.width / Math.min(measureLabels(labels), MAX_LABEL_WIDTH / 2),
+  );
   return (
     <>
       {shownLabels.map(({ text, fraction }) => (
-        <text key={fraction} x={plot.left + fraction * plot.width} y={plot.top + plot.height + 11} textAnchor="middle">
+        <text
+          key={fraction}
+          x={plot.left + fraction * plot.width}
+          y={plot.top + plot.height + 11}
+          textAnchor="middle"
+        >
           {shortenLabel(text, plot.width / shownLabels.length)}
         </text>
       ))}

@@ -24,27 +24,54 @@ interface ChartViewProps {
   height: number;
 }
 
-export const ChartView = memo(function ChartView({ chart, values, width, height }: ChartViewProps): ReactNode {
+export const ChartView = memo(function ChartView({
+  chart,
+  values,
+  width,
+  height,
+}: ChartViewProps): ReactNode {
   const title = chart.title || (values.series.length === 1 ? values.series[0]?.name : '');
   const entries = listLegendEntries(chart, values);
   const longestName = entries.reduce((length, { name }) => Math.max(length, name.length), 0);
-  const entryWidth = Math.min(longestName * CHARACTER_WIDTH + 2 * LEGEND_KEY_WIDTH, MAX_LEGEND_ENTRY_WIDTH);
-  const entriesPerRow = Math.max(1, Math.min(entries.length, Math.floor((width - PADDING) / entryWidth)));
+  const entryWidth = Math.min(
+    longestName * CHARACTER_WIDTH + 2 * LEGEND_KEY_WIDTH,
+    MAX_LEGEND_ENTRY_WIDTH,
+  );
+  const entriesPerRow = Math.max(
+    1,
+    Math.min(entries.length, Math.floor((width - PADDING) / entryWidth)),
+  );
   const legend = entries.slice(0, entriesPerRow * MAX_LEGEND_ROWS);
   const legendTop = height - PADDING - Math.ceil(legend.length / entriesPerRow) * LINE_SPACING;
   const top = PADDING + (title ? TITLE_HEIGHT : 0);
-  const bounds = { left: PADDING, top, width: Math.max(0, width - 2 * PADDING), height: Math.max(0, legendTop - top) };
+  const bounds = {
+    left: PADDING,
+    top,
+    width: Math.max(0, width - 2 * PADDING),
+    height: Math.max(0, legendTop - top),
+  };
 
   return (
-    <svg role="img" aria-label={texts.chartLabel(texts.chartTypes[chart.type], title)} className={styles.chart} viewBox={`0 0 ${width} ${height}`}>
+    <svg
+      role="img"
+      aria-label={texts.chartLabel(texts.chartTypes[chart.type], title)}
+      className={styles.chart}
+      viewBox={`0 0 ${width} ${height}`}
+    >
       {title && (
         <text className={styles.title} x={width / 2} y={PADDING + 8} textAnchor="middle">
           {shortenLabel(title, width * 0.8)}
         </text>
       )}
-      {chart.type === 'pie' ? <PiePlot chart={chart} values={values} bounds={bounds} /> : <AxisPlot chart={chart} values={values} bounds={bounds} />}
+      {chart.type === 'pie' ? (
+        <PiePlot chart={chart} values={values} bounds={bounds} />
+      ) : (
+        <AxisPlot chart={chart} values={values} bounds={bounds} />
+      )}
       {legend.map(({ name, color }, index) => {
-        const x = (width - entriesPerRow * entryWidth + LEGEND_KEY_WIDTH) / 2 + (index % entriesPerRow) * entryWidth;
+        const x =
+          (width - entriesPerRow * entryWidth + LEGEND_KEY_WIDTH) / 2 +
+          (index % entriesPerRow) * entryWidth;
         const y = legendTop + (Math.floor(index / entriesPerRow) + 0.7) * LINE_SPACING;
         return (
           <g key={index} transform={`translate(${x} ${y})`}>
@@ -57,13 +84,28 @@ export const ChartView = memo(function ChartView({ chart, values, width, height 
   );
 }, isEqual);
 
-function listLegendEntries(chart: Chart, { categories, series }: ChartValues): { name: string; color: string }[] {
-  if (chart.type === 'pie') return categories.map((name, index) => ({ name, color: getChartColor(chart, index) }));
+function listLegendEntries(
+  chart: Chart,
+  { categories, series }: ChartValues,
+): { name: string; color: string }[] {
+  if (chart.type === 'pie')
+    return categories.map((name, index) => ({ name, color: getChartColor(chart, index) }));
   if (series.length < 2) return [];
-  return series.map(({ name, color }, index) => ({ name: name || texts.seriesName(index + 1), color }));
+  return series.map(({ name, color }, index) => ({
+    name: name || texts.seriesName(index + 1),
+    color,
+  }));
 }
 
-function PiePlot({ chart, values, bounds }: { chart: Chart; values: ChartValues; bounds: Rectangle }): ReactNode {
+function PiePlot({
+  chart,
+  values,
+  bounds,
+}: {
+  chart: Chart;
+  values: ChartValues;
+  bounds: Rectangle;
+}): ReactNode {
   const points = (values.series[0]?.points ?? []).filter(({ y }) => y !== 0);
   const total = sumBy(points, ({ y }) => Math.abs(y));
   const radius = Math.min(bounds.width, bounds.height) / 2;
@@ -85,7 +127,11 @@ function PiePlot({ chart, values, bounds }: { chart: Chart; values: ChartValues;
         const [labelX, labelY] = getPoint(start + share / 2, radius * 0.66);
         return (
           <g key={category}>
-            <path className={styles.slice} d={`M0,0 L${getPoint(start, radius).join()} ${arc} Z`} fill={getChartColor(chart, category)} />
+            <path
+              className={styles.slice}
+              d={`M0,0 L${getPoint(start, radius).join()} ${arc} Z`}
+              fill={getChartColor(chart, category)}
+            />
             {share >= MIN_LABELED_SLICE && (
               <text className={styles.share} x={labelX} y={labelY} textAnchor="middle">
                 {formatValue(share, '0%', values.notation)}

@@ -41,7 +41,12 @@ export function getChartColor({ colors }: Chart, index: number): string {
   return palette[index % palette.length] ?? 'gray';
 }
 
-export function readChartValues(chart: Chart, sheet: Sheet, getValue: ValueReader, notation: Notation): ChartValues {
+export function readChartValues(
+  chart: Chart,
+  sheet: Sheet,
+  getValue: ValueReader,
+  notation: Notation,
+): ChartValues {
   const read = (data: ChartData): Datum[] => readData(data, sheet, getValue, notation);
   const series = chart.series.map((entry, seriesIndex) => {
     const xValues = chart.type === 'scatter' ? read(entry.categories) : [];
@@ -52,7 +57,9 @@ export function readChartValues(chart: Chart, sheet: Sheet, getValue: ValueReade
       return x === undefined || y === undefined ? [] : { x, y, base: 0 };
     });
     return {
-      name: read(entry.name).map(({ text }) => text).join(' '),
+      name: read(entry.name)
+        .map(({ text }) => text)
+        .join(' '),
       color: entry.color ?? getChartColor(chart, seriesIndex),
       hasLine: Boolean(entry.hasLine),
       hasTrendline: Boolean(entry.hasTrendline),
@@ -75,7 +82,12 @@ export function isStacked({ grouping }: Chart): boolean {
 }
 
 /** As in Excel, hidden rows and columns are not plotted. */
-function readData(data: ChartData, ownSheet: Sheet, getValue: ValueReader, notation: Notation): Datum[] {
+function readData(
+  data: ChartData,
+  ownSheet: Sheet,
+  getValue: ValueReader,
+  notation: Notation,
+): Datum[] {
   if (typeof data !== 'string') {
     return (data ?? []).map((value) => ({
       text: formatValue(value, undefined, notation),
@@ -84,7 +96,10 @@ function readData(data: ChartData, ownSheet: Sheet, getValue: ValueReader, notat
   }
   return listReferencedAreas(renderFormula(data, ownSheet), ownSheet).flatMap(({ sheet, area }) =>
     listPositions(limitArea(area, sheet.extent))
-      .filter(({ row, column }) => !sheet.getLine('row', row).isHidden && !sheet.getLine('column', column).isHidden)
+      .filter(
+        ({ row, column }) =>
+          !sheet.getLine('row', row).isHidden && !sheet.getLine('column', column).isHidden,
+      )
       .map((position) => {
         const value = getValue(sheet, position);
         const { numberFormat } = sheet.getStyle(position);
@@ -96,7 +111,9 @@ function readData(data: ChartData, ownSheet: Sheet, getValue: ValueReader, notat
 
 function stackSeries(series: SeriesValues[], isPercent: boolean): SeriesValues[] {
   const totals = new Map<number, number>();
-  series.flatMap(({ points }) => points).forEach(({ x, y }) => totals.set(x, (totals.get(x) ?? 0) + Math.abs(y)));
+  series
+    .flatMap(({ points }) => points)
+    .forEach(({ x, y }) => totals.set(x, (totals.get(x) ?? 0) + Math.abs(y)));
   // Positive and negative values stack in opposite directions.
   const ends = new Map<string, number>();
   return series.map((entry) => ({

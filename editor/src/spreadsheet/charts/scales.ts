@@ -29,5 +29,9 @@ export function fitTrendline(points: ChartPoint[]): ChartPoint[] {
   if (variance === 0) return [];
   const slope = sumBy(points, ({ x, y }) => (x - meanX) * (y - meanY)) / variance;
   const xValues = points.map(({ x }) => x).sort((first, second) => first - second);
-  return [...xValues.slice(0, 1), ...xValues.slice(-1)].map((x) => ({ x, y: meanY + slope * (x - meanX), base: 0 }));
+  return [...xValues.slice(0, 1), ...xValues.slice(-1)].map((x) => ({
+    x,
+    y: meanY + slope * (x - meanX),
+    base: 0,
+  }));
 }

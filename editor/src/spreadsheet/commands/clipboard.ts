@@ -14,7 +14,9 @@ export function copySelection(spreadsheet: Spreadsheet, isCut: boolean): string 
   const isCopied = spreadsheet.reportRefusal(() => {
     const block = copyCells(sheet, area, calculator.getValue);
     const fields = block.rows.map((cells) =>
-      cells.map(({ value, position }) => formatValue(value, sheet.getStyle(position).numberFormat, notation).trim()),
+      cells.map(({ value, position }) =>
+        formatValue(value, sheet.getStyle(position).numberFormat, notation).trim(),
+      ),
     );
     const cutSource = isCut ? { sheetId: sheet.id, storedArea: sheet.encodeArea(area) } : undefined;
     spreadsheet.copiedCells = { text: formatDelimitedText(fields), block, cutSource };
@@ -22,7 +24,11 @@ export function copySelection(spreadsheet: Spreadsheet, isCut: boolean): string 
   return isCopied ? spreadsheet.copiedCells?.text : undefined;
 }
 
-export function pasteIntoSelection(spreadsheet: Spreadsheet, text: string, isValuesOnly: boolean): void {
+export function pasteIntoSelection(
+  spreadsheet: Spreadsheet,
+  text: string,
+  isValuesOnly: boolean,
+): void {
   const { copiedCells, workbook, notation } = spreadsheet;
   const copied = copiedCells?.text === text.replaceAll('\r\n', '\n') ? copiedCells : undefined;
   const cutSheet = workbook.findSheet(copied?.cutSource?.sheetId);
@@ -32,7 +38,10 @@ export function pasteIntoSelection(spreadsheet: Spreadsheet, text: string, isVal
       refuseIf(text === '', 'nothingToPaste');
       selectArea(spreadsheet, pasteText(sheet, getTopLeft(area), text, notation));
     } else if (cutSheet && cutArea && !isValuesOnly) {
-      selectArea(spreadsheet, moveCells({ sheet: cutSheet, area: cutArea }, sheet, getTopLeft(area)));
+      selectArea(
+        spreadsheet,
+        moveCells({ sheet: cutSheet, area: cutArea }, sheet, getTopLeft(area)),
+      );
       copied.cutSource = undefined;
     } else {
       selectArea(spreadsheet, pasteCells(sheet, area, copied.block, isValuesOnly));

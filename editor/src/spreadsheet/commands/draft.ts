@@ -16,10 +16,16 @@ import { goToCell, selectArea } from './selection';
 /** Starts a draft for the active cell, with its content or with `text`. */
 export function startDraft(spreadsheet: Spreadsheet, text?: string): boolean {
   const { sheet, selection, notation } = spreadsheet;
-  const requireEditable = (): void => requireEditableContent(sheet, spanPositions(selection.active));
+  const requireEditable = (): void =>
+    requireEditableContent(sheet, spanPositions(selection.active));
   if (!spreadsheet.isEditable || !spreadsheet.reportRefusal(requireEditable)) return false;
   const initialText = formatCellInput(sheet, selection.active, notation);
-  const draft = { sheetId: sheet.id, cellKey: sheet.getKey(selection.active), initialText, text: text ?? initialText };
+  const draft = {
+    sheetId: sheet.id,
+    cellKey: sheet.getKey(selection.active),
+    initialText,
+    text: text ?? initialText,
+  };
   spreadsheet.update({
     draft: { ...draft, caret: draft.text.length, isEditingInPlace: text === undefined },
     revealedPosition: selection.active,
@@ -30,7 +36,9 @@ export function startDraft(spreadsheet: Spreadsheet, text?: string): boolean {
 
 /** Phones open the keyboard only if the focus moves during the user's tap, so this is synchronous. */
 export function startTyping(spreadsheet: Spreadsheet, text?: string): boolean {
-  const hasDraft = flushSync(() => Boolean(spreadsheet.state.draft) || startDraft(spreadsheet, text));
+  const hasDraft = flushSync(
+    () => Boolean(spreadsheet.state.draft) || startDraft(spreadsheet, text),
+  );
   if (hasDraft) spreadsheet.inputRef.current?.focus({ preventScroll: true });
   return hasDraft;
 }
@@ -39,14 +47,24 @@ export function stopTyping(spreadsheet: Spreadsheet): void {
   spreadsheet.gridRef.current?.focus({ preventScroll: true });
 }
 
-export function changeDraft(spreadsheet: Spreadsheet, text: string, caret: number, referenceStart?: number): void {
+export function changeDraft(
+  spreadsheet: Spreadsheet,
+  text: string,
+  caret: number,
+  referenceStart?: number,
+): void {
   if (!spreadsheet.state.draft) startDraft(spreadsheet);
   const { draft } = spreadsheet.state;
   if (draft) spreadsheet.update({ draft: { ...draft, text, caret, referenceStart } });
 }
 
 /** Replaces the `replacedLength` characters before the caret. */
-export function insertIntoDraft(spreadsheet: Spreadsheet, insertion: string, replacedLength = 0, isReference = false): void {
+export function insertIntoDraft(
+  spreadsheet: Spreadsheet,
+  insertion: string,
+  replacedLength = 0,
+  isReference = false,
+): void {
   const { text = '', caret = 0 } = spreadsheet.state.draft ?? {};
   const start = caret - replacedLength;
   const changedText = text.slice(0, start) + insertion + text.slice(caret);
@@ -61,11 +79,18 @@ export function insertFunction(spreadsheet: Spreadsheet, name: string): void {
 
 export function isExpectingReference({ state: { draft } }: Spreadsheet): boolean {
   if (!draft?.text.startsWith('=')) return false;
-  return draft.referenceStart !== undefined || /[=(;,+\-*/^&<>:]\s*$/.test(draft.text.slice(0, draft.caret));
+  return (
+    draft.referenceStart !== undefined ||
+    /[=(;,+\-*/^&<>:]\s*$/.test(draft.text.slice(0, draft.caret))
+  );
 }
 
 /** Returns the cells of the reference that the last tap inserted, if they are on screen. */
-export function findPointedArea({ state: { draft }, workbook, sheet }: Spreadsheet): Area | undefined {
+export function findPointedArea({
+  state: { draft },
+  workbook,
+  sheet,
+}: Spreadsheet): Area | undefined {
   const draftSheet = workbook.findSheet(draft?.sheetId);
   if (!draftSheet || draft?.referenceStart === undefined) return undefined;
   const target = resolveReference(draft.text.slice(draft.referenceStart, draft.caret), draftSheet);
@@ -74,7 +99,10 @@ export function findPointedArea({ state: { draft }, workbook, sheet }: Spreadshe
 
 /** Handles a tap or drag over `area`: it becomes a reference in the formula, or the selection. */
 export function pointAtArea(spreadsheet: Spreadsheet, area: Area, active = getTopLeft(area)): void {
-  const { sheet, state: { draft } } = spreadsheet;
+  const {
+    sheet,
+    state: { draft },
+  } = spreadsheet;
   if (draft && isExpectingReference(spreadsheet)) {
     const start = draft.referenceStart ?? draft.caret;
     const needsPrefix = sheet.id !== draft.sheetId && draft.text[start - 1] !== ':';
@@ -115,14 +143,20 @@ export function commitDraftOrText(spreadsheet: Spreadsheet): void {
 export function discardDraft(spreadsheet: Spreadsheet): void {
   const { draft, sheetId } = spreadsheet.state;
   spreadsheet.update({ draft: undefined });
-  const position = draft && spreadsheet.workbook.findSheet(draft.sheetId)?.findPosition(draft.cellKey);
+  const position =
+    draft && spreadsheet.workbook.findSheet(draft.sheetId)?.findPosition(draft.cellKey);
   if (position && draft.sheetId !== sheetId) {
     spreadsheet.update({ sheetId: draft.sheetId });
     goToCell(spreadsheet, position);
   }
 }
 
-function writeDraft(spreadsheet: Spreadsheet, sheet: Sheet, position: Position, text: string): boolean {
+function writeDraft(
+  spreadsheet: Spreadsheet,
+  sheet: Sheet,
+  position: Position,
+  text: string,
+): boolean {
   let input: CellInput = { content: undefined };
   const isParsed = spreadsheet.reportRefusal(() => {
     input = parseCellInput(sheet, position, text, spreadsheet.notation);

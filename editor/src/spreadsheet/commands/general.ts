@@ -9,7 +9,14 @@ import { EditRefusedError, refuseIf } from '../edits/restrictions';
 import { createObjectId } from '../edits/sheets';
 import { applyStyle } from '../edits/styles';
 import { createAnchor } from '../grid/drawingGeometry';
-import { formatArea, limitArea, limitWholeLines, spanPositions, type Area, type Dimension } from '../model/areas';
+import {
+  formatArea,
+  limitArea,
+  limitWholeLines,
+  spanPositions,
+  type Area,
+  type Dimension,
+} from '../model/areas';
 import { findDataRegion } from '../model/regions';
 import type { CellStyle } from '../model/schema';
 import { findFunction } from '../notation/vocabulary';
@@ -52,7 +59,10 @@ export function getHistory(spreadsheet: Spreadsheet): EditHistory {
 }
 
 export function offerUndo(spreadsheet: Spreadsheet, message: string): void {
-  showSnackbar(message, { label: commonTexts.undo, onSelect: () => getHistory(spreadsheet).undo() });
+  showSnackbar(message, {
+    label: commonTexts.undo,
+    onSelect: () => getHistory(spreadsheet).undo(),
+  });
 }
 
 export function getActiveStyle({ sheet, selection }: Spreadsheet): CellStyle {
@@ -80,7 +90,8 @@ export function fillSelection(spreadsheet: Spreadsheet): void {
 /** Copies the selection's first row or column into its other ones. */
 export function copyFirstLine(spreadsheet: Spreadsheet, dimension: Dimension): void {
   spreadsheet.edit((sheet, area) => {
-    const source = dimension === 'row' ? { ...area, bottom: area.top } : { ...area, right: area.left };
+    const source =
+      dimension === 'row' ? { ...area, bottom: area.top } : { ...area, right: area.left };
     pasteCells(sheet, area, copyCells(sheet, source, spreadsheet.calculator.getValue), false);
   });
 }
@@ -91,17 +102,22 @@ export function startSum(spreadsheet: Spreadsheet): void {
   const { sheet, selection, state, notation } = spreadsheet;
   const selected = state.selectedArea ? limitArea(selection.area, sheet.extent) : undefined;
   if (selected) goToCell(spreadsheet, { row: selected.bottom + 1, column: selected.left });
-  const area = selected ?? findNumberRun(spreadsheet, 'row') ?? findNumberRun(spreadsheet, 'column');
+  const area =
+    selected ?? findNumberRun(spreadsheet, 'row') ?? findNumberRun(spreadsheet, 'column');
   const opening = `=${findFunction('SUM')?.[notation.language]}(`;
   const text = `${opening}${area ? formatArea(area) : ''})`;
   if (startTyping(spreadsheet)) changeDraft(spreadsheet, text, text.length - 1, opening.length);
 }
 
-function findNumberRun({ sheet, selection, calculator }: Spreadsheet, dimension: Dimension): Area | undefined {
+function findNumberRun(
+  { sheet, selection, calculator }: Spreadsheet,
+  dimension: Dimension,
+): Area | undefined {
   const { active } = selection;
   const last = active[dimension] - 1;
   let first = active[dimension];
-  while (typeof calculator.getValue(sheet, { ...active, [dimension]: first - 1 }) === 'number') first -= 1;
+  while (typeof calculator.getValue(sheet, { ...active, [dimension]: first - 1 }) === 'number')
+    first -= 1;
   if (first > last) return undefined;
   return spanPositions({ ...active, [dimension]: first }, { ...active, [dimension]: last });
 }
@@ -111,7 +127,12 @@ export function insertChart(spreadsheet: Spreadsheet): void {
   spreadsheet.edit((sheet, selection) => {
     const area = findDataRegion(sheet, selection);
     const seriesLayout = { hasCategories: false, hasTrendline: false };
-    const series = buildSeries({ sheet, area }, 'bar', seriesLayout, spreadsheet.calculator.getValue);
+    const series = buildSeries(
+      { sheet, area },
+      'bar',
+      seriesLayout,
+      spreadsheet.calculator.getValue,
+    );
     refuseIf(series.length === 0, 'noChartData');
     const layout = spreadsheet.layouts.getLayout(sheet, 1);
     const data = layout.getRectangle(area);
@@ -121,7 +142,12 @@ export function insertChart(spreadsheet: Spreadsheet): void {
       ...NEW_CHART_SIZE,
     });
     const drawingId = createObjectId();
-    const chart = { type: 'bar' as const, colors: CHART_COLORS, source: sheet.encodeArea(area), series };
+    const chart = {
+      type: 'bar' as const,
+      colors: CHART_COLORS,
+      source: sheet.encodeArea(area),
+      series,
+    };
     writeDrawing(sheet, drawingId, { kind: 'chart', anchor, chart });
     selectArea(spreadsheet, area);
     const revealedPosition = { row: sheet.axes.row.findStart(anchor.end.row), column: area.left };

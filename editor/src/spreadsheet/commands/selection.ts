@@ -22,7 +22,9 @@ export function selectArea(spreadsheet: Spreadsheet, area: Area, active = getTop
   spreadsheet.update({
     sheetId: sheet.id,
     activeKey: sheet.getKey(active),
-    selectedArea: containsArea(sheet.getCellArea(active), area) ? undefined : sheet.encodeArea(area),
+    selectedArea: containsArea(sheet.getCellArea(active), area)
+      ? undefined
+      : sheet.encodeArea(area),
     selectedDrawingId: undefined,
   });
 }
@@ -51,13 +53,18 @@ export function moveSelection(
     column: active.column === area.left ? area.right : area.left,
   };
   const start = isExtending ? farCorner : active;
-  goToCell(spreadsheet, (isJumping ? findDataEdge : findNeighbor)(sheet, start, direction), isExtending);
+  goToCell(
+    spreadsheet,
+    (isJumping ? findDataEdge : findNeighbor)(sheet, start, direction),
+    isExtending,
+  );
 }
 
 /** Returns the next visible cell, or `position` at the edge of the sheet. */
 function findNeighbor(sheet: Sheet, position: Position, { dimension, step }: Direction): Position {
   const [first, last] = getLineSpan(sheet.getCellArea(position), dimension);
-  const isInside = (index: number): boolean => index === clamp(index, 1, sheet.axes[dimension].maxIndex);
+  const isInside = (index: number): boolean =>
+    index === clamp(index, 1, sheet.axes[dimension].maxIndex);
   let index = (step > 0 ? last : first) + step;
   while (isInside(index) && sheet.getLine(dimension, index).isHidden) index += step;
   return isInside(index) ? { ...position, [dimension]: index } : position;
@@ -66,7 +73,8 @@ function findNeighbor(sheet: Sheet, position: Position, { dimension, step }: Dir
 /** Returns the end of the current run of filled cells, or else the start of the next one. */
 function findDataEdge(sheet: Sheet, start: Position, { dimension, step }: Direction): Position {
   const limit = step > 0 ? Math.max(sheet.extent[dimension], start[dimension]) : 1;
-  const isFilled = (index: number): boolean => sheet.getContent({ ...start, [dimension]: index }) !== undefined;
+  const isFilled = (index: number): boolean =>
+    sheet.getContent({ ...start, [dimension]: index }) !== undefined;
   let index = start[dimension];
   const isInRun = isFilled(index) && isFilled(index + step);
   while (index !== limit) {

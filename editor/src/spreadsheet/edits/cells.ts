@@ -1,7 +1,18 @@
 import { isEqual } from 'es-toolkit';
 
-import { areOverlapping, getOffset, type Area, type Dimension, type Position } from '../model/areas';
-import { isFormula, type CellContent, type LineProperties, type StyleReference } from '../model/schema';
+import {
+  areOverlapping,
+  getOffset,
+  type Area,
+  type Dimension,
+  type Position,
+} from '../model/areas';
+import {
+  isFormula,
+  type CellContent,
+  type LineProperties,
+  type StyleReference,
+} from '../model/schema';
 import type { CellMapName, Sheet } from '../model/Sheet';
 import { encodeFormula, offsetFormula, renderFormula } from '../model/storedFormulas';
 import { requireEditableContent, requireUnprotected } from './restrictions';
@@ -14,7 +25,11 @@ export function readContent(sheet: Sheet, position: Position): CellContent | und
 }
 
 /** Takes a formula as A1 text. The caller checks the restrictions. */
-export function writeContent(sheet: Sheet, position: Position, content: CellContent | undefined): void {
+export function writeContent(
+  sheet: Sheet,
+  position: Position,
+  content: CellContent | undefined,
+): void {
   const storedContent = isFormula(content)
     ? { ...content, formula: encodeFormula(content.formula, sheet, position.row) }
     : content;
@@ -34,17 +49,25 @@ export function offsetContent(
 }
 
 export function writeStyle(sheet: Sheet, position: Position, style: StyleReference): void {
-  if (!isEqual(style, sheet.getStyleReference(position))) writeEntry(sheet, 'styles', position, style);
+  if (!isEqual(style, sheet.getStyleReference(position)))
+    writeEntry(sheet, 'styles', position, style);
 }
 
-export function writeEntry(sheet: Sheet, name: CellMapName, position: Position, value: unknown): void {
+export function writeEntry(
+  sheet: Sheet,
+  name: CellMapName,
+  position: Position,
+  value: unknown,
+): void {
   if (value === undefined) sheet.getMap(name).delete(sheet.getKey(position));
   else sheet.getMap(name).set(sheet.getKey(position), value);
 }
 
 export function deleteEntries(sheet: Sheet, names: readonly CellMapName[], area: Area): void {
   for (const name of names) {
-    sheet.listEntries(name, area).forEach((position) => writeEntry(sheet, name, position, undefined));
+    sheet
+      .listEntries(name, area)
+      .forEach((position) => writeEntry(sheet, name, position, undefined));
   }
 }
 

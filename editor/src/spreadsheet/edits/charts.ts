@@ -1,11 +1,27 @@
-import { countLines, formatArea, listLines, listPositions, type Area, type Dimension } from '../model/areas';
+import {
+  countLines,
+  formatArea,
+  listLines,
+  listPositions,
+  type Area,
+  type Dimension,
+} from '../model/areas';
 import type { ValueReader } from '../model/regions';
 import type { Chart, Drawing } from '../model/schema';
 import type { Sheet } from '../model/Sheet';
 import { encodeFormula, formatSheetPrefix } from '../model/storedFormulas';
 import { requireUnprotected } from './restrictions';
 
-export const CHART_COLORS = ['#3B6FE0', '#F08200', '#1FA24A', '#AF52DE', '#E5484D', '#12A5B8', '#C9A100', '#8A8F98'];
+export const CHART_COLORS = [
+  '#3B6FE0',
+  '#F08200',
+  '#1FA24A',
+  '#AF52DE',
+  '#E5484D',
+  '#12A5B8',
+  '#C9A100',
+  '#8A8F98',
+];
 const MAX_SERIES_COUNT = 32;
 
 export interface SeriesLayout {
@@ -23,7 +39,8 @@ export function buildSeries(
 ): Chart['series'] {
   const hasNumber = (cells: Area): boolean =>
     listPositions(cells).some((position) => typeof getValue(sheet, position) === 'number');
-  const isWide = countLines(area, 'column') > countLines(area, 'row') && countLines(area, 'row') <= 2;
+  const isWide =
+    countLines(area, 'column') > countLines(area, 'row') && countLines(area, 'row') <= 2;
   const dimension: Dimension = isWide ? 'row' : 'column';
   const lines = listLines(area, dimension).map((index) =>
     isWide ? { ...area, top: index, bottom: index } : { ...area, left: index, right: index },
@@ -33,7 +50,8 @@ export function buildSeries(
     isWide ? { ...line, left: line.left + 1 } : { ...line, top: line.top + 1 };
 
   const [firstLine = area, ...otherLines] = lines;
-  const hasCategories = otherLines.some(hasNumber) && (layout.hasCategories || !hasNumber(firstLine));
+  const hasCategories =
+    otherLines.some(hasNumber) && (layout.hasCategories || !hasNumber(firstLine));
   const valueLines = (hasCategories ? otherLines : lines).filter(hasNumber);
   const hasNames = !valueLines.map(getHead).some(hasNumber);
   const encodeData = (line: Area): string => encodeRange(sheet, hasNames ? getTail(line) : line);

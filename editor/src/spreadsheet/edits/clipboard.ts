@@ -74,11 +74,19 @@ export function copyCells(sheet: Sheet, area: Area, getValue: ValueReader): Copi
 }
 
 /** Repeats the block if `selection` is a multiple of its size. Returns the area that it filled. */
-export function pasteCells(sheet: Sheet, selection: Area, block: CopiedBlock, isValuesOnly: boolean): Area {
+export function pasteCells(
+  sheet: Sheet,
+  selection: Area,
+  block: CopiedBlock,
+  isValuesOnly: boolean,
+): Area {
   const isSingleCell = containsArea(sheet.getCellArea(getTopLeft(selection)), selection);
   const canRepeat = !isSingleCell && !findWholeDimension(selection);
   const [rowCount = 1, columnCount = 1] = DIMENSIONS.map((dimension) => {
-    const [selected, copied] = [countLines(selection, dimension), countLines(block.area, dimension)];
+    const [selected, copied] = [
+      countLines(selection, dimension),
+      countLines(block.area, dimension),
+    ];
     return canRepeat && selected % copied === 0 ? selected : copied;
   });
   const area = spanSize(getTopLeft(selection), rowCount, columnCount);
@@ -88,11 +96,14 @@ export function pasteCells(sheet: Sheet, selection: Area, block: CopiedBlock, is
     const row = block.rows[(position.row - area.top) % block.rows.length] ?? [];
     const cell = row[(position.column - area.left) % row.length];
     if (!cell) continue;
-    const content = isValuesOnly ? cell.value : offsetContent(cell.content, cell.position, position);
+    const content = isValuesOnly
+      ? cell.value
+      : offsetContent(cell.content, cell.position, position);
     writeContent(sheet, position, content);
     if (includesFormats) writeStyle(sheet, position, cell.style);
   }
-  if (includesFormats) addMerges(sheet, block.merges, getOffset(getTopLeft(block.area), getTopLeft(area)));
+  if (includesFormats)
+    addMerges(sheet, block.merges, getOffset(getTopLeft(block.area), getTopLeft(area)));
   return area;
 }
 
@@ -110,7 +121,9 @@ export function moveCells(source: SheetArea, sheet: Sheet, topLeft: Position): A
   const area = spanPositions(topLeft, addOffset(getBottomRight(source.area), offset));
   [source.sheet, sheet].forEach(requireUnprotected);
   requireEditableContent(source.sheet, source.area);
-  const block = copyCells(source.sheet, source.area, (owner, position) => owner.getStoredValue(position));
+  const block = copyCells(source.sheet, source.area, (owner, position) =>
+    owner.getStoredValue(position),
+  );
   const cells = block.rows.flat().map((cell) => ({
     ...cell,
     annotation: source.sheet.getAnnotation(cell.position),
@@ -141,7 +154,8 @@ interface Move {
 function redirectOtherFormulas(move: Move): void {
   for (const sheet of move.source.sheet.workbook.sheets) {
     for (const position of sheet.listEntries('cells', spanLines('row', 1, MAX_ROW))) {
-      const isOverwritten = sheet === move.target.sheet && containsPosition(move.target.area, position);
+      const isOverwritten =
+        sheet === move.target.sheet && containsPosition(move.target.area, position);
       const content = readContent(sheet, position);
       const redirected = redirectReferences(content, sheet, sheet, move);
       if (!isOverwritten && redirected !== content) writeContent(sheet, position, redirected);
@@ -172,7 +186,10 @@ function redirectReferences(
 
 function addMerges(sheet: Sheet, merges: Area[], offset: Position): void {
   for (const merge of merges) {
-    const area = spanPositions(addOffset(getTopLeft(merge), offset), addOffset(getBottomRight(merge), offset));
+    const area = spanPositions(
+      addOffset(getTopLeft(merge), offset),
+      addOffset(getBottomRight(merge), offset),
+    );
     sheet.getMap('merges').set(sheet.encodeArea(area), true);
   }
 }

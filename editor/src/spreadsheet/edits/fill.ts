@@ -1,6 +1,12 @@
 import { getLocale } from 'numfmt';
 
-import { containsPosition, getLineSpan, listPositions, type Area, type Dimension } from '../model/areas';
+import {
+  containsPosition,
+  getLineSpan,
+  listPositions,
+  type Area,
+  type Dimension,
+} from '../model/areas';
 import type { CellContent } from '../model/schema';
 import type { Sheet } from '../model/Sheet';
 import { getFormatKind, roundToPrecision } from '../notation/numberFormats';
@@ -29,7 +35,8 @@ export function fillCells(sheet: Sheet, source: Area, target: Area): void {
     const isDate = getFormatKind(sheet.getStyle(seed.position).numberFormat) === 'date';
     const contents = seeds.map(({ content }) => content);
     const content =
-      continueSeries(contents, index, isDate) ?? offsetContent(seed.content, seed.position, position);
+      continueSeries(contents, index, isDate) ??
+      offsetContent(seed.content, seed.position, position);
     writeContent(sheet, position, content);
     if (!sheet.settings.isProtected) writeStyle(sheet, position, seed.style);
   }
@@ -37,7 +44,9 @@ export function fillCells(sheet: Sheet, source: Area, target: Area): void {
 
 /** Returns the filled first rows or columns of `area`, if only empty ones follow. */
 export function findFillSource(sheet: Sheet, area: Area): Area | undefined {
-  const filled = sheet.listEntries('cells', area).filter((entry) => sheet.getContent(entry) !== undefined);
+  const filled = sheet
+    .listEntries('cells', area)
+    .filter((entry) => sheet.getContent(entry) !== undefined);
   const bottom = filled.reduce((last, { row }) => Math.max(last, row), 0);
   const right = filled.reduce((last, { column }) => Math.max(last, column), 0);
   if (filled.length === 0) return undefined;
@@ -57,13 +66,20 @@ function continueSeries(
   if (!seeds.every((seed) => typeof seed === 'string')) return undefined;
   const names = NAME_LISTS.find((list) => seeds.every((seed) => list.includes(seed)));
   if (names) {
-    const nameIndex = continueNumbers(seeds.map((seed) => names.indexOf(seed)), index);
+    const nameIndex = continueNumbers(
+      seeds.map((seed) => names.indexOf(seed)),
+      index,
+    );
     return nameIndex === undefined ? undefined : names.at(nameIndex % names.length);
   }
   const matches = seeds.map((seed) => /^(\D*)(\d{1,9})(\D*)$/.exec(seed) ?? []);
   const [, prefix, digits, suffix] = matches[0] ?? [];
-  if (!digits || matches.some((match) => match[1] !== prefix || match[3] !== suffix)) return undefined;
-  const number = continueNumbers(matches.map((match) => Number(match[2])), index);
+  if (!digits || matches.some((match) => match[1] !== prefix || match[3] !== suffix))
+    return undefined;
+  const number = continueNumbers(
+    matches.map((match) => Number(match[2])),
+    index,
+  );
   if (number === undefined) return undefined;
   return `${prefix}${String(Math.abs(number)).padStart(digits.length, '0')}${suffix}`;
 }

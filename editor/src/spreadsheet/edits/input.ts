@@ -1,13 +1,27 @@
 /** Turns what a user types or pastes into the content and format of a cell, and back. */
 import { isFunction, isReference } from '@borgar/fx';
 
-import { addOffset, containsPosition, getTopLeft, spanPositions, spanSize, type Area, type Position } from '../model/areas';
+import {
+  addOffset,
+  containsPosition,
+  getTopLeft,
+  spanPositions,
+  spanSize,
+  type Area,
+  type Position,
+} from '../model/areas';
 import { isFormula, isRichText, type CellContent, type NumberFormat } from '../model/schema';
 import type { Sheet } from '../model/Sheet';
 import { listReferencedAreas, splitSheetPrefix, tokenizeFormula } from '../model/storedFormulas';
 import { parseDelimitedText } from '../notation/delimitedText';
 import { localizeFormula, parseFormulaInput } from '../notation/formulaText';
-import { DATE_TIME_FORMAT, getFormatKind, NUMBER_FORMATS, roundToPrecision, type Notation } from '../notation/numberFormats';
+import {
+  DATE_TIME_FORMAT,
+  getFormatKind,
+  NUMBER_FORMATS,
+  roundToPrecision,
+  type Notation,
+} from '../notation/numberFormats';
 import { formatValueInput, parseValueInput } from '../notation/values';
 import { normalizeFunctionName } from '../notation/vocabulary';
 import { readContent, writeContent } from './cells';
@@ -39,7 +53,12 @@ export function formatCellInput(sheet: Sheet, position: Position, notation: Nota
   return formatValueInput(isRichText(content) ? content.text : content, numberFormat, notation);
 }
 
-export function parseCellInput(sheet: Sheet, position: Position, input: string, notation: Notation): CellInput {
+export function parseCellInput(
+  sheet: Sheet,
+  position: Position,
+  input: string,
+  notation: Notation,
+): CellInput {
   refuseIf(input.length > MAX_TEXT_LENGTH, 'textTooLong');
   const kind = getFormatKind(sheet.getStyle(position).numberFormat);
   if (input === '') return { content: undefined };
@@ -71,7 +90,10 @@ export function pasteText(sheet: Sheet, topLeft: Position, text: string, notatio
   const rows = parseDelimitedText(text);
   const columnCount = rows.reduce((count, fields) => Math.max(count, fields.length), 1);
   refuseIf(rows.length * columnCount > MAX_CELL_COUNT, 'tooManyCells');
-  refuseIf(rows.flat().some((field) => field.length > MAX_TEXT_LENGTH), 'textTooLong');
+  refuseIf(
+    rows.flat().some((field) => field.length > MAX_TEXT_LENGTH),
+    'textTooLong',
+  );
   const area = spanSize(topLeft, rows.length, columnCount);
   preparePasteArea(sheet, area);
   rows.forEach((fields, row) =>
@@ -84,18 +106,30 @@ export function pasteText(sheet: Sheet, topLeft: Position, text: string, notatio
 }
 
 /** A field that only looks like a formula, such as "=> siehe oben", stays text. */
-function parsePastedField(sheet: Sheet, position: Position, field: string, notation: Notation): CellInput {
+function parsePastedField(
+  sheet: Sheet,
+  position: Position,
+  field: string,
+  notation: Notation,
+): CellInput {
   try {
-    return field.startsWith("'") ? { content: field } : parseCellInput(sheet, position, field.trim().normalize(), notation);
+    return field.startsWith("'")
+      ? { content: field }
+      : parseCellInput(sheet, position, field.trim().normalize(), notation);
   } catch (error) {
     if (error instanceof EditRefusedError) return { content: field };
     throw error;
   }
 }
 
-function writeCellInput(sheet: Sheet, position: Position, { content, numberFormat }: CellInput): void {
+function writeCellInput(
+  sheet: Sheet,
+  position: Position,
+  { content, numberFormat }: CellInput,
+): void {
   writeContent(sheet, position, content);
-  if (numberFormat && !sheet.settings.isProtected) patchCellStyle(sheet, position, { numberFormat });
+  if (numberFormat && !sheet.settings.isProtected)
+    patchCellStyle(sheet, position, { numberFormat });
 }
 
 function findTableName(sheet: Sheet, position: Position): string | undefined {
@@ -110,7 +144,8 @@ function requireKnownSheets(formula: string, { workbook }: Sheet): void {
     .filter(isReference)
     .flatMap((token) => splitSheetPrefix(token.value).sheetName?.split(':') ?? []);
   // "[1]" starts the name of a sheet in a workbook that the imported file links to.
-  const isKnown = (name: string): boolean => /^\[\d+\]/.test(name) || Boolean(workbook.findSheetByName(name));
+  const isKnown = (name: string): boolean =>
+    /^\[\d+\]/.test(name) || Boolean(workbook.findSheetByName(name));
   refuseIf(!sheetNames.every(isKnown), 'unknownSheet');
 }
 
@@ -118,7 +153,8 @@ function requireKnownSheets(formula: string, { workbook }: Sheet): void {
 function inferResultFormat(formula: string, ownSheet: Sheet): NumberFormat | undefined {
   const tokens = tokenizeFormula(formula);
   const names = tokens.filter(isFunction).map(({ value }) => normalizeFunctionName(value));
-  const hasOperator = (operators: string): boolean => tokens.some(({ value }) => operators.includes(value));
+  const hasOperator = (operators: string): boolean =>
+    tokens.some(({ value }) => operators.includes(value));
   const resultFormat = RESULT_FORMATS[normalizeFunctionName(tokens[0]?.value ?? '')];
   if (resultFormat) return hasOperator('-*/') ? undefined : resultFormat;
   if (!names.every((name) => UNIT_PRESERVING_FUNCTIONS.includes(name))) return undefined;

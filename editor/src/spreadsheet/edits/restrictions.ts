@@ -60,7 +60,10 @@ export function listFixedBlocks(sheet: Sheet): { reason: RefusalReason; area: Ar
     const area = sheet.resolveArea(storedArea);
     return area ? { reason, area } : [];
   });
-  return [...locks, ...sheet.fixedArrays.map((area) => ({ reason: 'arrayFormula' as const, area }))];
+  return [
+    ...locks,
+    ...sheet.fixedArrays.map((area) => ({ reason: 'arrayFormula' as const, area })),
+  ];
 }
 
 export function findContentRestriction(sheet: Sheet, area: Area): RefusalReason | undefined {

@@ -2,7 +2,11 @@ import { uuidv4 } from 'lib0/random';
 import * as Y from 'yjs';
 
 import { MAP_NAMES, type Sheet } from '../model/Sheet';
-import { INVALID_SHEET_NAME_CHARACTERS, MAX_SHEET_NAME_LENGTH, type Workbook } from '../model/Workbook';
+import {
+  INVALID_SHEET_NAME_CHARACTERS,
+  MAX_SHEET_NAME_LENGTH,
+  type Workbook,
+} from '../model/Workbook';
 import { refuseIf } from './restrictions';
 
 export type SheetNameProblem = 'length' | 'characters' | 'duplicate';

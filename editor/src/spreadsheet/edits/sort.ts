@@ -1,6 +1,16 @@
 import { isEqual, minBy, uniq } from 'es-toolkit';
 
-import { areOverlapping, containsArea, getTopLeft, listLines, listPositions, spanLines, spanPositions, type Area, type Position } from '../model/areas';
+import {
+  areOverlapping,
+  containsArea,
+  getTopLeft,
+  listLines,
+  listPositions,
+  spanLines,
+  spanPositions,
+  type Area,
+  type Position,
+} from '../model/areas';
 import { findDataRegion, type ValueReader } from '../model/regions';
 import { isFormula, type CellValue } from '../model/schema';
 import { CELL_MAP_NAMES, type Sheet } from '../model/Sheet';
@@ -27,10 +37,15 @@ export function findSortArea(sheet: Sheet, selection: Area): Area {
   const isTotal = (position: Position): boolean => {
     const content = readContent(sheet, position);
     const ranges = isFormula(content) ? listReferencedAreas(content.formula, sheet) : [];
-    const cellsAbove = { ...spanPositions(position), top: position.row - 2, bottom: position.row - 1 };
+    const cellsAbove = {
+      ...spanPositions(position),
+      top: position.row - 2,
+      bottom: position.row - 1,
+    };
     return ranges.some((range) => range.sheet === sheet && containsArea(range.area, cellsAbove));
   };
-  while (listPositions({ ...area, top: area.bottom }).some(isTotal) && area.bottom > area.top) area.bottom -= 1;
+  while (listPositions({ ...area, top: area.bottom }).some(isTotal) && area.bottom > area.top)
+    area.bottom -= 1;
   const table = sheet.settings.tables.find((entry) => isEqual(sheet.resolveArea(entry.area), area));
   return { ...area, bottom: area.bottom - (table?.totalsRowCount ?? 0) };
 }
@@ -41,8 +56,12 @@ export function findSortArea(sheet: Sheet, selection: Area): Area {
  */
 export function sortRows(sheet: Sheet, area: Area, order: SortOrder, getValue: ValueReader): void {
   requireUnprotected(sheet);
-  for (const block of listFixedBlocks(sheet)) refuseIf(areOverlapping(block.area, area), block.reason);
-  refuseIf(sheet.merges.some((merge) => areOverlapping(merge, area)), 'mergedCells');
+  for (const block of listFixedBlocks(sheet))
+    refuseIf(areOverlapping(block.area, area), block.reason);
+  refuseIf(
+    sheet.merges.some((merge) => areOverlapping(merge, area)),
+    'mergedCells',
+  );
   const rows = listLines(area, 'row').filter((row) => !sheet.getLine('row', row).isHidden);
   refuseIf(rows.length < 2, 'nothingToSort');
   const sortedRows = rows
@@ -52,11 +71,17 @@ export function sortRows(sheet: Sheet, area: Area, order: SortOrder, getValue: V
 }
 
 /** Empty cells come last in both directions. */
-function compareValues(first: CellValue = '', second: CellValue = '', isDescending: boolean): number {
+function compareValues(
+  first: CellValue = '',
+  second: CellValue = '',
+  isDescending: boolean,
+): number {
   if (first === '' || second === '') return Number(first === '') - Number(second === '');
   const typeDifference = TYPE_ORDER.indexOf(typeof first) - TYPE_ORDER.indexOf(typeof second);
   const valueDifference =
-    typeof first === 'string' ? collator.compare(first, String(second)) : Number(first) - Number(second);
+    typeof first === 'string'
+      ? collator.compare(first, String(second))
+      : Number(first) - Number(second);
   return (typeDifference || valueDifference || 0) * (isDescending ? -1 : 1);
 }
 
@@ -79,7 +104,9 @@ function moveRows(sheet: Sheet, area: Area, targetRows: Map<number, number>): vo
   });
 
   const axis = sheet.axes.row;
-  targetRows.forEach((target, row) => sheet.getMap('rowSortKeys').set(axis.getId(row), axis.getSlot(target)));
+  targetRows.forEach((target, row) =>
+    sheet.getMap('rowSortKeys').set(axis.getId(row), axis.getSlot(target)),
+  );
   sheet.invalidate('rowSortKeys');
 
   sideEntries.forEach(({ name, position, value }) => writeEntry(sheet, name, position, value));

@@ -14,7 +14,12 @@ import type { LineProperties } from '../model/schema';
 import { CELL_MAP_NAMES, type Sheet } from '../model/Sheet';
 import { deleteEntries, unmergeCells, updateLine, writeStyle } from './cells';
 import { moveCells } from './clipboard';
-import { listFixedBlocks, refuseIf, requireEditableContent, requireUnprotected } from './restrictions';
+import {
+  listFixedBlocks,
+  refuseIf,
+  requireEditableContent,
+  requireUnprotected,
+} from './restrictions';
 
 /** Inserts `count` lines before `index`. They take the format of the line at `templateIndex`. */
 export function insertLines(
@@ -36,10 +41,17 @@ export function insertLines(
     .listEntries('styles', spanLines(dimension, templateIndex, templateIndex))
     .map((position) => ({ position, style: sheet.getStyleReference(position) }));
 
-  setPresence(sheet, dimension, createLineIds(axis.getSlot(index - 1), axis.getSlot(index), count), true);
+  setPresence(
+    sheet,
+    dimension,
+    createLineIds(axis.getSlot(index - 1), axis.getSlot(index), count),
+    true,
+  );
   for (let line = index; line < index + count; line += 1) {
     updateLine(sheet, dimension, line, properties);
-    styles.forEach(({ position, style }) => writeStyle(sheet, { ...position, [dimension]: line }, style));
+    styles.forEach(({ position, style }) =>
+      writeStyle(sheet, { ...position, [dimension]: line }, style),
+    );
   }
 }
 
@@ -53,7 +65,12 @@ export function deleteLines(sheet: Sheet, dimension: Dimension, first: number, l
   setPresence(sheet, dimension, lineIds, false);
 }
 
-export function updateLines(sheet: Sheet, dimension: Dimension, area: Area, changes: LineProperties): void {
+export function updateLines(
+  sheet: Sheet,
+  dimension: Dimension,
+  area: Area,
+  changes: LineProperties,
+): void {
   requireUnprotected(sheet);
   listLines(area, dimension).forEach((index) => updateLine(sheet, dimension, index, changes));
 }
@@ -65,9 +82,13 @@ export function freezeLines(sheet: Sheet, dimension: Dimension, count: number): 
 
 export function mergeCells(sheet: Sheet, area: Area): void {
   requireUnprotected(sheet);
-  for (const block of listFixedBlocks(sheet)) refuseIf(areOverlapping(block.area, area), block.reason);
+  for (const block of listFixedBlocks(sheet))
+    refuseIf(areOverlapping(block.area, area), block.reason);
   const tableAreas = sheet.settings.tables.flatMap((table) => sheet.resolveArea(table.area) ?? []);
-  refuseIf(tableAreas.some((tableArea) => areOverlapping(tableArea, area)), 'mergeInTable');
+  refuseIf(
+    tableAreas.some((tableArea) => areOverlapping(tableArea, area)),
+    'mergeInTable',
+  );
   const [filled, ...otherFilled] = sheet
     .listEntries('cells', area)
     .filter((position) => sheet.getContent(position) !== undefined);
@@ -77,7 +98,12 @@ export function mergeCells(sheet: Sheet, area: Area): void {
   sheet.getMap('merges').set(sheet.encodeArea(area), true);
 }
 
-function setPresence(sheet: Sheet, dimension: Dimension, lineIds: string[], isPresent: boolean): void {
+function setPresence(
+  sheet: Sheet,
+  dimension: Dimension,
+  lineIds: string[],
+  isPresent: boolean,
+): void {
   lineIds.forEach((lineId) => sheet.getMap(`${dimension}Presence`).set(lineId, isPresent));
   sheet.invalidate(`${dimension}Presence`);
 }

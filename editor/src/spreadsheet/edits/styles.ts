@@ -40,7 +40,12 @@ export function clearStyles(sheet: Sheet, area: Area): void {
   changeStyles(sheet, area, () => 0);
 }
 
-export function applyBorder(sheet: Sheet, selection: Area, preset: BorderPreset, line: Border): void {
+export function applyBorder(
+  sheet: Sheet,
+  selection: Area,
+  preset: BorderPreset,
+  line: Border,
+): void {
   requireUnprotected(sheet);
   const area = limitWholeLines(selection, sheet.extent);
   refuseIf(countCells(area) > MAX_CELL_COUNT, 'tooManyCells');
@@ -71,7 +76,10 @@ function changeStyles(sheet: Sheet, area: Area, changeStyle: StyleChange): void 
   const positions = dimension
     ? [...sheet.listEntries('styles', area), ...listStyledCrossings(sheet, dimension, lines)]
     : listPositions(area);
-  const cells = positions.map((position) => ({ position, style: sheet.getStyleReference(position) }));
+  const cells = positions.map((position) => ({
+    position,
+    style: sheet.getStyleReference(position),
+  }));
   if (dimension) {
     for (const index of lines) {
       const style = changeStyle(sheet.getLine(dimension, index).style ?? 0);

@@ -31,13 +31,23 @@ export function Footer(): ReactNode {
       <StatusLine />
       {choices.length > 0 && <Suggestions label={texts.choices} suggestions={choices} />}
       <FormulaBar />
-      {functions.length > 0 ? <Suggestions label={texts.suggestions} suggestions={functions} /> : <SheetTabs />}
+      {functions.length > 0 ? (
+        <Suggestions label={texts.suggestions} suggestions={functions} />
+      ) : (
+        <SheetTabs />
+      )}
       {spreadsheet.isEditable && <ActiveToolbar />}
     </div>
   );
 }
 
-function Suggestions({ label, suggestions }: { label: string; suggestions: Suggestion[] }): ReactNode {
+function Suggestions({
+  label,
+  suggestions,
+}: {
+  label: string;
+  suggestions: Suggestion[];
+}): ReactNode {
   return (
     <div role="group" aria-label={label} className={styles.chips}>
       {suggestions.slice(0, MAX_SUGGESTIONS).map((suggestion, index) => (
@@ -50,9 +60,13 @@ function Suggestions({ label, suggestions }: { label: string; suggestions: Sugge
 function listFunctionSuggestions(spreadsheet: Spreadsheet): Suggestion[] {
   const { draft } = spreadsheet.state;
   const { language } = spreadsheet.notation;
-  const prefix = draft && draft.referenceStart === undefined ? findNamePrefix(draft.text.slice(0, draft.caret)) : undefined;
+  const prefix =
+    draft && draft.referenceStart === undefined
+      ? findNamePrefix(draft.text.slice(0, draft.caret))
+      : undefined;
   // Right after the "=", the tabs stay if the user may want a cell of another sheet.
-  if (prefix === undefined || (prefix === '' && spreadsheet.workbook.visibleSheets.length > 1)) return [];
+  if (prefix === undefined || (prefix === '' && spreadsheet.workbook.visibleSheets.length > 1))
+    return [];
   return searchFunctions(prefix, language).map((names) => ({
     label: names[language],
     onClick: () => insertIntoDraft(spreadsheet, `${names[language]}(`, prefix.length),

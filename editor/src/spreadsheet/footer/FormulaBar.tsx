@@ -1,12 +1,26 @@
 import checkIcon from '@material-design-icons/svg/filled/check.svg';
 import closeIcon from '@material-design-icons/svg/filled/close.svg';
-import { useLayoutEffect, type ChangeEvent, type ClipboardEvent, type KeyboardEvent, type ReactNode } from 'react';
+import {
+  useLayoutEffect,
+  type ChangeEvent,
+  type ClipboardEvent,
+  type KeyboardEvent,
+  type ReactNode,
+} from 'react';
 
 import { IconButton } from '@/components/IconButton';
 import { useBackHandler, useCommitHandler } from '@/session/backNavigation';
 
 import { pasteIntoSelection } from '../commands/clipboard';
-import { changeDraft, commitDraft, commitDraftOrText, discardDraft, insertIntoDraft, startDraft, stopTyping } from '../commands/draft';
+import {
+  changeDraft,
+  commitDraft,
+  commitDraftOrText,
+  discardDraft,
+  insertIntoDraft,
+  startDraft,
+  stopTyping,
+} from '../commands/draft';
 import { moveSelection, type Direction } from '../commands/selection';
 import { formatCellInput } from '../edits/input';
 import { findContentRestriction } from '../edits/restrictions';
@@ -23,7 +37,9 @@ export function FormulaBar(): ReactNode {
   const { sheet, selection, state, isEditable, inputRef } = spreadsheet;
   const { draft, isInputFocused, activeKey } = state;
   const text = draft?.text ?? formatCellInput(sheet, selection.active, spreadsheet.notation);
-  const isReadOnly = !isEditable || (!draft && Boolean(findContentRestriction(sheet, spanPositions(selection.active))));
+  const isReadOnly =
+    !isEditable ||
+    (!draft && Boolean(findContentRestriction(sheet, spanPositions(selection.active))));
   useCommitHandler(() => commitDraftOrText(spreadsheet));
   useBackHandler(() => {
     commitDraftOrText(spreadsheet);
@@ -53,7 +69,9 @@ export function FormulaBar(): ReactNode {
       <div className={styles.field}>
         <div aria-hidden className={styles.highlights}>
           {splitDraft(text).map((part, index) => (
-            <span key={index} style={{ color: part.color }}>{part.text}</span>
+            <span key={index} style={{ color: part.color }}>
+              {part.text}
+            </span>
           ))}{' '}
         </div>
         <textarea
@@ -76,7 +94,8 @@ export function FormulaBar(): ReactNode {
           onChange={(event) => handleChange(spreadsheet, event)}
           onSelect={({ currentTarget: { value, selectionEnd } }) => {
             const current = spreadsheet.state.draft;
-            if (current?.text === value && current.caret !== selectionEnd) changeDraft(spreadsheet, value, selectionEnd);
+            if (current?.text === value && current.caret !== selectionEnd)
+              changeDraft(spreadsheet, value, selectionEnd);
           }}
           onKeyDown={(event) => handleKey(spreadsheet, event)}
           onPaste={(event) => handlePaste(spreadsheet, event)}
@@ -84,9 +103,17 @@ export function FormulaBar(): ReactNode {
       </div>
       {(draft ?? (isInputFocused && isEditable)) && (
         <>
-          <IconButton icon={closeIcon} label={texts.discardInput} onClick={() => cancelInput(spreadsheet)} />
+          <IconButton
+            icon={closeIcon}
+            label={texts.discardInput}
+            onClick={() => cancelInput(spreadsheet)}
+          />
           <span className={styles.confirm}>
-            <IconButton icon={checkIcon} label={texts.confirmInput} onClick={() => commitDraft(spreadsheet) && stopTyping(spreadsheet)} />
+            <IconButton
+              icon={checkIcon}
+              label={texts.confirmInput}
+              onClick={() => commitDraft(spreadsheet) && stopTyping(spreadsheet)}
+            />
           </span>
         </>
       )}
@@ -105,7 +132,10 @@ function commitAndMove(spreadsheet: Spreadsheet, direction: Direction): void {
   if (spreadsheet.state.usesHardwareKeys) stopTyping(spreadsheet);
 }
 
-function handleChange(spreadsheet: Spreadsheet, { target, nativeEvent }: ChangeEvent<HTMLTextAreaElement>): void {
+function handleChange(
+  spreadsheet: Spreadsheet,
+  { target, nativeEvent }: ChangeEvent<HTMLTextAreaElement>,
+): void {
   // Android keyboards report Enter after a composed word only as input, not as a key.
   const isEnter = nativeEvent instanceof InputEvent && nativeEvent.inputType === 'insertLineBreak';
   if (isEnter) commitAndMove(spreadsheet, { dimension: 'row', step: 1 });
@@ -125,7 +155,8 @@ function handleKey(spreadsheet: Spreadsheet, event: KeyboardEvent): void {
   if (event.nativeEvent.isComposing) return;
   const { draft, usesHardwareKeys } = spreadsheet.state;
   const step = event.shiftKey ? -1 : 1;
-  const isOverwriting = usesHardwareKeys && draft && !draft.text.startsWith('=') && !draft.isEditingInPlace;
+  const isOverwriting =
+    usesHardwareKeys && draft && !draft.text.startsWith('=') && !draft.isEditingInPlace;
   const directions: Record<string, Direction> = {
     ...((isOverwriting || !draft) && ARROW_DIRECTIONS),
     Enter: { dimension: 'row', step },

@@ -23,7 +23,8 @@ export function SheetTabs(): ReactNode {
   useEffect(() => {
     const tabs = tabsRef.current;
     const tab = tabs?.querySelector<HTMLElement>('[aria-pressed=true]');
-    if (tabs && tab) tabs.scrollTo({ left: tab.offsetLeft - (tabs.clientWidth - tab.clientWidth) / 2 });
+    if (tabs && tab)
+      tabs.scrollTo({ left: tab.offsetLeft - (tabs.clientWidth - tab.clientWidth) / 2 });
   }, [currentId]);
 
   const handleTap = (sheetId: string): void => {
@@ -54,7 +55,17 @@ export function SheetTabs(): ReactNode {
 export function AddSheetButton(): ReactNode {
   const spreadsheet = useSpreadsheet();
   const { workbook } = spreadsheet;
-  const appendSheet = (): void => showSheet(spreadsheet, workbook.edit(() => addSheet(workbook, texts.sheetNamePrefix)));
+  const appendSheet = (): void =>
+    showSheet(
+      spreadsheet,
+      workbook.edit(() => addSheet(workbook, texts.sheetNamePrefix)),
+    );
   if (!spreadsheet.isEditable) return null;
-  return <IconButton icon={addIcon} label={texts.addSheet} onClick={() => commitDraft(spreadsheet) && spreadsheet.reportRefusal(appendSheet)} />;
+  return (
+    <IconButton
+      icon={addIcon}
+      label={texts.addSheet}
+      onClick={() => commitDraft(spreadsheet) && spreadsheet.reportRefusal(appendSheet)}
+    />
+  );
 }

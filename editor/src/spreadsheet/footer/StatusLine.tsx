@@ -8,7 +8,6 @@ import type { ReactNode } from 'react';
 
 import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
-import { isSafeUrl } from '@/richText/safeUrl';
 
 import { findContentRestriction, MAX_CELL_COUNT } from '../edits/restrictions';
 import { countCells, limitArea, listPositions, spanPositions } from '../model/areas';
@@ -22,7 +21,10 @@ import styles from './Footer.module.css';
 
 /** Help for the formula being typed, the sum of a selection, or what is special about a cell. */
 export function StatusLine(): ReactNode {
-  const { state: { draft, selectedArea, selectedDrawingId }, notation } = useSpreadsheet();
+  const {
+    state: { draft, selectedArea, selectedDrawingId },
+    notation,
+  } = useSpreadsheet();
   const openFunction = draft && findOpenFunction(draft.text.slice(0, draft.caret));
   const describesSelection = !draft && !selectedDrawingId;
   return (
@@ -36,16 +38,27 @@ export function StatusLine(): ReactNode {
 function SelectionSummary(): ReactNode {
   const { sheet, selection, calculator, notation } = useSpreadsheet();
   const area = limitArea(selection.area, sheet.extent);
-  const positions = countCells(area) > MAX_CELL_COUNT ? sheet.listEntries('cells', area) : listPositions(area);
+  const positions =
+    countCells(area) > MAX_CELL_COUNT ? sheet.listEntries('cells', area) : listPositions(area);
   const cells = positions
     .map((position) => ({ position, value: calculator.getValue(sheet, position) }))
-    .filter(({ position, value }) => value !== undefined && !sheet.getLine('row', position.row).isHidden);
+    .filter(
+      ({ position, value }) => value !== undefined && !sheet.getLine('row', position.row).isHidden,
+    );
   const numericCells = cells.filter(({ value }) => typeof value === 'number');
   const total = sum(numericCells.map(({ value }) => Number(value)));
   const { numberFormat } = sheet.getStyle(numericCells[0]?.position ?? selection.active);
-  const formats: Partial<Record<FormatKind, NumberFormat>> = { currency: numberFormat, percent: numberFormat, time: '[h]:mm' };
+  const formats: Partial<Record<FormatKind, NumberFormat>> = {
+    currency: numberFormat,
+    percent: numberFormat,
+    time: '[h]:mm',
+  };
   const formatNumber = (number: number): string =>
-    formatValue(Math.abs(number) < 1 ? number : round(number, 4), formats[getFormatKind(numberFormat)], notation);
+    formatValue(
+      Math.abs(number) < 1 ? number : round(number, 4),
+      formats[getFormatKind(numberFormat)],
+      notation,
+    );
   const figures = [
     [texts.sum, formatNumber(total)],
     [texts.average, formatNumber(total / numericCells.length)],
@@ -59,7 +72,13 @@ function SelectionSummary(): ReactNode {
 }
 
 function CellRemarks(): ReactNode {
-  const { sheet, selection: { active }, calculator, isEditable, session } = useSpreadsheet();
+  const {
+    sheet,
+    selection: { active },
+    calculator,
+    isEditable,
+    session,
+  } = useSpreadsheet();
   const { note, link } = sheet.getAnnotation(active) ?? {};
   const restriction = isEditable ? findContentRestriction(sheet, spanPositions(active)) : undefined;
   const value = calculator.getValue(sheet, active);
@@ -68,11 +87,16 @@ function CellRemarks(): ReactNode {
   const errorText = Object.entries(texts.errors).find(([name]) => name === error)?.[1];
   return (
     <>
-      <Remark icon={warningIcon} text={calculator.getResult(sheet, active)?.isUncomputed ? uncomputedText : errorText} />
+      <Remark
+        icon={warningIcon}
+        text={calculator.getResult(sheet, active)?.isUncomputed ? uncomputedText : errorText}
+      />
       <Remark icon={noteIcon} text={note} />
       <Remark icon={infoIcon} text={findValidation(sheet, active, calculator.getValue)?.prompt} />
       <Remark icon={lockIcon} text={restriction && texts.refusals[restriction]} />
-      {isSafeUrl(link) && <Chip icon={linkIcon} label={texts.openLink} onClick={() => session.openLink(link)} />}
+      {link && (
+        <Chip icon={linkIcon} label={texts.openLink} onClick={() => session.openLink(link)} />
+      )}
     </>
   );
 }

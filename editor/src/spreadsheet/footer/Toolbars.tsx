@@ -32,8 +32,12 @@ const PANEL_BUTTONS = [
 ] as const;
 
 export function ActiveToolbar(): ReactNode {
-  const { state: { isInputFocused, usesHardwareKeys, selectedDrawingId }, sheet } = useSpreadsheet();
-  if (selectedDrawingId && sheet.drawings.has(selectedDrawingId)) return <DrawingToolbar drawingId={selectedDrawingId} />;
+  const {
+    state: { isInputFocused, usesHardwareKeys, selectedDrawingId },
+    sheet,
+  } = useSpreadsheet();
+  if (selectedDrawingId && sheet.drawings.has(selectedDrawingId))
+    return <DrawingToolbar drawingId={selectedDrawingId} />;
   return isInputFocused && !usesHardwareKeys ? <FormulaKeys /> : <FormatToolbar />;
 }
 
@@ -49,7 +53,12 @@ function FormatToolbar(): ReactNode {
         onClick={() => toggleStyle(spreadsheet, 'isBold')}
       />
       {PANEL_BUTTONS.map(([panel, icon]) => (
-        <IconButton key={panel} icon={icon} label={texts.panels[panel]} onClick={() => openPanel(spreadsheet, panel)} />
+        <IconButton
+          key={panel}
+          icon={icon}
+          label={texts.panels[panel]}
+          onClick={() => openPanel(spreadsheet, panel)}
+        />
       ))}
     </Toolbar>
   );
@@ -61,17 +70,19 @@ function FormulaKeys(): ReactNode {
   const separator = spreadsheet.notation.language === 'de' ? ';' : ',';
   return (
     <Toolbar label={texts.formulaKeys}>
-      {['=', '+', '-', '*', '/', '(', ')', ':', separator, '$', '^', '"', '<', '>', '&', '%'].map((key) => (
-        <button
-          key={key}
-          type="button"
-          className={styles.key}
-          onMouseDown={(event) => event.preventDefault()}
-          onClick={() => insertIntoDraft(spreadsheet, key)}
-        >
-          {key}
-        </button>
-      ))}
+      {['=', '+', '-', '*', '/', '(', ')', ':', separator, '$', '^', '"', '<', '>', '&', '%'].map(
+        (key) => (
+          <button
+            key={key}
+            type="button"
+            className={styles.key}
+            onMouseDown={(event) => event.preventDefault()}
+            onClick={() => insertIntoDraft(spreadsheet, key)}
+          >
+            {key}
+          </button>
+        ),
+      )}
     </Toolbar>
   );
 }
@@ -84,9 +95,17 @@ function DrawingToolbar({ drawingId }: { drawingId: string }): ReactNode {
     offerUndo(spreadsheet, texts.deleted);
   };
   return (
-    <div role="toolbar" aria-label={texts.toolbar} className={`${styles.chips} ${styles.drawingActions}`}>
+    <div
+      role="toolbar"
+      aria-label={texts.toolbar}
+      className={`${styles.chips} ${styles.drawingActions}`}
+    >
       {spreadsheet.sheet.drawings.get(drawingId)?.chart?.source && (
-        <Chip icon={editIcon} label={texts.editChart} onClick={() => openPanel(spreadsheet, 'chart')} />
+        <Chip
+          icon={editIcon}
+          label={texts.editChart}
+          onClick={() => openPanel(spreadsheet, 'chart')}
+        />
       )}
       <Chip icon={deleteIcon} label={commonTexts.delete} onClick={removeDrawing} />
     </div>

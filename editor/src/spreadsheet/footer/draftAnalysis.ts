@@ -24,7 +24,9 @@ export interface DraftPart {
 export function splitDraft(text: string): DraftPart[] {
   if (!text.startsWith('=')) return [{ text }];
   const parts = text.split(STRING_OR_REFERENCE);
-  const references = parts.filter((part, index) => index % 2 === 1 && !parts[index + 1]?.startsWith('(') && parseArea(part));
+  const references = parts.filter(
+    (part, index) => index % 2 === 1 && !parts[index + 1]?.startsWith('(') && parseArea(part),
+  );
   return parts.map((part) => ({
     text: part,
     color: REFERENCE_COLORS[references.indexOf(part) % REFERENCE_COLORS.length],
@@ -34,7 +36,9 @@ export function splitDraft(text: string): DraftPart[] {
 /** Lists the functions whose name starts with `prefix`, the common ones first. */
 export function searchFunctions(prefix: string, language: Language): FunctionNames[] {
   const commonFunctions = [...PARAMETERS.keys()].flatMap((name) => findFunction(name) ?? []);
-  const sortedFunctions = [...FUNCTIONS].sort((first, second) => first[language].localeCompare(second[language]));
+  const sortedFunctions = [...FUNCTIONS].sort((first, second) =>
+    first[language].localeCompare(second[language]),
+  );
   return [...new Set([...commonFunctions, ...sortedFunctions])].filter((entry) =>
     entry[language].startsWith(prefix.toUpperCase()),
   );
@@ -50,11 +54,15 @@ export function findNamePrefix(textBeforeCaret: string): string | undefined {
 /** Returns the innermost function whose arguments are being typed. */
 export function findOpenFunction(textBeforeCaret: string): FunctionNames | undefined {
   const openNames: string[] = [];
-  for (const [bracket, name = ''] of removeLiterals(textBeforeCaret).matchAll(/([\p{L}\d.]*)\(|\)/gu)) {
+  for (const [bracket, name = ''] of removeLiterals(textBeforeCaret).matchAll(
+    /([\p{L}\d.]*)\(|\)/gu,
+  )) {
     if (bracket === ')') openNames.pop();
     else openNames.push(name);
   }
-  return textBeforeCaret.startsWith('=') ? findFunction(openNames.findLast(Boolean) ?? '') : undefined;
+  return textBeforeCaret.startsWith('=')
+    ? findFunction(openNames.findLast(Boolean) ?? '')
+    : undefined;
 }
 
 export function formatSignature(names: FunctionNames, language: Language): string {

@@ -1,7 +1,13 @@
 import { isEqual, range } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 
-import { areOverlapping, containsPosition, formatPosition, spanPositions, type Area } from '../model/areas';
+import {
+  areOverlapping,
+  containsPosition,
+  formatPosition,
+  spanPositions,
+  type Area,
+} from '../model/areas';
 import type { Spreadsheet } from '../Spreadsheet';
 import { texts } from '../texts';
 import styles from './Cell.module.css';
@@ -23,7 +29,12 @@ export const CellRow = memo(function CellRow(props: CellRowProps): ReactNode {
   return (
     <div role="row" aria-rowindex={row}>
       {listCellAreas(props).map((area) => (
-        <Cell key={area.left} row={row} column={area.left} view={describeCell(spreadsheet, layout, area)} />
+        <Cell
+          key={area.left}
+          row={row}
+          column={area.left}
+          view={describeCell(spreadsheet, layout, area)}
+        />
       ))}
     </div>
   );
@@ -39,7 +50,11 @@ function listCellAreas({ spreadsheet: { sheet }, layout, row, left, right }: Cel
   const merges = sheet.merges.filter((merge) => areOverlapping(merge, rowArea));
   const cells = columns
     .map((column) => ({ row, column }))
-    .filter((cell) => layout.column.getSize(cell.column) > 0 && !merges.some((merge) => containsPosition(merge, cell)));
+    .filter(
+      (cell) =>
+        layout.column.getSize(cell.column) > 0 &&
+        !merges.some((merge) => containsPosition(merge, cell)),
+    );
   return [...cells.map((cell) => spanPositions(cell)), ...merges.filter(({ top }) => top === row)];
 }
 
@@ -52,19 +67,47 @@ interface CellProps {
 const Cell = memo(function Cell({ row, column, view }: CellProps): ReactNode {
   const { content, appearance: { bar, icon } = {} } = view;
   return (
-    <div role="gridcell" aria-colindex={column} id={`cell-${formatPosition({ row, column })}`} className={styles.cell} style={view.box}>
-      {bar && <span className={styles.bar} style={{ width: `${bar.fraction * 100}%`, background: bar.color }} />}
-      {icon && <span aria-hidden className={styles.icon} style={{ color: icon.color }} data-symbol={icon.symbol} />}
+    <div
+      role="gridcell"
+      aria-colindex={column}
+      id={`cell-${formatPosition({ row, column })}`}
+      className={styles.cell}
+      style={view.box}
+    >
+      {bar && (
+        <span
+          className={styles.bar}
+          style={{ width: `${bar.fraction * 100}%`, background: bar.color }}
+        />
+      )}
+      {icon && (
+        <span
+          aria-hidden
+          className={styles.icon}
+          style={{ color: icon.color }}
+          data-symbol={icon.symbol}
+        />
+      )}
       {content && (
         <span className={styles.content} style={content.box}>
           <span style={content.line}>
-            {content.runs.map(({ text, style }, index) => (style ? <span key={index} style={style}>{text}</span> : text))}
+            {content.runs.map(({ text, style }, index) =>
+              style ? (
+                <span key={index} style={style}>
+                  {text}
+                </span>
+              ) : (
+                text
+              ),
+            )}
           </span>
         </span>
       )}
       {view.borders && <span className={styles.borders} style={view.borders} />}
       {view.hasNote && <span role="img" aria-label={texts.note} className={styles.note} />}
-      {view.isUncomputed && <span role="img" aria-label={texts.uncomputedMark} className={styles.uncomputed} />}
+      {view.isUncomputed && (
+        <span role="img" aria-label={texts.uncomputedMark} className={styles.uncomputed} />
+      )}
     </div>
   );
 }, isEqual);

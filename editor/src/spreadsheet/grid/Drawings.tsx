@@ -30,7 +30,11 @@ export function Drawings({ layout, paneArea }: { layout: GridLayout; paneArea: A
       pane.left < bounds.left + bounds.width &&
       bounds.top < pane.top + pane.height &&
       pane.top < bounds.top + bounds.height;
-    return isVisible && <DrawingFrame key={id} id={id} drawing={drawing} layout={layout} bounds={bounds} />;
+    return (
+      isVisible && (
+        <DrawingFrame key={id} id={id} drawing={drawing} layout={layout} bounds={bounds} />
+      )
+    );
   });
 }
 
@@ -48,7 +52,10 @@ function DrawingFrame({ id, drawing, layout, bounds }: DrawingFrameProps): React
   const isSelectable = spreadsheet.isEditable && ['chart', 'image'].includes(drawing.kind);
   const isSelected = isSelectable && spreadsheet.state.selectedDrawingId === id;
 
-  const dragBounds = (event: PointerEvent, getChanges: (x: number, y: number) => Partial<Rectangle>): void => {
+  const dragBounds = (
+    event: PointerEvent,
+    getChanges: (x: number, y: number) => Partial<Rectangle>,
+  ): void => {
     let changedBounds: Rectangle | undefined;
     startDrag(event, {
       onMove: (_point, { x, y }) => {
@@ -58,7 +65,11 @@ function DrawingFrame({ id, drawing, layout, bounds }: DrawingFrameProps): React
       onEnd: () => {
         setDraggedBounds(undefined);
         spreadsheet.edit((sheet) => {
-          if (changedBounds) writeDrawing(sheet, id, { ...drawing, anchor: createAnchor(sheet, layout, changedBounds) });
+          if (changedBounds)
+            writeDrawing(sheet, id, {
+              ...drawing,
+              anchor: createAnchor(sheet, layout, changedBounds),
+            });
         });
       },
     });
@@ -72,7 +83,11 @@ function DrawingFrame({ id, drawing, layout, bounds }: DrawingFrameProps): React
       style={draggedBounds ?? bounds}
       onPointerDown={(event) => {
         event.stopPropagation();
-        if (isSelected) dragBounds(event, (x, y) => ({ left: Math.max(0, bounds.left + x), top: Math.max(0, bounds.top + y) }));
+        if (isSelected)
+          dragBounds(event, (x, y) => ({
+            left: Math.max(0, bounds.left + x),
+            top: Math.max(0, bounds.top + y),
+          }));
       }}
       onClick={(event) => {
         event.stopPropagation();
@@ -89,7 +104,10 @@ function DrawingFrame({ id, drawing, layout, bounds }: DrawingFrameProps): React
           className={selectionStyles.handle}
           style={{ left: '100%', top: '100%' }}
           onPointerDown={(event) =>
-            dragBounds(event, (x, y) => ({ width: Math.max(MIN_SIZE, bounds.width + x), height: Math.max(MIN_SIZE, bounds.height + y) }))
+            dragBounds(event, (x, y) => ({
+              width: Math.max(MIN_SIZE, bounds.width + x),
+              height: Math.max(MIN_SIZE, bounds.height + y),
+            }))
           }
         />
       )}
@@ -101,14 +119,31 @@ function DrawingContent({ drawing, bounds }: { drawing: Drawing; bounds: Rectang
   const { sheet, calculator, notation, session, state } = useSpreadsheet();
   if (drawing.chart) {
     const values = readChartValues(drawing.chart, sheet, calculator.getValue, notation);
-    return <ChartView chart={drawing.chart} values={values} width={bounds.width / state.zoom} height={bounds.height / state.zoom} />;
+    return (
+      <ChartView
+        chart={drawing.chart}
+        values={values}
+        width={bounds.width / state.zoom}
+        height={bounds.height / state.zoom}
+      />
+    );
   }
   if (drawing.resourceId) {
-    return <img className={styles.image} src={session.getResourceUrl(drawing.resourceId)} alt={drawing.text ?? texts.image} draggable={false} />;
+    return (
+      <img
+        className={styles.image}
+        src={session.getResourceUrl(drawing.resourceId)}
+        alt={drawing.text ?? texts.image}
+        draggable={false}
+      />
+    );
   }
   if (drawing.kind === 'shape') {
     return (
-      <div className={styles.shape} style={{ background: drawing.fill && getFillCssColor(drawing.fill) }}>
+      <div
+        className={styles.shape}
+        style={{ background: drawing.fill && getFillCssColor(drawing.fill) }}
+      >
         {drawing.text}
       </div>
     );

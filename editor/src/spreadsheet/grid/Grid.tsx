@@ -1,5 +1,12 @@
 import { isEqual } from 'es-toolkit';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 
 import { startTyping, stopTyping } from '../commands/draft';
 import { formatPosition, type Dimension } from '../model/areas';
@@ -42,14 +49,18 @@ export function Grid(): ReactNode {
   useLayoutEffect(() => {
     const scroller = gridRef.current;
     if (!scroller) return;
-    if (spreadsheet.session.mode === 'live' && !spreadsheet.state.isInputFocused) stopTyping(spreadsheet);
-    const observer = new ResizeObserver(() => setSize({ row: scroller.clientHeight, column: scroller.clientWidth }));
+    if (spreadsheet.session.mode === 'live' && !spreadsheet.state.isInputFocused)
+      stopTyping(spreadsheet);
+    const observer = new ResizeObserver(() =>
+      setSize({ row: scroller.clientHeight, column: scroller.clientWidth }),
+    );
     observer.observe(scroller);
     return () => observer.disconnect();
   }, [gridRef, spreadsheet]);
 
   const revealPosition = useEffectEvent(() => {
-    if (gridRef.current && state.revealedPosition) viewport.scrollIntoView(gridRef.current, state.revealedPosition);
+    if (gridRef.current && state.revealedPosition)
+      viewport.scrollIntoView(gridRef.current, state.revealedPosition);
   });
   // The keyboard shrinks the grid after typing has started.
   const heightWhileTyping = state.isInputFocused && size.row;
@@ -58,10 +69,20 @@ export function Grid(): ReactNode {
     if (heightWhileTyping) revealPosition();
   }, [heightWhileTyping]);
 
-  const drawingBounds = [...sheet.drawings.values()].map(({ anchor }) => getDrawingRectangle(anchor, sheet, layout));
-  const getTracks = (dimension: Dimension, lastRenderedLine: number, drawingEnds: number[]): string => {
+  const drawingBounds = [...sheet.drawings.values()].map(({ anchor }) =>
+    getDrawingRectangle(anchor, sheet, layout),
+  );
+  const getTracks = (
+    dimension: Dimension,
+    lastRenderedLine: number,
+    drawingEnds: number[],
+  ): string => {
     const lines = layout[dimension];
-    const lastLine = Math.max(sheet.extent[dimension], lastRenderedLine, spreadsheet.selection.active[dimension]);
+    const lastLine = Math.max(
+      sheet.extent[dimension],
+      lastRenderedLine,
+      spreadsheet.selection.active[dimension],
+    );
     const end = Math.max(lines.getStart(lastLine + 1), ...drawingEnds) + TRAILING_SPACE;
     const length = Math.min(end, lines.getStart(sheet.axes[dimension].maxIndex + 1));
     const frozenSize = viewport.frozenSize[dimension];
@@ -79,18 +100,23 @@ export function Grid(): ReactNode {
       className={styles.scroller}
       data-mode={spreadsheet.session.mode}
       onScroll={({ currentTarget: { scrollTop, scrollLeft } }) => {
-        const steps = { row: Math.floor(scrollTop / SCROLL_STEP), column: Math.floor(scrollLeft / SCROLL_STEP) };
+        const steps = {
+          row: Math.floor(scrollTop / SCROLL_STEP),
+          column: Math.floor(scrollLeft / SCROLL_STEP),
+        };
         if (!isEqual(steps, scrollSteps)) setScrollSteps(steps);
       }}
       onPointerDown={(event) => {
         pointerTypeRef.current = event.pointerType;
         const isOnScrollbar = event.target === event.currentTarget;
-        if (event.pointerType === 'mouse' && event.button === 0 && !isOnScrollbar) startMouseSelection(spreadsheet, viewport, event);
+        if (event.pointerType === 'mouse' && event.button === 0 && !isOnScrollbar)
+          startMouseSelection(spreadsheet, viewport, event);
       }}
       // Taking the focus would close the keyboard while the user picks a reference.
       onMouseDown={(event) => event.preventDefault()}
       onClick={(event) => {
-        if (pointerTypeRef.current !== 'mouse') handleTap(spreadsheet, viewport.findTarget(event.currentTarget, event));
+        if (pointerTypeRef.current !== 'mouse')
+          handleTap(spreadsheet, viewport.findTarget(event.currentTarget, event));
         else if (event.detail === 2) startTyping(spreadsheet);
       }}
       onContextMenu={(event) => handleContextMenu(spreadsheet, viewport, event)}
@@ -98,13 +124,27 @@ export function Grid(): ReactNode {
       <div
         className={styles.panes}
         style={{
-          gridTemplateRows: getTracks('row', renderedArea.bottom, drawingBounds.map(({ top, height }) => top + height)),
-          gridTemplateColumns: getTracks('column', renderedArea.right, drawingBounds.map(({ left, width }) => left + width)),
+          gridTemplateRows: getTracks(
+            'row',
+            renderedArea.bottom,
+            drawingBounds.map(({ top, height }) => top + height),
+          ),
+          gridTemplateColumns: getTracks(
+            'column',
+            renderedArea.right,
+            drawingBounds.map(({ left, width }) => left + width),
+          ),
           fontSize: 12 * state.zoom,
         }}
       >
         {PANES.map((isFixed, index) => (
-          <Pane key={index} isFixed={isFixed} viewport={viewport} renderedArea={renderedArea} coEditors={coEditors} />
+          <Pane
+            key={index}
+            isFixed={isFixed}
+            viewport={viewport}
+            renderedArea={renderedArea}
+            coEditors={coEditors}
+          />
         ))}
       </div>
     </div>

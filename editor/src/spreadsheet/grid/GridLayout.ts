@@ -32,7 +32,9 @@ export class LineLayout {
 
   getStart(index: number): number {
     const previous = sortedIndex(this.indexes, index) - 1;
-    return (this.ends[previous] ?? 0) + (index - 1 - (this.indexes[previous] ?? 0)) * this.defaultSize;
+    return (
+      (this.ends[previous] ?? 0) + (index - 1 - (this.indexes[previous] ?? 0)) * this.defaultSize
+    );
   }
 
   getSize(first: number, last = first): number {

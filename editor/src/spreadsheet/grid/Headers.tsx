@@ -2,7 +2,14 @@ import { clamp, round } from 'es-toolkit';
 import { useState, type PointerEvent, type ReactNode } from 'react';
 
 import { updateLines } from '../edits/structure';
-import { findWholeDimension, formatLine, getLineSpan, listLines, type Area, type Dimension } from '../model/areas';
+import {
+  findWholeDimension,
+  formatLine,
+  getLineSpan,
+  listLines,
+  type Area,
+  type Dimension,
+} from '../model/areas';
 import { useSpreadsheet } from '../spreadsheetContext';
 import { texts } from '../texts';
 import { startDrag } from './drag';
@@ -20,7 +27,11 @@ interface HeadersProps {
 }
 
 /** The row numbers or column letters. The last one of selected lines has a grip that resizes them. */
-export function Headers({ dimension, viewport: { layout, headerSize }, paneArea }: HeadersProps): ReactNode {
+export function Headers({
+  dimension,
+  viewport: { layout, headerSize },
+  paneArea,
+}: HeadersProps): ReactNode {
   const spreadsheet = useSpreadsheet();
   const [draggedSize, setDraggedSize] = useState<number>();
   const { area } = spreadsheet.selection;
@@ -40,7 +51,10 @@ export function Headers({ dimension, viewport: { layout, headerSize }, paneArea 
       },
       onEnd: () => {
         setDraggedSize(undefined);
-        if (size) spreadsheet.edit((sheet, selection) => updateLines(sheet, dimension, selection, { size, isCustomSize: true }));
+        if (size)
+          spreadsheet.edit((sheet, selection) =>
+            updateLines(sheet, dimension, selection, { size, isCustomSize: true }),
+          );
       },
     });
   };
@@ -79,7 +93,9 @@ export function Headers({ dimension, viewport: { layout, headerSize }, paneArea 
 
   return (
     <div role="row">
-      {listLines(paneArea, dimension).filter((index) => lines.getSize(index) > 0).map(renderHeader)}
+      {listLines(paneArea, dimension)
+        .filter((index) => lines.getSize(index) > 0)
+        .map(renderHeader)}
     </div>
   );
 }

@@ -1,11 +1,26 @@
 import { range } from 'es-toolkit';
 
-import { MAX_COLUMN, MAX_ROW, spanLines, type Area, type Dimension, type Position } from '../model/areas';
+import {
+  MAX_COLUMN,
+  MAX_ROW,
+  spanLines,
+  type Area,
+  type Dimension,
+  type Position,
+} from '../model/areas';
 import { isFormula, isRichText } from '../model/schema';
 import type { MapName, Sheet } from '../model/Sheet';
 import type { Workbook, WorkbookChange } from '../model/Workbook';
 import { GridLayout, LineLayout } from './GridLayout';
-import { CELL_PADDING, countWrappedLines, getDefaultLineSize, getFont, getFontSize, LINE_HEIGHT, PIXELS_PER_UNIT } from './metrics';
+import {
+  CELL_PADDING,
+  countWrappedLines,
+  getDefaultLineSize,
+  getFont,
+  getFontSize,
+  LINE_HEIGHT,
+  PIXELS_PER_UNIT,
+} from './metrics';
 
 const VERTICAL_PADDING = 8;
 const MAX_ROW_HEIGHT = 409 * PIXELS_PER_UNIT.row;
@@ -53,20 +68,31 @@ export class LayoutCache {
     if (sheet !== this.measurement?.sheet || UNRELATED_MAP_NAMES.includes(name)) return false;
     if ((name !== 'cells' && name !== 'styles') || keys.size > MAX_REMEASURED_CELLS) return true;
     const { columns, contentHeights } = this.measurement;
-    return [...keys].flatMap((key) => sheet.findPosition(key) ?? []).some(({ row }) => {
-      const area = { top: row, left: 1, bottom: row, right: sheet.extent.column };
-      return measureRows(sheet, area, columns).get(row) !== contentHeights.get(row);
-    });
+    return [...keys]
+      .flatMap((key) => sheet.findPosition(key) ?? [])
+      .some(({ row }) => {
+        const area = { top: row, left: 1, bottom: row, right: sheet.extent.column };
+        return measureRows(sheet, area, columns).get(row) !== contentHeights.get(row);
+      });
   }
 }
 
-function createLineLayout(sheet: Sheet, dimension: Dimension, contentSizes: Map<number, number>, zoom: number): LineLayout {
+function createLineLayout(
+  sheet: Sheet,
+  dimension: Dimension,
+  contentSizes: Map<number, number>,
+  zoom: number,
+): LineLayout {
   const defaultSize = getDefaultLineSize(sheet, dimension);
   const sizes = new Map(contentSizes);
   const axis = sheet.axes[dimension];
-  const indexes = [...sheet.getMap(`${dimension}Properties`).keys()].flatMap((id) => axis.findIndex(id) ?? []);
+  const indexes = [...sheet.getMap(`${dimension}Properties`).keys()].flatMap(
+    (id) => axis.findIndex(id) ?? [],
+  );
   const trailing = dimension === 'column' ? sheet.settings.trailingColumns : undefined;
-  const trailingIndexes = trailing ? range(axis.findStart(String(trailing.start)), MAX_COLUMN + 1) : [];
+  const trailingIndexes = trailing
+    ? range(axis.findStart(String(trailing.start)), MAX_COLUMN + 1)
+    : [];
   for (const index of [...indexes, ...trailingIndexes]) {
     const { size, isCustomSize, isHidden } = sheet.getLine(dimension, index);
     const isFixed = size !== undefined && (isCustomSize || dimension === 'column');
@@ -86,7 +112,12 @@ function measureRows(sheet: Sheet, area: Area, columns: LineLayout): Map<number,
   return heights;
 }
 
-function measureCell(sheet: Sheet, position: Position, columns: LineLayout, defaultHeight: number): number {
+function measureCell(
+  sheet: Sheet,
+  position: Position,
+  columns: LineLayout,
+  defaultHeight: number,
+): number {
   const style = sheet.getStyle(position);
   const lineHeight = getFontSize(style) * LINE_HEIGHT;
   if (!style.isWrapped && lineHeight + VERTICAL_PADDING <= defaultHeight) return 0;

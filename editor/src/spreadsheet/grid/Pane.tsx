@@ -28,10 +28,13 @@ export function Pane({ isFixed, viewport, renderedArea, coEditors }: PaneProps):
     ...(isFixed.row && { top: 1, bottom: frozenCount.row }),
     ...(isFixed.column && { left: 1, right: frozenCount.column }),
   };
-  const getOrigin = (dimension: Dimension): number => (isFixed[dimension] ? headerSize[dimension] : -frozenSize[dimension]);
+  const getOrigin = (dimension: Dimension): number =>
+    isFixed[dimension] ? headerSize[dimension] : -frozenSize[dimension];
   const hasCells = area.bottom >= area.top && area.right >= area.left;
   // A merged cell belongs to the row in which it starts, which may be above the pane.
-  const mergeRows = sheet.merges.filter((merge) => areOverlapping(merge, area)).map(({ top }) => top);
+  const mergeRows = sheet.merges
+    .filter((merge) => areOverlapping(merge, area))
+    .map(({ top }) => top);
   const visibleRows = listLines(area, 'row').filter((row) => layout.row.getSize(row) > 0);
 
   return (
@@ -48,9 +51,19 @@ export function Pane({ isFixed, viewport, renderedArea, coEditors }: PaneProps):
         {hasCells && (
           <>
             {[...new Set([...visibleRows, ...mergeRows])].map((row) => (
-              <CellRow key={row} spreadsheet={spreadsheet} layout={layout} revision={state.revision} row={row} left={area.left} right={area.right} />
+              <CellRow
+                key={row}
+                spreadsheet={spreadsheet}
+                layout={layout}
+                revision={state.revision}
+                row={row}
+                left={area.left}
+                right={area.right}
+              />
             ))}
-            {session.mode !== 'preview' && <Selections viewport={viewport} paneArea={area} coEditors={coEditors} />}
+            {session.mode !== 'preview' && (
+              <Selections viewport={viewport} paneArea={area} coEditors={coEditors} />
+            )}
             <Drawings layout={layout} paneArea={area} />
           </>
         )}

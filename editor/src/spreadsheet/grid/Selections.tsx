@@ -35,7 +35,8 @@ export function Selections({ viewport, paneArea, coEditors }: SelectionsProps): 
   const { sheet, workbook, selection, state } = spreadsheet;
   const { draft, fillTarget, selectedDrawingId } = state;
   const draftSheet = workbook.findSheet(draft?.sheetId);
-  const draftPosition = draft && draftSheet === sheet ? sheet.findPosition(draft.cellKey) : undefined;
+  const draftPosition =
+    draft && draftSheet === sheet ? sheet.findPosition(draft.cellKey) : undefined;
   const isSelectionShown = !draft && !selectedDrawingId;
   const handleArea = isSelectionShown ? selection.area : findPointedArea(spreadsheet);
   const outline = { viewport, paneArea };
@@ -44,20 +45,32 @@ export function Selections({ viewport, paneArea, coEditors }: SelectionsProps): 
     <div className={styles.selections}>
       {coEditors.map(({ clientId, name, color, area }) => (
         <Outline key={clientId} {...outline} area={area} kind="coEditor" color={color}>
-          <span className={styles.name} style={{ background: color }} data-below={area.top === paneArea.top}>
+          <span
+            className={styles.name}
+            style={{ background: color }}
+            data-below={area.top === paneArea.top}
+          >
             {name.split(' ')[0]}
           </span>
         </Outline>
       ))}
-      {isSelectionShown && <Outline {...outline} area={selection.area} kind={state.selectedArea ? 'range' : 'cell'} />}
+      {isSelectionShown && (
+        <Outline {...outline} area={selection.area} kind={state.selectedArea ? 'range' : 'cell'} />
+      )}
       {fillTarget && <Outline {...outline} area={fillTarget} kind="reference" />}
       {splitDraft(draft?.text ?? '').map(({ text, color }, index) => {
         const target = color && draftSheet ? resolveReference(text, draftSheet) : undefined;
-        return target?.sheet === sheet && <Outline key={index} {...outline} area={target.area} kind="reference" color={color} />;
+        return (
+          target?.sheet === sheet && (
+            <Outline key={index} {...outline} area={target.area} kind="reference" color={color} />
+          )
+        );
       })}
       {draftPosition && (
         <Outline {...outline} area={sheet.getCellArea(draftPosition)} kind="draft">
-          <span aria-hidden style={{ font: getFont({}, sheet, state.zoom) }}>{draft?.text}</span>
+          <span aria-hidden style={{ font: getFont({}, sheet, state.zoom) }}>
+            {draft?.text}
+          </span>
         </Outline>
       )}
       {handleArea && <Handle {...outline} area={handleArea} corner="start" />}
@@ -82,13 +95,22 @@ function Outline({ viewport, paneArea, area, kind, color, children }: OutlinePro
   if (!areOverlapping(area, paneArea)) return null;
   const visibleArea = limitArea(area, { row: paneArea.bottom + 1, column: paneArea.right + 1 });
   return (
-    <div className={styles.outline} data-kind={kind} style={{ ...viewport.layout.getRectangle(visibleArea), color }}>
+    <div
+      className={styles.outline}
+      data-kind={kind}
+      style={{ ...viewport.layout.getRectangle(visibleArea), color }}
+    >
       {children}
     </div>
   );
 }
 
-function Handle({ viewport, paneArea, area, corner }: AreaProps & { corner: 'start' | 'end' }): ReactNode {
+function Handle({
+  viewport,
+  paneArea,
+  area,
+  corner,
+}: AreaProps & { corner: 'start' | 'end' }): ReactNode {
   const spreadsheet = useSpreadsheet();
   const { layout } = viewport;
   const cell = corner === 'start' ? getTopLeft(area) : getBottomRight(area);
@@ -103,7 +125,10 @@ function Handle({ viewport, paneArea, area, corner }: AreaProps & { corner: 'sta
       aria-label={texts.handles[corner]}
       className={styles.handle}
       data-corner={corner}
-      style={{ left: layout.column.getStart(cell.column + step), top: layout.row.getStart(cell.row + step) }}
+      style={{
+        left: layout.column.getStart(cell.column + step),
+        top: layout.row.getStart(cell.row + step),
+      }}
       onPointerDown={(event) => startHandleDrag(spreadsheet, viewport, event, corner)}
     />
   );

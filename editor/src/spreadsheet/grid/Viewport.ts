@@ -26,7 +26,10 @@ export class Viewport {
     readonly size: Lengths,
   ) {
     const digitCount = Math.max(3, String(sheet.extent.row).length);
-    this.headerSize = { row: Math.round(32 * layout.zoom), column: Math.round((13 + 8 * digitCount) * layout.zoom) };
+    this.headerSize = {
+      row: Math.round(32 * layout.zoom),
+      column: Math.round((13 + 8 * digitCount) * layout.zoom),
+    };
     for (const dimension of DIMENSIONS) {
       const count = sheet.getFrozenCount(dimension);
       const frozenSize = layout[dimension].getStart(count + 1);
@@ -39,14 +42,25 @@ export class Viewport {
   /** Returns the scrolling cells to render after `steps` times `SCROLL_STEP` pixels. */
   getRenderedArea(steps: Lengths): Area {
     const findFirst = (dimension: Dimension): number =>
-      this.layout[dimension].findIndex(this.frozenSize[dimension] + Math.max(0, steps[dimension] - 1) * SCROLL_STEP);
+      this.layout[dimension].findIndex(
+        this.frozenSize[dimension] + Math.max(0, steps[dimension] - 1) * SCROLL_STEP,
+      );
     const findLast = (dimension: Dimension): number =>
       this.layout[dimension].findIndex((steps[dimension] + 2) * SCROLL_STEP + this.size[dimension]);
-    return { top: findFirst('row'), left: findFirst('column'), bottom: findLast('row'), right: findLast('column') };
+    return {
+      top: findFirst('row'),
+      left: findFirst('column'),
+      bottom: findLast('row'),
+      right: findLast('column'),
+    };
   }
 
   /** Without `includesHeaders`, a point on a header gives the nearest cell. */
-  findTarget(scroller: HTMLElement, point: { clientX: number; clientY: number }, includesHeaders = true): GridTarget {
+  findTarget(
+    scroller: HTMLElement,
+    point: { clientX: number; clientY: number },
+    includesHeaders = true,
+  ): GridTarget {
     const bounds = scroller.getBoundingClientRect();
     const findIndex = (dimension: Dimension, distance: number, scrollOffset: number): number => {
       const offset = distance - this.headerSize[dimension];
@@ -66,8 +80,14 @@ export class Viewport {
       if (index <= this.frozenCount[dimension]) return current;
       const lines = this.layout[dimension];
       const minimum = lines.getStart(index + 1) + this.headerSize[dimension] - this.size[dimension];
-      return Math.min(Math.max(current, minimum), lines.getStart(index) - this.frozenSize[dimension]);
+      return Math.min(
+        Math.max(current, minimum),
+        lines.getStart(index) - this.frozenSize[dimension],
+      );
     };
-    scroller.scrollTo(findOffset('column', scroller.scrollLeft), findOffset('row', scroller.scrollTop));
+    scroller.scrollTo(
+      findOffset('column', scroller.scrollLeft),
+      findOffset('row', scroller.scrollTop),
+    );
   }
 }

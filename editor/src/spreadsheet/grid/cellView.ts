@@ -6,7 +6,13 @@ import { getFillCssColor, getTextCssColor, isNearlyBlack } from '@/richText/colo
 
 import type { ConditionalAppearance } from '../calculation/protocol';
 import { containsPosition, countCells, type Area, type Position } from '../model/areas';
-import { isFormula, isRichText, type Border, type CellStyle, type CellValue } from '../model/schema';
+import {
+  isFormula,
+  isRichText,
+  type Border,
+  type CellStyle,
+  type CellValue,
+} from '../model/schema';
 import type { Sheet } from '../model/Sheet';
 import { formatValue, getFormatColor, getFormatKind } from '../notation/numberFormats';
 import type { Spreadsheet } from '../Spreadsheet';
@@ -18,7 +24,11 @@ const MIN_NUMBER_SCALE = 0.6;
 const SCRIPT_SCALE = 0.7;
 export const MAX_OVERFLOW_COLUMNS = 20;
 const FLEX_ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' };
-const VERTICAL_ALIGNMENTS: Record<string, string> = { top: 'flex-start', center: 'center', bottom: 'flex-end' };
+const VERTICAL_ALIGNMENTS: Record<string, string> = {
+  top: 'flex-start',
+  center: 'center',
+  bottom: 'flex-end',
+};
 const SCRIPT_ALIGNMENTS: Record<string, string> = { superscript: 'super', subscript: 'sub' };
 /** A row up to this height centres text whose vertical alignment is the default. */
 const MAX_CENTERED_HEIGHT = 36;
@@ -26,7 +36,11 @@ const MAX_CENTERED_HEIGHT = 36;
 export interface CellView {
   box: CSSProperties;
   borders?: CSSProperties;
-  content?: { box: CSSProperties; line: CSSProperties; runs: { text: string; style?: CSSProperties }[] };
+  content?: {
+    box: CSSProperties;
+    line: CSSProperties;
+    runs: { text: string; style?: CSSProperties }[];
+  };
   appearance?: ConditionalAppearance;
   isUncomputed: boolean;
   hasNote: boolean;
@@ -45,14 +59,23 @@ export function describeCell(spreadsheet: Spreadsheet, layout: GridLayout, area:
   const { sheet, calculator } = spreadsheet;
   const position = { row: area.top, column: area.left };
   const { appearance, isUncomputed = false } = calculator.getResult(sheet, position) ?? {};
-  const style = { ...applyTableStyle(sheet, position, sheet.getStyle(position)), ...appearance?.style };
-  const value = calculator.getValue(sheet, position) ?? (isFormula(sheet.getContent(position)) ? '…' : '');
-  const isBlank = value === '' || appearance?.isValueHidden || (value === 0 && sheet.settings.areZerosHidden);
-  const fill = style.fill ? { background: getFillCssColor(style.fill), boxShadow: 'none' } : undefined;
+  const style = {
+    ...applyTableStyle(sheet, position, sheet.getStyle(position)),
+    ...appearance?.style,
+  };
+  const value =
+    calculator.getValue(sheet, position) ?? (isFormula(sheet.getContent(position)) ? '…' : '');
+  const isBlank =
+    value === '' || appearance?.isValueHidden || (value === 0 && sheet.settings.areZerosHidden);
+  const fill = style.fill
+    ? { background: getFillCssColor(style.fill), boxShadow: 'none' }
+    : undefined;
   return {
     box: { ...layout.getRectangle(area), ...fill },
     borders: describeBorders(sheet, area, style),
-    content: isBlank ? undefined : describeContent({ spreadsheet, sheet, layout, position, area, style }, value),
+    content: isBlank
+      ? undefined
+      : describeContent({ spreadsheet, sheet, layout, position, area, style }, value),
     appearance,
     isUncomputed,
     hasNote: Boolean(sheet.getAnnotation(position)?.note),
@@ -61,7 +84,8 @@ export function describeCell(spreadsheet: Spreadsheet, layout: GridLayout, area:
 
 /** A table's style shows wherever the cell has no format of its own. */
 function applyTableStyle(sheet: Sheet, position: Position, style: CellStyle): CellStyle {
-  for (const { area: storedArea, headerRowCount, totalsRowCount, styles } of sheet.settings.tables) {
+  for (const { area: storedArea, headerRowCount, totalsRowCount, styles } of sheet.settings
+    .tables) {
     const area = sheet.resolveArea(storedArea);
     if (!area || !containsPosition(area, position)) continue;
     const dataIndex = position.row - area.top - headerRowCount;
@@ -70,13 +94,19 @@ function applyTableStyle(sheet: Sheet, position: Position, style: CellStyle): Ce
     if (position.row > area.bottom - totalsRowCount) part = styles.totals;
     const hasOwnColor = style.color !== sheet.workbook.settings.styles[0]?.color;
     const ownStyle = omitBy({ ...style, color: hasOwnColor ? style.color : undefined }, isNil);
-    return { fill: styles.body?.fill, color: styles.body?.color ?? style.color, ...part, ...ownStyle };
+    return {
+      fill: styles.body?.fill,
+      color: styles.body?.color ?? style.color,
+      ...part,
+      ...ownStyle,
+    };
   }
   return style;
 }
 
 function describeBorders(sheet: Sheet, area: Area, style: CellStyle): CSSProperties | undefined {
-  const lastStyle = countCells(area) > 1 ? sheet.getStyle({ row: area.bottom, column: area.right }) : style;
+  const lastStyle =
+    countCells(area) > 1 ? sheet.getStyle({ row: area.bottom, column: area.right }) : style;
   const borders = {
     borderTop: formatBorder(style.borderTop),
     borderLeft: formatBorder(style.borderLeft),
@@ -88,9 +118,11 @@ function describeBorders(sheet: Sheet, area: Area, style: CellStyle): CSSPropert
 
 function formatBorder(border: Border | null | undefined): string | undefined {
   if (!border) return undefined;
-  const width = { thick: 3, double: 3 }[border.style] ?? (border.style.startsWith('medium') ? 2 : 1);
+  const width =
+    { thick: 3, double: 3 }[border.style] ?? (border.style.startsWith('medium') ? 2 : 1);
   const pattern =
-    { double: 'double', dotted: 'dotted', hair: 'dotted' }[border.style] ?? (/dash/i.test(border.style) ? 'dashed' : 'solid');
+    { double: 'double', dotted: 'dotted', hair: 'dotted' }[border.style] ??
+    (/dash/i.test(border.style) ? 'dashed' : 'solid');
   return `${width}px ${pattern} color-mix(in srgb, ${border.color ?? '#000000'}, gray var(--dark-mix, 0%))`;
 }
 
@@ -106,9 +138,11 @@ function describeContent(context: CellContext, value: CellValue): CellView['cont
       ? { text: formatValue(value, style.numberFormat, spreadsheet.notation), scale: 1 }
       : fitValue(context, value, availableWidth);
   const font = getFont(style, sheet, layout.zoom * scale);
-  const canOverflow = typeof value === 'string' && !style.isWrapped && !style.rotation && countCells(area) === 1;
+  const canOverflow =
+    typeof value === 'string' && !style.isWrapped && !style.rotation && countCells(area) === 1;
   const excess = canOverflow ? measureText(text, font) - availableWidth : 0;
-  const formatColor = typeof value === 'number' ? getFormatColor(value, style.numberFormat) : undefined;
+  const formatColor =
+    typeof value === 'number' ? getFormatColor(value, style.numberFormat) : undefined;
   const isLow = height <= MAX_CENTERED_HEIGHT * layout.zoom;
   const vertical = isLow && style.vertical !== 'top' ? 'center' : (style.vertical ?? 'bottom');
   const content = sheet.getContent(position);
@@ -125,7 +159,12 @@ function describeContent(context: CellContext, value: CellValue): CellView['cont
     },
     line: {
       textAlign: alignment,
-      ...(style.isWrapped && typeof value === 'string' && { whiteSpace: 'pre-wrap', overflowWrap: 'anywhere', maxHeight: '100%' }),
+      ...(style.isWrapped &&
+        typeof value === 'string' && {
+          whiteSpace: 'pre-wrap',
+          overflowWrap: 'anywhere',
+          maxHeight: '100%',
+        }),
       ...describeRotation(style.rotation),
     },
     runs: isRichText(content) ? content.runs.map((run) => describeRun(context, run)) : [{ text }],
@@ -140,7 +179,11 @@ function getAlignment({ horizontal }: CellStyle, value: CellValue): keyof typeof
 }
 
 /** A cut-off number would be a wrong number: it loses decimals, then shrinks, then becomes ###. */
-function fitValue({ spreadsheet, sheet, layout, style }: CellContext, value: CellValue, width: number): { text: string; scale: number } {
+function fitValue(
+  { spreadsheet, sheet, layout, style }: CellContext,
+  value: CellValue,
+  width: number,
+): { text: string; scale: number } {
   const font = getFont(style, sheet, layout.zoom);
   let text = formatValue(value, style.numberFormat, spreadsheet.notation);
   if (typeof value === 'number' && getFormatKind(style.numberFormat) === 'general') {
@@ -160,7 +203,11 @@ function describeOverflow(context: CellContext, alignment: string, excess: numbe
     let width = 0;
     for (let distance = 1; distance <= MAX_OVERFLOW_COLUMNS && width < excess; distance += 1) {
       const column = position.column + step * distance;
-      if (column < 1 || spreadsheet.calculator.getValue(sheet, { ...position, column }) !== undefined) break;
+      if (
+        column < 1 ||
+        spreadsheet.calculator.getValue(sheet, { ...position, column }) !== undefined
+      )
+        break;
       width += layout.column.getSize(column);
     }
     return width;
@@ -174,14 +221,21 @@ function describeText(style: CellStyle, font: string): CSSProperties {
   const decorations = [style.isUnderlined && 'underline', style.isStruck && 'line-through'];
   return {
     font,
-    color: style.color && !isNearlyBlack(style.color) ? getTextCssColor(style.color) : 'var(--color-text)',
+    color:
+      style.color && !isNearlyBlack(style.color)
+        ? getTextCssColor(style.color)
+        : 'var(--color-text)',
     textDecoration: decorations.filter(Boolean).join(' '),
   };
 }
 
-function describeRun({ sheet, layout, style }: CellContext, { text, ...runStyle }: CellStyle & { text: string }): { text: string; style: CSSProperties } {
+function describeRun(
+  { sheet, layout, style }: CellContext,
+  { text, ...runStyle }: CellStyle & { text: string },
+): { text: string; style: CSSProperties } {
   // A run with properties of its own inherits none from the cell.
-  const format = Object.keys(runStyle).length > 0 ? { fontName: style.fontName, ...runStyle } : style;
+  const format =
+    Object.keys(runStyle).length > 0 ? { fontName: style.fontName, ...runStyle } : style;
   const verticalAlign = SCRIPT_ALIGNMENTS[format.script ?? ''];
   const font = getFont(format, sheet, layout.zoom * (verticalAlign ? SCRIPT_SCALE : 1));
   return { text, style: { ...describeText(format, font), verticalAlign } };
@@ -192,5 +246,7 @@ function describeRotation(rotation = 0): CSSProperties {
   if (rotation === 255) return { writingMode: 'vertical-lr', textOrientation: 'upright' };
   if (rotation === 180) return { writingMode: 'vertical-rl' };
   if (rotation === 90) return { writingMode: 'vertical-rl', rotate: '180deg' };
-  return rotation ? { rotate: `${rotation > 90 ? rotation - 90 : -rotation}deg`, alignSelf: 'center' } : {};
+  return rotation
+    ? { rotate: `${rotation > 90 ? rotation - 90 : -rotation}deg`, alignSelf: 'center' }
+    : {};
 }

@@ -12,7 +12,10 @@ interface DragHandlers {
 }
 
 /** Follows the pointer of `start` until it is released. */
-export function startDrag(start: ReactPointerEvent, { onMove, onEnd, scroller }: DragHandlers): void {
+export function startDrag(
+  start: ReactPointerEvent,
+  { onMove, onEnd, scroller }: DragHandlers,
+): void {
   const listeners = new AbortController();
   let frame = 0;
 
@@ -20,7 +23,8 @@ export function startDrag(start: ReactPointerEvent, { onMove, onEnd, scroller }:
     if (point.pointerId !== start.pointerId) return;
     cancelAnimationFrame(frame);
     onMove(point, { x: point.clientX - start.clientX, y: point.clientY - start.clientY });
-    if (scroller && scrollAtEdge(scroller, point)) frame = requestAnimationFrame(() => handleMove(point));
+    if (scroller && scrollAtEdge(scroller, point))
+      frame = requestAnimationFrame(() => handleMove(point));
   };
   const handleEnd = (): void => {
     cancelAnimationFrame(frame);

@@ -7,7 +7,11 @@ import { PIXELS_PER_UNIT } from './metrics';
 const EMU_PER_POINT = 12_700;
 const PIXELS_PER_EMU = PIXELS_PER_UNIT.row / EMU_PER_POINT;
 
-export function getDrawingRectangle(anchor: Drawing['anchor'], sheet: Sheet, layout: GridLayout): Rectangle {
+export function getDrawingRectangle(
+  anchor: Drawing['anchor'],
+  sheet: Sheet,
+  layout: GridLayout,
+): Rectangle {
   const scale = PIXELS_PER_EMU * layout.zoom;
   const getOffset = (dimension: Dimension, marker: Marker): number =>
     layout[dimension].getStart(sheet.axes[dimension].findStart(marker[dimension])) +
@@ -22,10 +26,15 @@ export function getDrawingRectangle(anchor: Drawing['anchor'], sheet: Sheet, lay
   };
 }
 
-export function createAnchor(sheet: Sheet, layout: GridLayout, { left, top, width, height }: Rectangle): { start: Marker; end: Marker } {
+export function createAnchor(
+  sheet: Sheet,
+  layout: GridLayout,
+  { left, top, width, height }: Rectangle,
+): { start: Marker; end: Marker } {
   const createMarker = (x: number, y: number): Marker => {
     const [row, column] = [layout.row.findIndex(y), layout.column.findIndex(x)];
-    const convertToEmu = (pixels: number): number => Math.round(pixels / (PIXELS_PER_EMU * layout.zoom));
+    const convertToEmu = (pixels: number): number =>
+      Math.round(pixels / (PIXELS_PER_EMU * layout.zoom));
     return {
       row: sheet.axes.row.getSlot(row),
       column: sheet.axes.column.getSlot(column),

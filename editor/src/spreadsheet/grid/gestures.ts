@@ -1,6 +1,12 @@
 import type { MouseEvent, PointerEvent } from 'react';
 
-import { findPointedArea, isExpectingReference, pointAtArea, startTyping, stopTyping } from '../commands/draft';
+import {
+  findPointedArea,
+  isExpectingReference,
+  pointAtArea,
+  startTyping,
+  stopTyping,
+} from '../commands/draft';
 import { openPanel } from '../commands/general';
 import { selectArea } from '../commands/selection';
 import { fillCells } from '../edits/fill';
@@ -31,14 +37,20 @@ export function handleTap(spreadsheet: Spreadsheet, target: GridTarget): void {
   const { selection, state, isEditable } = spreadsheet;
   const area = spanTarget(target);
   const isSelected =
-    containsArea(selection.area, area) && findWholeDimension(area) === findWholeDimension(selection.area);
-  if (!isSelected || state.selectedDrawingId || isExpectingReference(spreadsheet)) pointAtArea(spreadsheet, area);
+    containsArea(selection.area, area) &&
+    findWholeDimension(area) === findWholeDimension(selection.area);
+  if (!isSelected || state.selectedDrawingId || isExpectingReference(spreadsheet))
+    pointAtArea(spreadsheet, area);
   else if (state.selectedArea || !isEditable) openPanel(spreadsheet, 'cells');
   else startTyping(spreadsheet);
   if (!spreadsheet.state.isInputFocused && !spreadsheet.state.panel) stopTyping(spreadsheet);
 }
 
-export function handleContextMenu(spreadsheet: Spreadsheet, viewport: Viewport, event: MouseEvent<HTMLElement>): void {
+export function handleContextMenu(
+  spreadsheet: Spreadsheet,
+  viewport: Viewport,
+  event: MouseEvent<HTMLElement>,
+): void {
   event.preventDefault();
   const area = spanTarget(viewport.findTarget(event.currentTarget, event));
   if (!containsArea(spreadsheet.selection.area, area)) pointAtArea(spreadsheet, area);
@@ -46,7 +58,11 @@ export function handleContextMenu(spreadsheet: Spreadsheet, viewport: Viewport, 
 }
 
 /** A mouse selects by dragging, where a finger would scroll. */
-export function startMouseSelection(spreadsheet: Spreadsheet, viewport: Viewport, event: PointerEvent<HTMLElement>): void {
+export function startMouseSelection(
+  spreadsheet: Spreadsheet,
+  viewport: Viewport,
+  event: PointerEvent<HTMLElement>,
+): void {
   const target = viewport.findTarget(event.currentTarget, event);
   const anchor = event.shiftKey ? spanPositions(spreadsheet.selection.active) : spanTarget(target);
   pointAtArea(spreadsheet, uniteAreas(anchor, spanTarget(target)), getTopLeft(anchor));
@@ -57,14 +73,22 @@ export function startMouseSelection(spreadsheet: Spreadsheet, viewport: Viewport
 }
 
 /** Drags one corner of the selection, or of the reference that was just inserted. */
-export function startHandleDrag(spreadsheet: Spreadsheet, viewport: Viewport, event: PointerEvent, corner: 'start' | 'end'): void {
+export function startHandleDrag(
+  spreadsheet: Spreadsheet,
+  viewport: Viewport,
+  event: PointerEvent,
+  corner: 'start' | 'end',
+): void {
   const pointedArea = findPointedArea(spreadsheet);
   const area = pointedArea ?? spreadsheet.selection.area;
   const dimension = findWholeDimension(area);
-  const isFillHandle = event.pointerType === 'mouse' && corner === 'end' && !pointedArea && !dimension;
+  const isFillHandle =
+    event.pointerType === 'mouse' && corner === 'end' && !pointedArea && !dimension;
   if (isFillHandle && spreadsheet.isEditable) return startFillDrag(spreadsheet, viewport, event);
   const fixed = corner === 'end' ? getTopLeft(area) : getBottomRight(area);
-  const anchor = spanTarget(dimension ? { row: 0, column: 0, [dimension]: fixed[dimension] } : fixed);
+  const anchor = spanTarget(
+    dimension ? { row: 0, column: 0, [dimension]: fixed[dimension] } : fixed,
+  );
   dragOverCells(spreadsheet, viewport, event, (position) =>
     pointAtArea(spreadsheet, uniteAreas(anchor, spanPositions(position))),
   );
@@ -75,13 +99,16 @@ function startFillDrag(spreadsheet: Spreadsheet, viewport: Viewport, event: Poin
   const previewFill = ({ row, column }: Position): void => {
     const vertical = uniteAreas(source, spanPositions({ row, column: source.left }));
     const horizontal = uniteAreas(source, spanPositions({ row: source.top, column }));
-    spreadsheet.update({ fillTarget: countCells(vertical) >= countCells(horizontal) ? vertical : horizontal });
+    spreadsheet.update({
+      fillTarget: countCells(vertical) >= countCells(horizontal) ? vertical : horizontal,
+    });
   };
   dragOverCells(spreadsheet, viewport, event, previewFill, () => {
     const target = spreadsheet.state.fillTarget;
     spreadsheet.update({ fillTarget: undefined });
     if (!target || containsArea(source, target)) return;
-    if (spreadsheet.edit((sheet) => fillCells(sheet, source, target))) selectArea(spreadsheet, target);
+    if (spreadsheet.edit((sheet) => fillCells(sheet, source, target)))
+      selectArea(spreadsheet, target);
   });
 }
 
@@ -94,5 +121,9 @@ function dragOverCells(
 ): void {
   const scroller = gridRef.current;
   if (!scroller) return;
-  startDrag(event, { scroller, onEnd, onMove: (point) => onEnterCell(viewport.findTarget(scroller, point, false)) });
+  startDrag(event, {
+    scroller,
+    onEnd,
+    onMove: (point) => onEnterCell(viewport.findTarget(scroller, point, false)),
+  });
 }

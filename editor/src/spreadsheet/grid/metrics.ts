@@ -19,7 +19,8 @@ const measuringContext = document.createElement('canvas').getContext('2d');
 let measuringFont = '';
 
 export function getDefaultLineSize({ settings }: Sheet, dimension: Dimension): number {
-  if (dimension === 'column') return (settings.defaultColumnWidth ?? DEFAULT_COLUMN_WIDTH) * PIXELS_PER_UNIT.column;
+  if (dimension === 'column')
+    return (settings.defaultColumnWidth ?? DEFAULT_COLUMN_WIDTH) * PIXELS_PER_UNIT.column;
   return Math.max(MIN_AUTOMATIC_ROW_HEIGHT, (settings.defaultRowHeight ?? 0) * PIXELS_PER_UNIT.row);
 }
 

@@ -17,7 +17,11 @@ export interface CoEditorSelection {
 }
 
 /** Publishes the user's selection, and returns those of the co-editors on the same sheet. */
-export function useSharedSelections({ session, sheet, selection }: Spreadsheet): CoEditorSelection[] {
+export function useSharedSelections({
+  session,
+  sheet,
+  selection,
+}: Spreadsheet): CoEditorSelection[] {
   const storedArea = sheet.encodeArea(selection.area);
   useEffect(() => {
     session.awareness.setLocalStateField('selection', { sheetId: sheet.id, area: storedArea });

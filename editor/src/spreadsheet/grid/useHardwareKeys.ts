@@ -24,8 +24,10 @@ type KeyCommands = Record<string, (spreadsheet: Spreadsheet, isShifted: boolean)
 const PLAIN_COMMANDS: KeyCommands = {
   enter: (spreadsheet) => startTyping(spreadsheet),
   f2: (spreadsheet) => startTyping(spreadsheet),
-  tab: (spreadsheet, isShifted) => moveSelection(spreadsheet, { dimension: 'column', step: isShifted ? -1 : 1 }),
-  home: (spreadsheet, isShifted) => goToCell(spreadsheet, { ...spreadsheet.selection.active, column: 1 }, isShifted),
+  tab: (spreadsheet, isShifted) =>
+    moveSelection(spreadsheet, { dimension: 'column', step: isShifted ? -1 : 1 }),
+  home: (spreadsheet, isShifted) =>
+    goToCell(spreadsheet, { ...spreadsheet.selection.active, column: 1 }, isShifted),
   pageup: (spreadsheet, isShifted) => moveByPage(spreadsheet, -1, isShifted),
   pagedown: (spreadsheet, isShifted) => moveByPage(spreadsheet, 1, isShifted),
   delete: deleteSelection,
@@ -42,7 +44,8 @@ const CONTROL_COMMANDS: KeyCommands = {
   y: (spreadsheet) => getHistory(spreadsheet).redo(),
   z: (spreadsheet, isShifted) => getHistory(spreadsheet)[isShifted ? 'redo' : 'undo'](),
   home: (spreadsheet, isShifted) => goToCell(spreadsheet, { row: 1, column: 1 }, isShifted),
-  end: (spreadsheet, isShifted) => goToCell(spreadsheet, { ...spreadsheet.sheet.extent }, isShifted),
+  end: (spreadsheet, isShifted) =>
+    goToCell(spreadsheet, { ...spreadsheet.sheet.extent }, isShifted),
 };
 
 /** Handles the keys and the clipboard shortcuts of a hardware keyboard while the grid has the focus. */
@@ -55,7 +58,9 @@ export function useHardwareKeys(spreadsheet: Spreadsheet): void {
       handleEvent: (event: DocumentEventMap[Name]) => void,
     ): void => {
       const hasFocus = (): boolean => document.activeElement === spreadsheet.gridRef.current;
-      document.addEventListener(name, (event) => hasFocus() && handleEvent(event), { signal: listeners.signal });
+      document.addEventListener(name, (event) => hasFocus() && handleEvent(event), {
+        signal: listeners.signal,
+      });
     };
     const handleCopy = (event: ClipboardEvent): void => {
       event.preventDefault();
@@ -71,7 +76,11 @@ export function useHardwareKeys(spreadsheet: Spreadsheet): void {
     addListener('cut', handleCopy);
     addListener('paste', (event) => {
       event.preventDefault();
-      pasteIntoSelection(spreadsheet, event.clipboardData?.getData('text/plain') ?? '', isShiftDown);
+      pasteIntoSelection(
+        spreadsheet,
+        event.clipboardData?.getData('text/plain') ?? '',
+        isShiftDown,
+      );
     });
     return () => listeners.abort();
   }, [spreadsheet]);
@@ -82,10 +91,14 @@ function handleKey(spreadsheet: Spreadsheet, event: KeyboardEvent): void {
   const isControlDown = (event.ctrlKey || event.metaKey) && !event.altKey;
   const direction = ARROW_DIRECTIONS[event.key];
   const runCommand = (isControlDown ? CONTROL_COMMANDS : PLAIN_COMMANDS)[event.key.toLowerCase()];
-  const leavesGrid = event.key === 'Tab' && event.shiftKey && spreadsheet.selection.active.column === 1;
+  const leavesGrid =
+    event.key === 'Tab' && event.shiftKey && spreadsheet.selection.active.column === 1;
   if (direction) {
     event.preventDefault();
-    moveSelection(spreadsheet, direction, { isExtending: event.shiftKey, isJumping: isControlDown });
+    moveSelection(spreadsheet, direction, {
+      isExtending: event.shiftKey,
+      isJumping: isControlDown,
+    });
   } else if (runCommand && !leavesGrid) {
     event.preventDefault();
     runCommand(spreadsheet, event.shiftKey);
@@ -97,10 +110,14 @@ function handleKey(spreadsheet: Spreadsheet, event: KeyboardEvent): void {
 }
 
 function moveByPage(spreadsheet: Spreadsheet, step: -1 | 1, isExtending: boolean): void {
-  range(ROWS_PER_PAGE).forEach(() => moveSelection(spreadsheet, { dimension: 'row', step }, { isExtending }));
+  range(ROWS_PER_PAGE).forEach(() =>
+    moveSelection(spreadsheet, { dimension: 'row', step }, { isExtending }),
+  );
 }
 
 function deleteSelection(spreadsheet: Spreadsheet): void {
   const drawingId = spreadsheet.state.selectedDrawingId;
-  spreadsheet.edit((sheet, area) => (drawingId ? deleteDrawing(sheet, drawingId) : clearContents(sheet, area)));
+  spreadsheet.edit((sheet, area) =>
+    drawingId ? deleteDrawing(sheet, drawingId) : clearContents(sheet, area),
+  );
 }

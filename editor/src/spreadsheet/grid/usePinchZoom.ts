@@ -17,7 +17,8 @@ export function usePinchZoom(spreadsheet: Spreadsheet): void {
       const [first, second] = event.touches;
       if (!first || !second) return;
       if (event.cancelable) event.preventDefault();
-      const distance = Math.hypot(first.clientX - second.clientX, first.clientY - second.clientY) || 1;
+      const distance =
+        Math.hypot(first.clientX - second.clientX, first.clientY - second.clientY) || 1;
       const previousZoom = spreadsheet.state.zoom;
       if (event.type === 'touchstart') zoomPerPixel = previousZoom / distance;
       const zoom = clamp(round(zoomPerPixel * distance, 2), MIN_ZOOM, MAX_ZOOM);
@@ -26,7 +27,10 @@ export function usePinchZoom(spreadsheet: Spreadsheet): void {
       const y = (first.clientY + second.clientY) / 2 - bounds.top;
       const { scrollLeft, scrollTop } = scroller;
       flushSync(() => spreadsheet.update({ zoom }));
-      scroller.scrollTo(((scrollLeft + x) * zoom) / previousZoom - x, ((scrollTop + y) * zoom) / previousZoom - y);
+      scroller.scrollTo(
+        ((scrollLeft + x) * zoom) / previousZoom - x,
+        ((scrollTop + y) * zoom) / previousZoom - y,
+      );
     };
     const listeners = new AbortController();
     scroller.addEventListener('touchstart', handleTouches, { signal: listeners.signal });

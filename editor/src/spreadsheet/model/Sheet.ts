@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import * as Y from 'yjs';
+import type * as Y from 'yjs';
 
 import {
   areOverlapping,
@@ -150,7 +150,7 @@ export class Sheet {
       extent.row = Math.max(extent.row, position.row);
       extent.column = Math.max(extent.column, position.column);
       const content = parseContent(cells.get(key));
-      const size = isFormula(content) && content.mode === 'array' ? content.size : undefined;
+      const size = schema.isFormula(content) && content.mode === 'array' ? content.size : undefined;
       if (size && size[0] * size[1] > 1) fixedArrays.set(key, spanSize(position, ...size));
       else fixedArrays.delete(key);
     }
@@ -194,7 +194,10 @@ export class Sheet {
     const rows = this.resolveSpan('row', top, bottom);
     const columns = this.resolveSpan('column', left, right);
     if (!rows || !columns) return undefined;
-    return spanPositions({ row: rows[0], column: columns[0] }, { row: rows[1], column: columns[1] });
+    return spanPositions(
+      { row: rows[0], column: columns[0] },
+      { row: rows[1], column: columns[1] },
+    );
   }
 
   /** Two empty coordinates stand for every line. */
@@ -202,7 +205,9 @@ export class Sheet {
     const axis = this.axes[dimension];
     if (!first && !last) return [1, axis.maxIndex];
     const [firstSlot, lastSlot] = [first.replace('$', ''), last.replace('$', '')];
-    return isLineId(firstSlot) && isLineId(lastSlot) ? axis.findSpan(firstSlot, lastSlot) : undefined;
+    return isLineId(firstSlot) && isLineId(lastSlot)
+      ? axis.findSpan(firstSlot, lastSlot)
+      : undefined;
   }
 
   getContent(position: Position): schema.CellContent | undefined {
@@ -252,6 +257,8 @@ export class Sheet {
 
   /** Returns the merged area around `position`, or the cell alone. */
   getCellArea(position: Position): Area {
-    return this.merges.find((merge) => containsPosition(merge, position)) ?? spanPositions(position);
+    return (
+      this.merges.find((merge) => containsPosition(merge, position)) ?? spanPositions(position)
+    );
   }
 }

@@ -70,7 +70,9 @@ export function findWholeDimension(area: Area): Dimension | undefined {
 
 /** Lists the dimensions in which `area` covers only some of the sheet's lines. */
 export function listBoundedDimensions(area: Area): Dimension[] {
-  return DIMENSIONS.filter((dimension) => !hasWholeLines(area, dimension === 'row' ? 'column' : 'row'));
+  return DIMENSIONS.filter(
+    (dimension) => !hasWholeLines(area, dimension === 'row' ? 'column' : 'row'),
+  );
 }
 
 export function getTopLeft(area: Area): Position {

@@ -38,7 +38,8 @@ function getFractionDigits(lineId: string): string {
 /** Every fraction that starts with the result lies between the two; null stands for 1. */
 function findDigitsBetween(lowerDigits: string, upperDigits: string | null): string {
   for (let length = 1; ; length += 1) {
-    const truncate = (digits: string): bigint => BigInt(digits.padEnd(length, '0').slice(0, length));
+    const truncate = (digits: string): bigint =>
+      BigInt(digits.padEnd(length, '0').slice(0, length));
     const lower = truncate(lowerDigits);
     const upper = upperDigits === null ? 10n ** BigInt(length) : truncate(upperDigits);
     if (upper - lower > 1n) return String((lower + upper) / 2n).padStart(length, '0');

@@ -18,7 +18,9 @@ export type ValueReader = (sheet: Sheet, position: Position) => CellValue | unde
 
 /** Grows `area` until it cuts through no merged cell. */
 export function includeMerges(sheet: Sheet, area: Area): Area {
-  const grown = sheet.merges.filter((merge) => areOverlapping(merge, area)).reduce(uniteAreas, area);
+  const grown = sheet.merges
+    .filter((merge) => areOverlapping(merge, area))
+    .reduce(uniteAreas, area);
   return isEqual(grown, area) ? area : includeMerges(sheet, grown);
 }
 
@@ -31,7 +33,7 @@ export function findDataRegion(sheet: Sheet, selection: Area): Area {
   const hasRow = (row: number): boolean => row >= 1 && hasContent({ top: row, bottom: row });
   const hasColumn = (column: number): boolean =>
     column >= 1 && hasContent({ left: column, right: column });
-  for (let previousCount = 0; previousCount < countCells(region); ) {
+  for (let previousCount = 0; previousCount < countCells(region);) {
     previousCount = countCells(region);
     while (hasColumn(region.left - 1)) region.left -= 1;
     while (hasColumn(region.right + 1)) region.right += 1;
@@ -48,12 +50,14 @@ export function hasHeaderRow(sheet: Sheet, area: Area, getValue: ValueReader): b
     typeof getValue(sheet, { row, column }) === 'number';
   const isBold = (row: number, column: number): boolean =>
     Boolean(sheet.getStyle({ row, column }).isBold);
-  if (area.top === area.bottom || columns.some((column) => isNumber(area.top, column))) return false;
+  if (area.top === area.bottom || columns.some((column) => isNumber(area.top, column)))
+    return false;
   return (
     sheet.getFrozenCount('row') === area.top ||
     columns.some(
       (column) =>
-        isNumber(area.top + 1, column) || (isBold(area.top, column) && !isBold(area.top + 1, column)),
+        isNumber(area.top + 1, column) ||
+        (isBold(area.top, column) && !isBold(area.top + 1, column)),
     )
   );
 }

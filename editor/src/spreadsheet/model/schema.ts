@@ -90,11 +90,17 @@ export const lineSchema = z.object({
 });
 export type LineProperties = z.infer<typeof lineSchema>;
 
-export const annotationSchema = z.object({ origin: z.string(), note: optionalText, link: optionalText });
+export const annotationSchema = z.object({
+  origin: z.string(),
+  note: optionalText,
+  link: optionalText,
+});
 export type Annotation = z.infer<typeof annotationSchema>;
 
 /** A stored formula, or the chart's own values. */
-const chartDataSchema = z.optional(z.union([z.string(), z.array(z.union([z.string(), z.number()]))]));
+const chartDataSchema = z.optional(
+  z.union([z.string(), z.array(z.union([z.string(), z.number()]))]),
+);
 export type ChartData = z.infer<typeof chartDataSchema>;
 
 const chartSchema = z.object({

@@ -86,7 +86,10 @@ export function resolveReference(reference: string, ownSheet: Sheet): SheetArea 
   return sheet && area && { sheet, area };
 }
 
-export function mapReferenceTokens(formula: string, mapReference: (text: string) => string): string {
+export function mapReferenceTokens(
+  formula: string,
+  mapReference: (text: string) => string,
+): string {
   return tokenizeFormula(formula)
     .map((token) => (isReference(token) ? mapReference(token.value) : token.value))
     .join('');
@@ -97,7 +100,11 @@ export function offsetFormula(formula: string, offset: Position): string {
   return mapReferenceTokens(formula, (reference) => offsetReference(reference, offset));
 }
 
-export function offsetReference(reference: string, offset: Position, movesAbsolute = false): string {
+export function offsetReference(
+  reference: string,
+  offset: Position,
+  movesAbsolute = false,
+): string {
   const range = parseRange(reference);
   if (!range) return reference;
   const { target } = splitSheetPrefix(reference);
@@ -107,7 +114,9 @@ export function offsetReference(reference: string, offset: Position, movesAbsolu
     return isInside ? (isAbsolute ? '$' : '') + formatLine(dimension, movedIndex) : REFERENCE_ERROR;
   });
   const text = corners.map(([row, column]) => column + row).join(':');
-  return text.includes(REFERENCE_ERROR) ? REFERENCE_ERROR : reference.slice(0, -target.length) + text;
+  return text.includes(REFERENCE_ERROR)
+    ? REFERENCE_ERROR
+    : reference.slice(0, -target.length) + text;
 }
 
 /** Moves the relative references of an imported stored formula, whose slots are whole numbers. */
@@ -136,7 +145,11 @@ function mapCorners(
   target: string,
   formatCoordinate: (dimension: Dimension, index: number, isAbsolute: boolean) => string,
 ): [row: string, column: string][] {
-  const format = (dimension: Dimension, index?: number | null, isAbsolute?: boolean | null): string =>
+  const format = (
+    dimension: Dimension,
+    index?: number | null,
+    isAbsolute?: boolean | null,
+  ): string =>
     typeof index === 'number' ? formatCoordinate(dimension, index + 1, Boolean(isAbsolute)) : '';
   const corners: [string, string][] = [
     [format('row', range.top, range.$top), format('column', range.left, range.$left)],
@@ -153,7 +166,8 @@ function encodeReference(reference: string, ownSheet: Sheet, ownRow?: number): s
   const prefix = sheets.length > 0 ? `${sheets.map((sheet) => sheet.id).join(':')}!` : '';
   const range = parseRange(target);
   // As in Excel, a reference across several sheets does not follow the lines of one.
-  if (!range || sheets.length > 1) return prefix ? DELIMITER + prefix + DELIMITER + target : reference;
+  if (!range || sheets.length > 1)
+    return prefix ? DELIMITER + prefix + DELIMITER + target : reference;
   const { axes } = sheets[0] ?? ownSheet;
   const corners = mapCorners(range, target, (dimension, index, isAbsolute) => {
     if (isAbsolute) return `$${axes[dimension].getSlot(index)}`;
@@ -172,7 +186,10 @@ function renderReference(reference: string, ownSheet: Sheet, ownRow: number): st
   if (prefixLength === reference.length) return prefix;
 
   const sheet = sheets[0] ?? ownSheet;
-  const coordinates = reference.slice(prefixLength).replaceAll(OWN_ROW, sheet.axes.row.getSlot(ownRow)).split(',');
+  const coordinates = reference
+    .slice(prefixLength)
+    .replaceAll(OWN_ROW, sheet.axes.row.getSlot(ownRow))
+    .split(',');
   const [top = '', left = '', bottom = top, right = left] = coordinates;
   const rows = sheet.resolveSpan('row', top, bottom);
   const columns = sheet.resolveSpan('column', left, right);

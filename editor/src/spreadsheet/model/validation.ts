@@ -1,4 +1,11 @@
-import { containsPosition, getOffset, getTopLeft, limitArea, listPositions, type Position } from './areas';
+import {
+  containsPosition,
+  getOffset,
+  getTopLeft,
+  limitArea,
+  listPositions,
+  type Position,
+} from './areas';
 import type { ValueReader } from './regions';
 import { resolveRule } from './rules';
 import type { CellValue, Validation } from './schema';
@@ -56,7 +63,10 @@ export function isValueAllowed(validation: CellValidation, value: CellValue): bo
 
 function readOperand(formula: string, ownSheet: Sheet, getValue: ValueReader): CellValue[] {
   if (/^".*"$/s.test(formula)) {
-    const options = formula.slice(1, -1).split(',').map((option) => option.trim());
+    const options = formula
+      .slice(1, -1)
+      .split(',')
+      .map((option) => option.trim());
     return options.map((option) => (String(Number(option)) === option ? Number(option) : option));
   }
   if (formula && Number.isFinite(Number(formula))) return [Number(formula)];

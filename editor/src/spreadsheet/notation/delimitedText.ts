@@ -11,7 +11,10 @@ export function formatDelimitedText(rows: string[][]): string {
  * whole field is plain text, because Excel copies `"Faust" lesen` without escaping it.
  */
 export function parseDelimitedText(input: string): string[][] {
-  const text = input.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n').replace(/\n$/, '');
+  const text = input
+    .replace(/^\uFEFF/, '')
+    .replace(/\r\n?/g, '\n')
+    .replace(/\n$/, '');
   const delimiter = detectDelimiter(text);
   const fieldEnd = `(${delimiter}|\n|$)`;
   const fieldPattern = new RegExp(`(?:"((?:[^"]|"")*)"|([^${delimiter}\n]*))${fieldEnd}`, 'gy');
@@ -27,7 +30,10 @@ export function parseDelimitedText(input: string): string[][] {
 /** Spreadsheets copy tabs. Text from a CSV file has one delimiter in most of its lines. */
 function detectDelimiter(text: string): string {
   if (text.includes('\t')) return '\t';
-  const lines = text.replace(/"[^"]*"/g, 'x').split('\n').filter((line) => line.trim());
+  const lines = text
+    .replace(/"[^"]*"/g, 'x')
+    .split('\n')
+    .filter((line) => line.trim());
   const isCommon = (pattern: RegExp): boolean => {
     const count = lines.filter((line) => pattern.test(line) && !line.startsWith('=')).length;
     return count >= 2 && count > lines.length / 2;

@@ -1,5 +1,15 @@
 /** Converts between a formula as a user types it and its English form in a file. */
-import { isFunction, isReference, isWhitespace, parse, parseStructRef, stringifyStructRef, tokenTypes, type Token } from '@borgar/fx';
+import {
+  isFunction,
+  isReference,
+  isWhitespace,
+  parse,
+  parseStructRef,
+  stringifyStructRef,
+  tokenize,
+  tokenTypes,
+  type Token,
+} from '@borgar/fx';
 
 import type { Language } from '@/localization/language';
 
@@ -19,10 +29,18 @@ const WORD_PATTERN = new RegExp(
 );
 const ENGLISH_BOOLEANS: Record<string, string> = { WAHR: 'TRUE', FALSCH: 'FALSE' };
 /** What phone keyboards and word processors put in place of ASCII operators. */
-const ASCII_OPERATORS: Record<string, string> = { '×': '*', '·': '*', '÷': '/', '−': '-', '–': '-' };
+const ASCII_OPERATORS: Record<string, string> = {
+  '×': '*',
+  '·': '*',
+  '÷': '/',
+  '−': '-',
+  '–': '-',
+};
 
 export function localizeFormula(formula: string, language: Language): string {
-  const shortened = formula.replace(/_xlfn\.ANCHORARRAY\(([^()]+)\)/g, '$1#').replace(/_xlfn\.SINGLE\(([^()]+)\)/g, '@$1');
+  const shortened = formula
+    .replace(/_xlfn\.ANCHORARRAY\(([^()]+)\)/g, '$1#')
+    .replace(/_xlfn\.SINGLE\(([^()]+)\)/g, '@$1');
   let isInArray = false;
   const parts = tokenizeFormula(shortened).map(({ type, value }) => {
     if (value === '{' || value === '}') isInArray = value === '{';
@@ -43,12 +61,15 @@ export function parseFormulaInput(input: string, language: Language, tableName?:
   const english = translateWords(replaceTypography(input.slice(1).trim()), language);
   const tokens = closeParentheses(tokenizeFormula(english));
   try {
-    parse(`=${tokens.map(({ value }) => value).join('')}`, { permitArrayCalls: false });
+    parse(tokenize(tokens.map(({ value }) => value).join('')));
   } catch {
     throw new EditRefusedError('invalidFormula');
   }
   const calls = listCalls(tokens);
-  refuseIf(calls.some((call) => !acceptsArgumentCount(call.name, call.arguments.length)), 'argumentCount');
+  refuseIf(
+    calls.some((call) => !acceptsArgumentCount(call.name, call.arguments.length)),
+    'argumentCount',
+  );
   return spellForFile(tokens, listVariables(calls), tableName);
 }
 
@@ -63,18 +84,24 @@ function translateWords(text: string, language: Language): string {
   let isInArray = false;
   return text.replace(WORD_PATTERN, (word) => {
     if (word === '{' || word === '}') isInArray = word === '{';
-    if (word.endsWith('(')) return `${findFunction(word.slice(0, -1))?.spelling ?? word.slice(0, -1)}(`;
+    if (word.endsWith('('))
+      return `${findFunction(word.slice(0, -1))?.spelling ?? word.slice(0, -1)}(`;
     if (word === ';') return isInArray ? word : ',';
     if (language === 'en') return word;
     if (word === '.' || word === '\\') return isInArray ? ',' : word;
     if (word.startsWith('#')) return delocalizeError(word);
-    return /^\d/.test(word) ? word.replace(',', '.') : (ENGLISH_BOOLEANS[word.toUpperCase()] ?? word);
+    return /^\d/.test(word)
+      ? word.replace(',', '.')
+      : (ENGLISH_BOOLEANS[word.toUpperCase()] ?? word);
   });
 }
 
 function closeParentheses(tokens: Token[]): Token[] {
   const countTokens = (text: string): number => tokens.filter(({ value }) => value === text).length;
-  return [...tokens, ...tokenizeFormula(')'.repeat(Math.max(0, countTokens('(') - countTokens(')'))))];
+  return [
+    ...tokens,
+    ...tokenizeFormula(')'.repeat(Math.max(0, countTokens('(') - countTokens(')')))),
+  ];
 }
 
 interface Call {
@@ -109,7 +136,9 @@ function listVariables(calls: Call[]): string[] {
   return calls.flatMap((call) =>
     call.arguments
       .slice(0, -1)
-      .filter((_tokens, index) => call.name === 'LAMBDA' || (call.name === 'LET' && index % 2 === 0))
+      .filter(
+        (_tokens, index) => call.name === 'LAMBDA' || (call.name === 'LET' && index % 2 === 0),
+      )
       .map(([token]) => token?.value.toLowerCase() ?? ''),
   );
 }
@@ -117,15 +146,19 @@ function listVariables(calls: Call[]): string[] {
 function spellForFile(tokens: Token[], variables: string[], tableName?: string): string {
   const parts: string[] = [];
   for (const token of tokens) {
-    const structured = token.type === tokenTypes.REF_STRUCT ? parseStructRef(token.value) : undefined;
-    let text = variables.includes(token.value.toLowerCase()) ? VARIABLE_PREFIX + token.value : token.value;
+    const structured =
+      token.type === tokenTypes.REF_STRUCT ? parseStructRef(token.value) : undefined;
+    let text = variables.includes(token.value.toLowerCase())
+      ? VARIABLE_PREFIX + token.value
+      : token.value;
     if (structured) {
       const table = structured.table || tableName;
       refuseIf(!table, 'invalidFormula');
       text = stringifyStructRef({ ...structured, table }, { thisRow: true });
     }
     if (token.value === '#') parts.push(`_xlfn.ANCHORARRAY(${parts.pop()})`);
-    else if (isReference(token) && parts.at(-1) === '@') parts.splice(-1, 1, `_xlfn.SINGLE(${text})`);
+    else if (isReference(token) && parts.at(-1) === '@')
+      parts.splice(-1, 1, `_xlfn.SINGLE(${text})`);
     else parts.push(text);
   }
   return parts.join('');

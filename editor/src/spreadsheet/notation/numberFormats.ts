@@ -6,7 +6,15 @@ import type { Language } from '@/localization/language';
 import type { CellValue, NumberFormat } from '../model/schema';
 import { localizeError } from './vocabulary';
 
-export const FORMAT_KINDS = ['general', 'number', 'percent', 'currency', 'date', 'time', 'text'] as const;
+export const FORMAT_KINDS = [
+  'general',
+  'number',
+  'percent',
+  'currency',
+  'date',
+  'time',
+  'text',
+] as const;
 export type FormatKind = (typeof FORMAT_KINDS)[number];
 
 /** How one user reads and writes the values of one workbook. */
@@ -39,7 +47,9 @@ const KINDS_BY_TYPE: Record<string, FormatKind> = {
 
 const classifyFormat = memoize((numberFormat: NumberFormat): FormatKind => {
   const pattern = getPattern(numberFormat, 'en');
-  return pattern.includes('€') ? 'currency' : (KINDS_BY_TYPE[getFormatInfo(pattern).type] ?? 'number');
+  return pattern.includes('€')
+    ? 'currency'
+    : (KINDS_BY_TYPE[getFormatInfo(pattern).type] ?? 'number');
 });
 const isUsablePattern = memoize(isValidFormat);
 
@@ -65,7 +75,8 @@ export function formatValue(
   const { language } = notation;
   if (value === undefined) return '';
   if (typeof value === 'object') return localizeError(value.error, language);
-  const shifted = typeof value === 'number' ? value + getEpochOffset(numberFormat, notation) : value;
+  const shifted =
+    typeof value === 'number' ? value + getEpochOffset(numberFormat, notation) : value;
   return format(getPattern(numberFormat, language), shifted, { locale: language, throws: false });
 }
 
@@ -81,7 +92,11 @@ export function countDecimals(value: number, numberFormat?: NumberFormat): numbe
   return /\.(\d+)/.exec(text)?.[1]?.length ?? 0;
 }
 
-export function setDecimals(numberFormat: NumberFormat | undefined, count: number, language: Language): string {
+export function setDecimals(
+  numberFormat: NumberFormat | undefined,
+  count: number,
+  language: Language,
+): string {
   const isNumeric = ['number', 'percent', 'currency'].includes(getFormatKind(numberFormat));
   const digits = count > 0 ? `0.${'0'.repeat(count)}` : '0';
   const literalOrLastDigit = /("[^"]*"|\[[^\]]*\]|\\.|E[+-]0+)|0(?:\.[0#?]*|(?![\d#,]))/g;
@@ -90,6 +105,7 @@ export function setDecimals(numberFormat: NumberFormat | undefined, count: numbe
 }
 
 function getPattern(numberFormat: NumberFormat = 0, language: Language): string {
-  const pattern = typeof numberFormat === 'number' ? getFormatFromId(numberFormat, language) : numberFormat;
+  const pattern =
+    typeof numberFormat === 'number' ? getFormatFromId(numberFormat, language) : numberFormat;
   return pattern && isUsablePattern(pattern) ? pattern : 'General';
 }

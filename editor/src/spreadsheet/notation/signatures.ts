@@ -39,7 +39,9 @@ const SIGNATURES: [names: string, de: string, en: string][] = [
 
 /** By English function name. */
 export const PARAMETERS = new Map<string, Record<Language, string>>(
-  SIGNATURES.flatMap(([names, de, en]) => names.split(' ').map((name) => [name, { de, en }] as const)),
+  SIGNATURES.flatMap(([names, de, en]) =>
+    names.split(' ').map((name) => [name, { de, en }] as const),
+  ),
 );
 
 /** Excel reports a file as damaged if a call has too few or too many arguments. */

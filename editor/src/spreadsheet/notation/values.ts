@@ -26,7 +26,9 @@ export function parseValueInput(input: string, notation: Notation): ParsedValue 
   const [, sign = '', leadingAmount, trailingAmount] = EURO_PATTERN.exec(text) ?? [];
   const amount = leadingAmount ?? trailingAmount;
   const numeral = normalizeNumeral(amount ? sign + amount : text, notation);
-  const parsed = NUMERIC_LOOKING_TEXT.test(text) ? undefined : parseValue(numeral, { locale: notation.language });
+  const parsed = NUMERIC_LOOKING_TEXT.test(text)
+    ? undefined
+    : parseValue(numeral, { locale: notation.language });
   if (typeof parsed?.value === 'boolean' && !amount) return { value: parsed.value };
   if (typeof parsed?.value !== 'number' || !Number.isFinite(parsed.value)) return { value: input };
   const numberFormat = amount ? NUMBER_FORMATS.currency : parsed.formatId;
@@ -45,12 +47,14 @@ export function formatValueInput(
     return isAmbiguous && kind !== 'text' ? `'${value}` : value;
   }
   if (typeof value !== 'number') return formatValue(value, undefined, notation);
-  if (kind === 'time' && value >= 0) return formatValue(value, '[hh]:mm:ss', notation).replace(/:00$/, '');
+  if (kind === 'time' && value >= 0)
+    return formatValue(value, '[hh]:mm:ss', notation).replace(/:00$/, '');
   if (kind === 'date' && value >= 1) {
     const time = value % 1 ? ` ${formatValue(value, 'hh:mm:ss', notation)}` : '';
     return formatValue(value, NUMBER_FORMATS.date, notation) + time;
   }
-  const text = kind === 'percent' ? `${roundToPrecision(value * 100)}%` : String(roundToPrecision(value));
+  const text =
+    kind === 'percent' ? `${roundToPrecision(value * 100)}%` : String(roundToPrecision(value));
   return notation.language === 'de' ? text.replace('.', ',') : text;
 }
 
@@ -64,5 +68,7 @@ function normalizeNumeral(text: string, { language }: Notation): string {
     ? numeral
     : numeral.replace(/^([-+]?\d+)[.,](?=\d+(e[-+]?\d+| ?%)?$)/i, `$1${decimalMark}`);
   // "14.5." is a date in the current year.
-  return language === 'de' ? decimal.replace(/^\d{1,2}\.\d{1,2}\.$/, `$&${new Date().getFullYear()}`) : decimal;
+  return language === 'de'
+    ? decimal.replace(/^\d{1,2}\.\d{1,2}\.$/, `$&${new Date().getFullYear()}`)
+    : decimal;
 }

@@ -48,12 +48,23 @@ export function BorderPanel({ onClose }: PanelProps): ReactNode {
     <BottomSheet title={texts.panels.border} onClose={onClose}>
       <SheetSection label={texts.borderSides}>
         {PRESETS.map(([preset, icon]) => (
-          <IconButton key={preset} icon={icon} label={texts.borders[preset]} isActive={preset === choice.preset} onClick={() => changeChoice({ preset })} />
+          <IconButton
+            key={preset}
+            icon={icon}
+            label={texts.borders[preset]}
+            isActive={preset === choice.preset}
+            onClick={() => changeChoice({ preset })}
+          />
         ))}
       </SheetSection>
       <SheetSection label={texts.lineStyle}>
         {LINE_STYLES.map((style) => (
-          <Chip key={style} label={texts.lineStyles[style]} isSelected={style === choice.style} onClick={() => changeChoice({ style })} />
+          <Chip
+            key={style}
+            label={texts.lineStyles[style]}
+            isSelected={style === choice.style}
+            onClick={() => changeChoice({ style })}
+          />
         ))}
       </SheetSection>
       <SheetSection label={texts.lineColor}>

@@ -20,7 +20,13 @@ import { fillSelection, offerUndo, openPanel } from '../commands/general';
 import { clearContents, unmergeCells } from '../edits/cells';
 import { deleteLines, mergeCells } from '../edits/structure';
 import { clearStyles } from '../edits/styles';
-import { areOverlapping, countLines, formatArea, getLineSpan, listBoundedDimensions } from '../model/areas';
+import {
+  areOverlapping,
+  countLines,
+  formatArea,
+  getLineSpan,
+  listBoundedDimensions,
+} from '../model/areas';
 import type { Spreadsheet } from '../Spreadsheet';
 import { useSpreadsheet } from '../spreadsheetContext';
 import { texts } from '../texts';
@@ -28,9 +34,15 @@ import type { PanelProps } from './panelProps';
 
 export function CellMenu({ onClose }: PanelProps): ReactNode {
   const spreadsheet = useSpreadsheet();
-  const copyItem = { icon: copyIcon, label: texts.copy, onSelect: () => copyToClipboard(spreadsheet, false) };
+  const copyItem = {
+    icon: copyIcon,
+    label: texts.copy,
+    onSelect: () => copyToClipboard(spreadsheet, false),
+  };
   const items = spreadsheet.isEditable ? [copyItem, ...listEditItems(spreadsheet)] : [copyItem];
-  return <MenuSheet title={formatArea(spreadsheet.selection.area)} items={items} onClose={onClose} />;
+  return (
+    <MenuSheet title={formatArea(spreadsheet.selection.area)} items={items} onClose={onClose} />
+  );
 }
 
 function copyToClipboard(spreadsheet: Spreadsheet, isCut: boolean): void {
@@ -53,22 +65,53 @@ function listEditItems(spreadsheet: Spreadsheet): MenuItem[] {
     label: texts.deleteLines[dimension](countLines(area, dimension)),
     isDestructive: true,
     onSelect: () => {
-      const isDeleted = spreadsheet.edit((sheet, selection) => deleteLines(sheet, dimension, ...getLineSpan(selection, dimension)));
+      const isDeleted = spreadsheet.edit((sheet, selection) =>
+        deleteLines(sheet, dimension, ...getLineSpan(selection, dimension)),
+      );
       if (isDeleted) offerUndo(spreadsheet, texts.deleted);
     },
   }));
   const items = [
     { icon: cutIcon, label: texts.cut, onSelect: () => copyToClipboard(spreadsheet, true) },
-    { icon: pasteIcon, label: texts.paste, onSelect: () => void pasteFromClipboard(spreadsheet, false) },
-    { icon: pasteValuesIcon, label: texts.pasteValues, onSelect: () => void pasteFromClipboard(spreadsheet, true) },
-    isRange && { icon: fillIcon, label: texts.fillSeries, onSelect: () => fillSelection(spreadsheet) },
-    { icon: clearIcon, label: texts.clearContents, onSelect: () => spreadsheet.edit(clearContents) },
+    {
+      icon: pasteIcon,
+      label: texts.paste,
+      onSelect: () => void pasteFromClipboard(spreadsheet, false),
+    },
+    {
+      icon: pasteValuesIcon,
+      label: texts.pasteValues,
+      onSelect: () => void pasteFromClipboard(spreadsheet, true),
+    },
+    isRange && {
+      icon: fillIcon,
+      label: texts.fillSeries,
+      onSelect: () => fillSelection(spreadsheet),
+    },
+    {
+      icon: clearIcon,
+      label: texts.clearContents,
+      onSelect: () => spreadsheet.edit(clearContents),
+    },
     ...deleteItems,
     { icon: sortIcon, label: texts.panels.sort, onSelect: () => openPanel(spreadsheet, 'sort') },
-    isRange && !hasMerges && { icon: mergeIcon, label: texts.merge, onSelect: () => spreadsheet.edit(mergeCells) },
-    hasMerges && { icon: unmergeIcon, label: texts.unmerge, onSelect: () => spreadsheet.edit(unmergeCells) },
+    isRange &&
+      !hasMerges && {
+        icon: mergeIcon,
+        label: texts.merge,
+        onSelect: () => spreadsheet.edit(mergeCells),
+      },
+    hasMerges && {
+      icon: unmergeIcon,
+      label: texts.unmerge,
+      onSelect: () => spreadsheet.edit(unmergeCells),
+    },
     { icon: sizeIcon, label: texts.panels.size, onSelect: () => openPanel(spreadsheet, 'size') },
-    { icon: clearFormatIcon, label: texts.clearFormats, onSelect: () => spreadsheet.edit(clearStyles) },
+    {
+      icon: clearFormatIcon,
+      label: texts.clearFormats,
+      onSelect: () => spreadsheet.edit(clearStyles),
+    },
   ];
   return items.filter((item) => item !== false);
 }

@@ -42,18 +42,34 @@ export function ChartPanel({ onClose }: PanelProps): ReactNode {
   };
 
   const changeChart = (changes: Partial<Chart>): void => {
-    spreadsheet.edit(() => writeDrawing(sheet, drawingId, { ...drawing, chart: { ...chart, ...changes } }));
+    spreadsheet.edit(() =>
+      writeDrawing(sheet, drawingId, { ...drawing, chart: { ...chart, ...changes } }),
+    );
   };
   const rebuildSeries = (type: Chart['type'], changes: Partial<SeriesLayout>): void =>
-    changeChart({ type, series: area ? buildSeries({ sheet, area }, type, { ...layout, ...changes }, calculator.getValue) : [] });
+    changeChart({
+      type,
+      series: area
+        ? buildSeries({ sheet, area }, type, { ...layout, ...changes }, calculator.getValue)
+        : [],
+    });
   const renderTitleField = (name: 'title' | 'categoryTitle' | 'valueTitle'): ReactNode => (
-    <TextField label={texts.chartTitles[name]} value={chart[name] ?? ''} maxLength={MAX_TITLE_LENGTH} onChange={(text) => changeChart({ [name]: text })} />
+    <TextField
+      label={texts.chartTitles[name]}
+      value={chart[name] ?? ''}
+      maxLength={MAX_TITLE_LENGTH}
+      onChange={(text) => changeChart({ [name]: text })}
+    />
   );
 
   return (
     <BottomSheet title={texts.panels.chart} onClose={onClose}>
       <div className={styles.chartPreview}>
-        <ChartView chart={chart} values={readChartValues(chart, sheet, calculator.getValue, notation)} {...PREVIEW_SIZE} />
+        <ChartView
+          chart={chart}
+          values={readChartValues(chart, sheet, calculator.getValue, notation)}
+          {...PREVIEW_SIZE}
+        />
       </div>
       <SheetSection label={texts.chartType}>
         {TYPES.map(([type, icon]) => (
@@ -68,9 +84,17 @@ export function ChartPanel({ onClose }: PanelProps): ReactNode {
       </SheetSection>
       {area && (
         <SheetSection label={texts.chartData(formatArea(area))}>
-          <Chip label={texts.firstSeriesAsLabels} isSelected={layout.hasCategories} onClick={() => rebuildSeries(chart.type, { hasCategories: !layout.hasCategories })} />
+          <Chip
+            label={texts.firstSeriesAsLabels}
+            isSelected={layout.hasCategories}
+            onClick={() => rebuildSeries(chart.type, { hasCategories: !layout.hasCategories })}
+          />
           {chart.type === 'scatter' && (
-            <Chip label={texts.trendline} isSelected={layout.hasTrendline} onClick={() => rebuildSeries(chart.type, { hasTrendline: !layout.hasTrendline })} />
+            <Chip
+              label={texts.trendline}
+              isSelected={layout.hasTrendline}
+              onClick={() => rebuildSeries(chart.type, { hasTrendline: !layout.hasTrendline })}
+            />
           )}
         </SheetSection>
       )}

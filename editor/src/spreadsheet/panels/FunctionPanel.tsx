@@ -17,10 +17,18 @@ export function FunctionPanel({ onClose }: PanelProps): ReactNode {
   const spreadsheet = useSpreadsheet();
   const { language } = spreadsheet.notation;
   const [query, setQuery] = useState('');
-  const functions = searchFunctions('', language).filter((names) => names[language].includes(query.trim().toUpperCase()));
+  const functions = searchFunctions('', language).filter((names) =>
+    names[language].includes(query.trim().toUpperCase()),
+  );
   return (
     <BottomSheet title={texts.panels.functions} onClose={onClose}>
-      <TextField type="search" label={texts.searchFunctions} value={query} onChange={setQuery} autoCorrect="off" />
+      <TextField
+        type="search"
+        label={texts.searchFunctions}
+        value={query}
+        onChange={setQuery}
+        autoCorrect="off"
+      />
       <div className={styles.functionList}>
         {functions.length === 0 && <p className={styles.emptyList}>{texts.noFunctions}</p>}
         {functions.map((names) => (

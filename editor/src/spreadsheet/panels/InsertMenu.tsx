@@ -27,22 +27,28 @@ const INSERTIONS = [
 export function InsertMenu({ onClose }: PanelProps): ReactNode {
   const spreadsheet = useSpreadsheet();
   const { area, active } = spreadsheet.selection;
-  const lineItems = INSERTIONS.filter(({ dimension }) => listBoundedDimensions(area).includes(dimension)).map(
-    ({ side, icon, dimension, isAfter }) => {
-      const [first, last] = getLineSpan(area, dimension);
-      const count = countLines(area, dimension);
-      const index = isAfter ? last + 1 : first;
-      const insertAtSide = (): void => {
-        const isInserted = spreadsheet.edit((sheet) => insertLines(sheet, dimension, index, count, isAfter ? last : first));
-        if (isInserted) goToCell(spreadsheet, { ...active, [dimension]: index });
-      };
-      return { icon, label: texts.insertLines[side](count), onSelect: insertAtSide };
-    },
-  );
+  const lineItems = INSERTIONS.filter(({ dimension }) =>
+    listBoundedDimensions(area).includes(dimension),
+  ).map(({ side, icon, dimension, isAfter }) => {
+    const [first, last] = getLineSpan(area, dimension);
+    const count = countLines(area, dimension);
+    const index = isAfter ? last + 1 : first;
+    const insertAtSide = (): void => {
+      const isInserted = spreadsheet.edit((sheet) =>
+        insertLines(sheet, dimension, index, count, isAfter ? last : first),
+      );
+      if (isInserted) goToCell(spreadsheet, { ...active, [dimension]: index });
+    };
+    return { icon, label: texts.insertLines[side](count), onSelect: insertAtSide };
+  });
   const items = [
     ...lineItems,
     { icon: chartIcon, label: texts.panels.chart, onSelect: () => insertChart(spreadsheet) },
-    { icon: functionIcon, label: texts.function, onSelect: () => openPanel(spreadsheet, 'functions') },
+    {
+      icon: functionIcon,
+      label: texts.function,
+      onSelect: () => openPanel(spreadsheet, 'functions'),
+    },
   ];
   return <MenuSheet title={texts.panels.insert} items={items} onClose={onClose} />;
 }

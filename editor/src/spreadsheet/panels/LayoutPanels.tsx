@@ -7,9 +7,22 @@ import { Stepper } from '@/components/Stepper';
 
 import { updateLine } from '../edits/cells';
 import { freezeLines, updateLines } from '../edits/structure';
-import { CELL_PADDING, getDefaultLineSize, getFont, measureText, PIXELS_PER_UNIT } from '../grid/metrics';
+import {
+  CELL_PADDING,
+  getDefaultLineSize,
+  getFont,
+  measureText,
+  PIXELS_PER_UNIT,
+} from '../grid/metrics';
 import { ZOOM_PERCENTS } from '../grid/usePinchZoom';
-import { DIMENSIONS, limitArea, listBoundedDimensions, listLines, spanLines, type Dimension } from '../model/areas';
+import {
+  DIMENSIONS,
+  limitArea,
+  listBoundedDimensions,
+  listLines,
+  spanLines,
+  type Dimension,
+} from '../model/areas';
 import type { LineProperties } from '../model/schema';
 import { formatValue } from '../notation/numberFormats';
 import type { Spreadsheet } from '../Spreadsheet';
@@ -32,11 +45,15 @@ export function SizePanel({ onClose }: PanelProps): ReactNode {
   const area = isWholeSheet ? limitArea(selection.area, sheet.extent) : selection.area;
 
   const renderSection = (dimension: Dimension): ReactNode => {
-    const changeLines = (changes: LineProperties): boolean => spreadsheet.edit(() => updateLines(sheet, dimension, area, changes));
+    const changeLines = (changes: LineProperties): boolean =>
+      spreadsheet.edit(() => updateLines(sheet, dimension, area, changes));
     const fitColumns = (): boolean =>
       spreadsheet.edit(() =>
         listLines(area, 'column').forEach((column) =>
-          updateLine(sheet, 'column', column, { size: measureColumn(spreadsheet, column), isCustomSize: true }),
+          updateLine(sheet, 'column', column, {
+            size: measureColumn(spreadsheet, column),
+            isCustomSize: true,
+          }),
         ),
       );
     const pixels = layout[dimension].getSize(selection.active[dimension]) / state.zoom;
@@ -48,7 +65,14 @@ export function SizePanel({ onClose }: PanelProps): ReactNode {
           steps={SIZE_STEPS[dimension]}
           onChange={(size) => changeLines({ size, isCustomSize: true, isHidden: false })}
         />
-        <Chip label={texts.fitContent} onClick={dimension === 'column' ? fitColumns : () => changeLines({ size: undefined, isCustomSize: false })} />
+        <Chip
+          label={texts.fitContent}
+          onClick={
+            dimension === 'column'
+              ? fitColumns
+              : () => changeLines({ size: undefined, isCustomSize: false })
+          }
+        />
         <Chip label={texts.hide} onClick={() => changeLines({ isHidden: true })} />
         {listLines(area, dimension).some((index) => sheet.getLine(dimension, index).isHidden) && (
           <Chip label={texts.unhide} onClick={() => changeLines({ isHidden: false })} />
@@ -83,7 +107,9 @@ export function ViewPanel({ onClose }: PanelProps): ReactNode {
               label={texts.frozenLines[dimension]}
               value={spreadsheet.sheet.getFrozenCount(dimension)}
               steps={FROZEN_COUNTS}
-              onChange={(count) => spreadsheet.edit((sheet) => freezeLines(sheet, dimension, count))}
+              onChange={(count) =>
+                spreadsheet.edit((sheet) => freezeLines(sheet, dimension, count))
+              }
             />
           </SheetSection>
         ))}
@@ -98,6 +124,8 @@ function measureColumn({ sheet, calculator, notation }: Spreadsheet, column: num
     const text = formatValue(calculator.getValue(sheet, position), style.numberFormat, notation);
     return measureText(text, getFont(style, sheet, 1)) + 3 * CELL_PADDING;
   });
-  const pixels = widths.reduce((first, second) => Math.max(first, second), 0) || getDefaultLineSize(sheet, 'column');
+  const pixels =
+    widths.reduce((first, second) => Math.max(first, second), 0) ||
+    getDefaultLineSize(sheet, 'column');
   return Math.min(round(pixels / PIXELS_PER_UNIT.column, 2), MAX_FITTED_WIDTH);
 }

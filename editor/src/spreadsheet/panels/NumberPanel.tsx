@@ -6,7 +6,14 @@ import { Chip } from '@/components/Chip';
 import { Stepper } from '@/components/Stepper';
 
 import { formatSelection, getActiveStyle } from '../commands/general';
-import { countDecimals, FORMAT_KINDS, formatValue, getFormatKind, NUMBER_FORMATS, setDecimals } from '../notation/numberFormats';
+import {
+  countDecimals,
+  FORMAT_KINDS,
+  formatValue,
+  getFormatKind,
+  NUMBER_FORMATS,
+  setDecimals,
+} from '../notation/numberFormats';
 import { useSpreadsheet } from '../spreadsheetContext';
 import { texts } from '../texts';
 import type { PanelProps } from './panelProps';
@@ -43,7 +50,11 @@ export function NumberPanel({ onClose }: PanelProps): ReactNode {
             label={texts.decimals}
             value={countDecimals(example, numberFormat)}
             steps={DECIMAL_COUNTS}
-            onChange={(count) => formatSelection(spreadsheet, { numberFormat: setDecimals(numberFormat, count, notation.language) })}
+            onChange={(count) =>
+              formatSelection(spreadsheet, {
+                numberFormat: setDecimals(numberFormat, count, notation.language),
+              })
+            }
           />
         </SheetSection>
       )}

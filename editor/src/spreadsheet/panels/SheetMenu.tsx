@@ -35,7 +35,8 @@ export function SheetMenu({ onClose }: PanelProps): ReactNode {
       icon: deleteIcon,
       label: texts.deleteSheet,
       isDestructive: true,
-      onSelect: () => spreadsheet.edit(deleteSheet) && offerUndo(spreadsheet, texts.sheetDeleted(sheet.name)),
+      onSelect: () =>
+        spreadsheet.edit(deleteSheet) && offerUndo(spreadsheet, texts.sheetDeleted(sheet.name)),
     },
   ];
   return <MenuSheet title={sheet.name} items={items} onClose={onClose} />;
@@ -52,7 +53,12 @@ export function RenameDialog({ onClose }: PanelProps): ReactNode {
     spreadsheet.edit((sheet) => renameSheet(sheet, name));
   };
   return (
-    <Dialog title={texts.renameSheet} confirmLabel={texts.rename} onConfirm={confirmName} onCancel={onClose}>
+    <Dialog
+      title={texts.renameSheet}
+      confirmLabel={texts.rename}
+      onConfirm={confirmName}
+      onCancel={onClose}
+    >
       <TextField
         label={texts.sheetName}
         value={input}

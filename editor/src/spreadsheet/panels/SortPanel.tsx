@@ -25,12 +25,18 @@ export function SortPanel({ onClose }: PanelProps): ReactNode {
   const sortedArea = { ...area, top: area.top + Number(hasHeader) };
 
   const getColumnLabel = (index: number): string => {
-    const heading = hasHeader ? calculator.getValue(sheet, { row: area.top, column: index }) : undefined;
-    return typeof heading === 'string' && heading ? heading.slice(0, MAX_LABEL_LENGTH) : texts.column(formatLine('column', index));
+    const heading = hasHeader
+      ? calculator.getValue(sheet, { row: area.top, column: index })
+      : undefined;
+    return typeof heading === 'string' && heading
+      ? heading.slice(0, MAX_LABEL_LENGTH)
+      : texts.column(formatLine('column', index));
   };
   const applySort = (isDescending: boolean): void => {
     onClose();
-    const isSorted = spreadsheet.edit(() => sortRows(sheet, sortedArea, { column, isDescending }, calculator.getValue));
+    const isSorted = spreadsheet.edit(() =>
+      sortRows(sheet, sortedArea, { column, isDescending }, calculator.getValue),
+    );
     if (isSorted) selectArea(spreadsheet, sortedArea);
   };
 
@@ -42,11 +48,26 @@ export function SortPanel({ onClose }: PanelProps): ReactNode {
       </SheetSection>
       <SheetSection label={texts.sortBy}>
         {listLines(area, 'column').map((index) => (
-          <Chip key={index} label={getColumnLabel(index)} isSelected={index === column} onClick={() => setColumn(index)} />
+          <Chip
+            key={index}
+            label={getColumnLabel(index)}
+            isSelected={index === column}
+            onClick={() => setColumn(index)}
+          />
         ))}
       </SheetSection>
-      <MenuRow icon={ascendingIcon} label={texts.ascending} description="A → Z, 1 → 9" onSelect={() => applySort(false)} />
-      <MenuRow icon={descendingIcon} label={texts.descending} description="Z → A, 9 → 1" onSelect={() => applySort(true)} />
+      <MenuRow
+        icon={ascendingIcon}
+        label={texts.ascending}
+        description="A → Z, 1 → 9"
+        onSelect={() => applySort(false)}
+      />
+      <MenuRow
+        icon={descendingIcon}
+        label={texts.descending}
+        description="Z → A, 9 → 1"
+        onSelect={() => applySort(true)}
+      />
     </BottomSheet>
   );
 }

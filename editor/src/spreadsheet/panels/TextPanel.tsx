@@ -18,7 +18,12 @@ import { ColorPicker } from '@/components/ColorPicker';
 import { IconButton } from '@/components/IconButton';
 import { Stepper } from '@/components/Stepper';
 
-import { formatSelection, getActiveStyle, toggleStyle, type StyleToggle } from '../commands/general';
+import {
+  formatSelection,
+  getActiveStyle,
+  toggleStyle,
+  type StyleToggle,
+} from '../commands/general';
 import { DEFAULT_FONT_SIZE } from '../grid/metrics';
 import { useSpreadsheet } from '../spreadsheetContext';
 import { texts } from '../texts';
@@ -26,8 +31,16 @@ import type { PanelProps } from './panelProps';
 
 const FONT_SIZES = [6, 8, 9, 10, 11, 12, 14, 16, 18, 20, 24, 28, 36, 48, 72];
 const FONT_NAMES = ['Arial', 'Times New Roman', 'Courier New'];
-const HORIZONTAL_ALIGNMENTS = [['left', leftIcon], ['center', centerIcon], ['right', rightIcon]] as const;
-const VERTICAL_ALIGNMENTS = [['top', topIcon], ['center', middleIcon], ['bottom', bottomIcon]] as const;
+const HORIZONTAL_ALIGNMENTS = [
+  ['left', leftIcon],
+  ['center', centerIcon],
+  ['right', rightIcon],
+] as const;
+const VERTICAL_ALIGNMENTS = [
+  ['top', topIcon],
+  ['center', middleIcon],
+  ['bottom', bottomIcon],
+] as const;
 
 export function TextPanel({ onClose }: PanelProps): ReactNode {
   const spreadsheet = useSpreadsheet();
@@ -54,7 +67,11 @@ export function TextPanel({ onClose }: PanelProps): ReactNode {
             icon={icon}
             label={texts.horizontal[horizontal]}
             isActive={style.horizontal === horizontal}
-            onClick={() => formatSelection(spreadsheet, { horizontal: style.horizontal === horizontal ? null : horizontal })}
+            onClick={() =>
+              formatSelection(spreadsheet, {
+                horizontal: style.horizontal === horizontal ? null : horizontal,
+              })
+            }
           />
         ))}
         {VERTICAL_ALIGNMENTS.map(([vertical, icon]) => (
@@ -69,7 +86,11 @@ export function TextPanel({ onClose }: PanelProps): ReactNode {
         <Toggle name="isWrapped" icon={wrapIcon} />
       </SheetSection>
       <SheetSection label={texts.textColor}>
-        <ColorPicker value={style.color ?? null} resetLabel={texts.automatic} onChange={(color) => formatSelection(spreadsheet, { color })} />
+        <ColorPicker
+          value={style.color ?? null}
+          resetLabel={texts.automatic}
+          onChange={(color) => formatSelection(spreadsheet, { color })}
+        />
       </SheetSection>
       <SheetSection label={texts.typeface}>
         {uniq([defaultFontName, ...FONT_NAMES]).map((fontName) => (
@@ -104,6 +125,11 @@ export function FillPanel({ onClose }: PanelProps): ReactNode {
 function Toggle({ name, icon }: { name: StyleToggle; icon: string }): ReactNode {
   const spreadsheet = useSpreadsheet();
   return (
-    <IconButton icon={icon} label={texts.toggles[name]} isActive={Boolean(getActiveStyle(spreadsheet)[name])} onClick={() => toggleStyle(spreadsheet, name)} />
+    <IconButton
+      icon={icon}
+      label={texts.toggles[name]}
+      isActive={Boolean(getActiveStyle(spreadsheet)[name])}
+      onClick={() => toggleStyle(spreadsheet, name)}
+    />
   );
 }

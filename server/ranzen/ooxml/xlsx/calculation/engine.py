@@ -16,7 +16,7 @@ class EngineFormula:
     # None if the engine cannot compute the formula.
     text: str | None
     size: tuple[int, int]
-    is_fixed_array: bool
+    mode: str | None
 
 
 @dataclass(frozen=True)
@@ -55,7 +55,7 @@ def evaluate_sheets(sheets: list[EngineSheet], names: dict[str, str]) -> list[Sh
         (index, position)
         for index, sheet in enumerate(sheets)
         for position in sheet.formulas.keys() & sheet.stored_values.keys()
-        if model.get_cell_value(index, *position) in RULES["unsupportedErrors"]
+        if _has_failed(model, index, position, sheet.formulas[position])
     ]
     for index, position in failures:
         _load_stored_values(model, index, sheets[index], position, results[index])
@@ -92,7 +92,7 @@ def _load_sheet(
     for position, formula in sheet.formulas.items():
         if formula.text is None:
             _load_stored_values(model, index, sheet, position, results)
-        elif formula.is_fixed_array:
+        elif formula.mode == "array":
             height, width = formula.size
             with contextlib.suppress(ironcalc.WorkbookError):
                 model.set_user_array_formula(index, *position, width, height, f"={formula.text}")
@@ -124,14 +124,27 @@ def _format_input(value: CellValue) -> str:
     return f"'{value}" if isinstance(value, str) else repr(value)
 
 
-def _read_results(
-    model: ironcalc.UserModel, index: int, position: Position, results: SheetResults
-) -> None:
+def _has_failed(
+    model: ironcalc.UserModel, index: int, position: Position, formula: EngineFormula
+) -> bool:
+    value = model.get_cell_value(index, *position)
+    spills = value == "#SPILL!" or _get_result_size(model, index, position) != (1, 1)
+    # A formula from before dynamic arrays never spills in Excel.
+    return value in RULES["unsupportedErrors"] or (spills and formula.mode is None)
+
+
+def _get_result_size(model: ironcalc.UserModel, index: int, position: Position) -> tuple[int, int]:
     structure = model.get_cell_array_structure(index, *position)
     anchors: dict[str, Any] = structure if isinstance(structure, dict) else {}
     width, height = anchors.get("DynamicAnchor") or anchors.get("ArrayAnchor") or (1, 1)
-    results.sizes[position] = height, width
-    for entry in span_size(position, (height, width)).list_positions():
+    return height, width
+
+
+def _read_results(
+    model: ironcalc.UserModel, index: int, position: Position, results: SheetResults
+) -> None:
+    results.sizes[position] = _get_result_size(model, index, position)
+    for entry in span_size(position, results.sizes[position]).list_positions():
         value = model.get_cell_value(index, *entry)
         if model.get_cell_type(index, *entry) == ironcalc.CellType.ErrorValue:
             results.values[entry] = ErrorValue(error=str(value))

@@ -95,7 +95,7 @@ def _build_engine_sheet(workbook: WorkbookState, sheet: SheetState) -> EngineShe
                 text = None
             is_oversized = content.size[0] * content.size[1] > RULES["maxResultCells"]
             size = (1, 1) if is_oversized else content.size
-            formulas[position] = EngineFormula(text, size, content.mode == "array")
+            formulas[position] = EngineFormula(text, size, content.mode)
         else:
             constants[position] = content.text if isinstance(content, RichText) else content
     hidden_ids = (row_id for row_id, row in sheet.row_properties.items() if row.is_hidden)

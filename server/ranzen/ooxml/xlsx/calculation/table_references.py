@@ -3,7 +3,7 @@
 import re
 
 from ranzen.ooxml.xlsx.areas import Area, format_area
-from ranzen.ooxml.xlsx.formulas import format_sheet_prefix
+from ranzen.ooxml.xlsx.formulas import REFERENCE_ERROR, format_sheet_prefix
 from ranzen.ooxml.xlsx.schema import Table
 from ranzen.ooxml.xlsx.state import SheetState, WorkbookState
 
@@ -16,14 +16,16 @@ def unescape_column_name(specifier: str) -> str:
 
 
 def resolve_table_reference(reference: str, workbook: WorkbookState, own_row: int) -> str | None:
-    """Return the A1 form of `reference`, or None if its table or column is unknown."""
+    """Return the A1 form of `reference`, or None for a plain name."""
     table_name = reference.partition("[")[0].lower()
     for sheet in workbook.sheets.values():
         for table in sheet.settings.tables:
             if table.name.lower() == table_name:
                 area = _resolve_area(SPECIFIER_PATTERN.findall(reference), table, sheet, own_row)
-                return format_sheet_prefix(sheet.name) + format_area(area) if area else None
-    return None
+                return (
+                    format_sheet_prefix(sheet.name) + format_area(area) if area else REFERENCE_ERROR
+                )
+    return REFERENCE_ERROR if "[" in reference else None
 
 
 def _resolve_area(

@@ -25,6 +25,8 @@ from ranzen.ooxml.xlsx.reading.tables import read_table
 from ranzen.ooxml.xlsx.source import SourceSheet, SourceWorkbook
 
 MAX_FORMATTED_CELLS = 1_000_000
+# Links to files and cells stay in the workbook, but the editor does not follow them.
+WEB_SCHEMES = ("https:", "http:", "mailto:")
 
 
 class WorkbookReader:
@@ -137,8 +139,8 @@ class WorkbookReader:
         ]
         for link in root.iterfind("{*}hyperlinks/{*}hyperlink"):
             relationship = relationships.get(get_relationship_id(link))
-            target = relationship.target if relationship else link.get("location", "")
-            entries.append((link, {"link": target}))
+            target = relationship.target if relationship else ""
+            entries.append((link, {"link": target} if target.startswith(WEB_SCHEMES) else {}))
         annotations: dict[str, JsonObject] = {}
         for element, values in entries:
             if key := encode_cell_key(element.get("ref")):

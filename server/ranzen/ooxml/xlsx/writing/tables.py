@@ -30,6 +30,7 @@ class TableWriter:
         self._context = context
         # New column names by lower-case table name and lower-case original column name.
         self._renamed_columns: dict[tuple[str, str], str] = {}
+        self._deleted_columns: set[tuple[str, str]] = set()
         self._deleted_table_names = {
             get_table_name(context.package.read_xml(table_part)).lower()
             for sheet in context.source.sheets
@@ -56,7 +57,7 @@ class TableWriter:
 
     def update_structured_references(self, parts: list[str]) -> None:
         """Apply renamed columns and deleted tables to the formulas in `parts`."""
-        if not self._renamed_columns and not self._deleted_table_names:
+        if not (self._renamed_columns or self._deleted_columns or self._deleted_table_names):
             return
         for root in map(self._context.package.edit_xml, parts):
             for element in root.iter("{*}definedName", *FORMULA_TAGS):
@@ -71,7 +72,11 @@ class TableWriter:
             name = self._renamed_columns.get((table_name, unescape_column_name(match[1]).lower()))
             return "[" + re.sub(r"([\[\]#'@])", r"'\1", name) + "]" if name else match[0]
 
-        if table_name in self._deleted_table_names:
+        column_names = map(unescape_column_name, SPECIFIER_PATTERN.findall(reference.lower()))
+        has_deleted_column = any(
+            (table_name, name) in self._deleted_columns for name in column_names
+        )
+        if has_deleted_column or table_name in self._deleted_table_names:
             return REFERENCE_ERROR
         return SPECIFIER_PATTERN.sub(rename_column, reference)
 
@@ -88,7 +93,12 @@ class TableWriter:
                     "ref", format_area(area._replace(bottom=area.bottom - totals_count))
                 )
         for container in table.iterchildren("{*}tableColumns"):
+            original_entries = set(container)
             self._write_columns(container, original, area, sheet)
+            self._deleted_columns |= {
+                (get_table_name(table).lower(), unescape_text(entry.get("name", "")).lower())
+                for entry in original_entries.difference(container)
+            }
             self._name_columns(table, list(container), area, sheet)
 
     def _write_columns(
