@@ -34,6 +34,7 @@ export async function renderApp(options: RenderOptions = {}): Promise<RenderedAp
     await saveSession(device.services, { token, user, isTrustedDevice, lastActiveAt: Date.now() });
   }
   render(<App services={device.services} initialState={options.initialState} />);
+  await screen.findAllByText(/./, { includeHiddenElements: true });
   await advanceTime(0);
   return { api, device };
 }

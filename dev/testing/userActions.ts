@@ -11,7 +11,16 @@ type Role = Parameters<typeof screen.findByRole>[0];
 
 /** Presses a control, and lets the app finish what needs no timer. */
 export async function pressControl(name: string | RegExp, role: Role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await advanceTime(0);
+}
+
+export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await pressControl(name);
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime(0);
 }
 
@@ -20,9 +29,8 @@ export async function findRow(name: string): Promise<ReturnType<typeof within>> 
 }
 
 export async function createFolder(name: string): Promise<void> {
-  await pressControl('New');
-  await pressControl('New folder');
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  await pressButtons('New', 'New folder');
+  await fillField('Name', name);
   await pressControl('Create');
 }
 
@@ -31,18 +39,16 @@ export async function uploadFiles(
   ...files: Parameters<FakeDevice['pickFiles']>
 ): Promise<void> {
   device.pickFiles(...files);
-  await pressControl('New');
-  await pressControl('Upload file');
+  await pressButtons('New', 'Upload file');
 }
 
 export async function chooseNodeAction(nodeName: string, action: string): Promise<void> {
-  await pressControl(`Actions for ${nodeName}`);
-  await pressControl(action);
+  await pressButtons(`Actions for ${nodeName}`, action);
 }
 
 export async function renameNode(nodeName: string, newName: string): Promise<void> {
   await chooseNodeAction(nodeName, 'Rename');
-  fireEvent.changeText(await screen.findByLabelText('Name'), newName);
+  await fillField('Name', newName);
   await pressControl('Save');
 }
 
