@@ -20,7 +20,7 @@ from ranzen.context import ServiceContext
 from ranzen.database import Base
 from ranzen.web import get_runtime
 
-pytest_plugins = ["tests.support.people", "tests.support.directory"]
+pytest_plugins = ["tests.support.people", "tests.support.directory", "tests.support.pages"]
 
 
 @pytest.fixture(scope="session")
