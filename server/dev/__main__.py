@@ -14,6 +14,7 @@ from sqlalchemy.exc import ArgumentError, DBAPIError
 
 from dev.database import create_database, create_temporary_database, migrate_database
 from dev.processes import build_api_command, build_celery_command, stop_process_groups
+from dev.sample_content.loading import load_sample_content
 from dev.settings import DEV_HOST, FAKE_DIRECTORY_URL, PORT, DevSettings
 from ranzen.adapters.redis import create_redis_client
 from ranzen.settings import SERVER_DIRECTORY, load_settings
@@ -31,6 +32,8 @@ def main() -> None:
         settings = load_settings(DevSettings)
         settings.dev_data_directory.mkdir(parents=True, exist_ok=True)
         migrate_database(settings.database_url)
+        if not options.no_sample_content:
+            load_sample_content(settings)
 
         processes: list[subprocess.Popen[bytes]] = []
         exit_stack.callback(stop_process_groups, processes)

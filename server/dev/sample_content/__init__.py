@@ -1,0 +1,1 @@
+"""Invented files, spaces, shares and comments for the sample school."""
