@@ -5,6 +5,7 @@ import { UiProvider } from '@/components/UiProvider';
 import { AccountLanguageSync } from '@/features/account/presentation/components/AccountLanguageSync';
 import { SessionProvider } from '@/features/auth/data/SessionProvider';
 import { UserActivityDetector } from '@/features/auth/presentation/components/UserActivityDetector';
+import { UnsentEditProvider } from '@/features/editor/data/UnsentEditProvider';
 import { DownloadSheet } from '@/features/offline/presentation/components/DownloadSheet';
 import { SyncProvider } from '@/features/sync/data/SyncProvider';
 import { useOptionalSession } from '@/infrastructure/api/session';
@@ -43,7 +44,9 @@ function Screens({ initialState }: Pick<AppProps, 'initialState'>): ReactElement
   return (
     <SyncProvider>
       <AccountLanguageSync />
-      <UserActivityDetector>{navigator}</UserActivityDetector>
+      <UnsentEditProvider>
+        <UserActivityDetector>{navigator}</UserActivityDetector>
+      </UnsentEditProvider>
     </SyncProvider>
   );
 }

@@ -4,6 +4,7 @@ import { Alert, Platform } from 'react-native';
 import type { AppServices } from '@/infrastructure/device/services';
 
 import { chooseBrowserOption } from '../browser/chooseBrowserOption';
+import { withFakeEditor } from '../fakeEditor/withFakeEditor';
 import { grantTestCode } from '../grantTestCode';
 import { createFakeApi } from './createFakeApi';
 import { FakeNetwork } from './FakeNetwork';
@@ -36,6 +37,7 @@ export function createDemoServices(deviceServices: AppServices): AppServices {
     createSocket: network.createSocket,
     subscribeToNetwork: network.subscribeToNetwork,
     fileStore: { ...fileStore, ...transfers },
+    WebView: withFakeEditor(deviceServices.WebView),
     requestAuthorization: async () => {
       const code = await chooseOption(ACCOUNT_PROMPT, testCodes);
       return code ? grantTestCode(code) : { type: 'cancelled' };

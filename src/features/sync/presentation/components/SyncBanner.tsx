@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components';
+import { RefusedEditBanner } from '@/features/editor/presentation/components/RefusedEditBanner';
 import { isPending, needsAttention } from '@/features/uploads/data/ScanTracker';
 import { useTrackedUploads } from '@/features/uploads/data/useTrackedUploads';
 import { useIsOnline } from '@/infrastructure/api/connectivity';
@@ -20,7 +21,16 @@ const NOTICES = [
 ] as const;
 
 /** Says whether the user's work is safe, and leads to the queue. Shows nothing if all is well. */
-export function SyncBanner(): ReactElement | null {
+export function SyncBanner(): ReactElement {
+  return (
+    <>
+      <QueueBanner />
+      <RefusedEditBanner />
+    </>
+  );
+}
+
+function QueueBanner(): ReactElement | null {
   const t = useSyncTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
