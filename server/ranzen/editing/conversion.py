@@ -1,6 +1,11 @@
-"""Converts between office files and snapshots in a child process with time and memory limits."""
+"""Converts between office files and snapshots in a child process with time and memory limits.
 
-from ranzen.editing.snapshots import create_snapshot, load_snapshot
+The child receives one format's function, so it spends no time on importing the other two.
+"""
+
+from functools import partial
+
+from ranzen.editing.snapshots import export_snapshot, import_snapshot
 from ranzen.ooxml.formats import OFFICE_FORMATS, DocumentType
 from ranzen.ooxml.office_format import Resource
 from ranzen.subprocess_limits import run_with_limits
@@ -14,10 +19,9 @@ def import_file(
 ) -> tuple[bytes, list[Resource]]:
     """Return the file's snapshot and the resources that it refers to."""
     return run_with_limits(
-        _import_file,
-        document_type,
+        import_snapshot,
+        partial(OFFICE_FORMATS[document_type].import_package, is_public=is_public),
         content,
-        is_public,
         timeout_seconds=TIMEOUT_SECONDS,
         memory_limit_bytes=MEMORY_LIMIT_BYTES,
     )
@@ -27,26 +31,11 @@ def export_file(
     document_type: DocumentType, base_content: bytes, snapshot: bytes, resources: list[Resource]
 ) -> bytes:
     return run_with_limits(
-        _export_file,
-        document_type,
+        export_snapshot,
+        OFFICE_FORMATS[document_type].export_package,
         base_content,
         snapshot,
         resources,
         timeout_seconds=TIMEOUT_SECONDS,
         memory_limit_bytes=MEMORY_LIMIT_BYTES,
     )
-
-
-def _import_file(
-    document_type: DocumentType, content: bytes, is_public: bool
-) -> tuple[bytes, list[Resource]]:
-    imported = OFFICE_FORMATS[document_type].import_package(content, is_public=is_public)
-    return create_snapshot(imported.document), imported.resources
-
-
-def _export_file(
-    document_type: DocumentType, base_content: bytes, snapshot: bytes, resources: list[Resource]
-) -> bytes:
-    resources_by_id = {resource.id: resource for resource in resources}
-    office_format = OFFICE_FORMATS[document_type]
-    return office_format.export_package(base_content, load_snapshot(snapshot), resources_by_id.get)

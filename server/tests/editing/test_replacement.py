@@ -1,5 +1,6 @@
 from dev.fake_virus_scanner import EICAR
-from tests.support.editors import append_text, build_docx, download_text, get_text
+from dev.stack.editor_client import append_text, get_text
+from tests.support.editors import build_docx, download_text
 from tests.support.files import (
     create_document,
     list_nodes,

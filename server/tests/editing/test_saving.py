@@ -4,13 +4,14 @@ import pytest
 import time_machine
 from sqlalchemy import func, select, update
 
+from dev.stack.editor_client import get_text
 from ranzen.clock import get_current_time
 from ranzen.drives.models import Drive
 from ranzen.editing import saving
 from ranzen.editing.models import EditSession, Generation
 from ranzen.editing.tasks import delete_unused_generations, enqueue_due_saves
 from ranzen.subprocess_limits import SubprocessLimitError
-from tests.support.editors import download_text, get_text
+from tests.support.editors import download_text
 from tests.support.files import get_json, list_versions, update_node
 
 

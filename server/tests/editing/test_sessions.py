@@ -3,11 +3,12 @@ from datetime import timedelta
 import pytest
 import time_machine
 
+from dev.stack.editor_client import get_text
 from ranzen.clock import get_current_time
 from ranzen.drives.models import Drive
 from ranzen.editing import connections
 from ranzen.editing.importing import RETRY_DELAY
-from tests.support.editors import EditorClient, create_edit_session, get_text
+from tests.support.editors import EditorClient, create_edit_session
 from tests.support.files import get_error, run_concurrently, update_node, upload_file
 
 

@@ -3,9 +3,10 @@ import gzip
 
 import pytest
 
+from dev.stack.editor_client import append_text, get_text, record_update
 from ranzen.editing.connections import connections, send_status
 from ranzen.web import get_runtime
-from tests.support.editors import EditorClient, append_text, get_text, record_update
+from tests.support.editors import EditorClient
 from tests.support.files import update_node
 
 

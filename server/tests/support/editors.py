@@ -1,13 +1,10 @@
 """An editor page reduced to its protocol, for text documents."""
 
-import base64
 import io
-import json
 
 import docx
-import lxml.html
-from pycrdt import XmlFragment, XmlText
 
+from dev.stack.editor_client import append_text, read_page_config
 from ranzen.editing.snapshots import load_snapshot
 from ranzen.ooxml.docx import SCHEMA_VERSION
 from ranzen.web import get_runtime
@@ -29,33 +26,6 @@ def read_docx_text(content):
 
 def download_text(user, node_id):
     return read_docx_text(download_file(user, node_id))
-
-
-def read_page_config(html):
-    return json.loads(lxml.html.fromstring(html).get_element_by_id("root").get("data-config"))
-
-
-def get_first_paragraph(document):
-    return document.get("body", type=XmlFragment).children[0]
-
-
-def get_text(document):
-    children = get_first_paragraph(document).children
-    return "".join(chunk for child in children for chunk, _ in child.diff())
-
-
-def record_update(document, change_paragraph):
-    """Change the first paragraph and return the update in base64."""
-    updates = []
-    subscription = document.observe(lambda event: updates.append(event.update))
-    with document.transaction():
-        change_paragraph(get_first_paragraph(document))
-    document.unobserve(subscription)
-    return base64.b64encode(updates[0]).decode()
-
-
-def append_text(document, text):
-    return record_update(document, lambda paragraph: paragraph.children.append(XmlText(text)))
 
 
 def create_edit_session(user, node_id, **query):
