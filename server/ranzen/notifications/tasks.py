@@ -5,6 +5,7 @@ from sqlalchemy import delete, select
 from ranzen.clock import get_current_time
 from ranzen.context import ServiceContext
 from ranzen.jobs import Queue, define_job
+from ranzen.nodes.models import Node, build_availability_filter
 from ranzen.notifications.models import Notification
 from ranzen.notifications.share_mail import send_share_mail
 
@@ -17,11 +18,13 @@ def send_share_mails(context: ServiceContext) -> None:
     """Send the pending mails. If the mail server fails, the rest waits for the next run."""
     next_pending = (
         select(Notification)
-        .where(Notification.is_mail_pending)
+        .join(Node)
+        # The mail about a file that is still being scanned waits for the next run.
+        .where(Notification.is_mail_pending, build_availability_filter(None))
         .where(Notification.created_at > get_current_time() - MAIL_RETRY_PERIOD)
         .order_by(Notification.created_at.desc())
         .limit(1)
-        .with_for_update(skip_locked=True)
+        .with_for_update(of=Notification, skip_locked=True)
     )
     while notification := context.session.scalar(next_pending):
         send_share_mail(context, notification)

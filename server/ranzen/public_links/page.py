@@ -6,13 +6,14 @@ from uuid import UUID
 
 from flask import Blueprint, Response, request
 
+from ranzen.editing.pages import render_public_page
 from ranzen.errors import ApiError
 from ranzen.nodes.models import Node
 from ranzen.pagination import PageQuery
 from ranzen.previews.text import read_text_preview
 from ranzen.public_links import access, content
 from ranzen.public_links.errors import InvalidPasswordError
-from ranzen.public_links.rendering import build_page_url, render_page
+from ranzen.public_links.rendering import build_page_url, get_visitor_appearance, render_page
 from ranzen.public_links.responses import build_link_download, build_media_response
 from ranzen.public_links.schemas import PublicPreviewType
 from ranzen.sharing.links import LINK_PAGE_PREFIX
@@ -70,6 +71,8 @@ def submit_password(token: str, node_id: UUID | None = None) -> Response:
 def show_preview(token: str, node_id: UUID) -> Response:
     """The preview alone, for the page's frame and for the app's WebView."""
     link, node = _authorize_node(token, node_id)
+    if node.document_type is not None:
+        return _render_office_preview(link, node)
     # A WebView sends the Authorization header only for the page, so its media need the cookie.
     return _set_access_cookie(render_page("embedded", **_describe_node(link, node)), link)
 
@@ -122,6 +125,12 @@ def _describe_node(link: Share, node: Node) -> dict[str, Any]:
             context, node, query
         )
     return variables
+
+
+def _render_office_preview(link: Share, node: Node) -> Response:
+    context = get_context()
+    access_token = access.issue_access_token(context, link)
+    return render_public_page(context, node, access_token, get_visitor_appearance())
 
 
 def _set_access_cookie(response: Response, link: Share) -> Response:

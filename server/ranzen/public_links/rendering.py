@@ -7,6 +7,7 @@ from uuid import UUID
 from flask import Response, render_template, request, url_for
 
 from ranzen.accounts.models import Language
+from ranzen.editing.schemas import Appearance
 from ranzen.nodes.models import Node
 from ranzen.public_links.content import get_preview_type
 from ranzen.public_links.texts import TEXTS, format_byte_count, format_date
@@ -26,6 +27,14 @@ def get_visitor_language() -> Language:
     """The app passes `language`. A browser sends Accept-Language."""
     accepted = request.accept_languages.best_match(list(Language), Language.GERMAN)
     return request.args.get("language", Language(accepted), type=Language)
+
+
+def get_visitor_appearance() -> Appearance:
+    """The app passes `theme`. A browser follows the device."""
+    theme = request.args.get("theme")
+    return Appearance.model_validate(
+        {"language": get_visitor_language(), "theme": theme if theme in ("light", "dark") else None}
+    )
 
 
 def build_page_url(view_name: str, node_id: UUID | None = None) -> str:

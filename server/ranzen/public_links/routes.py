@@ -11,6 +11,9 @@ from ranzen.sharing.models import Share
 from ranzen.web import BINARY_BODY, allow_anonymous, create_blueprint, get_context
 from ranzen.web.error_handlers import raise_validation_error
 
+# The body is optional, and flask-openapi validates only required ones.
+PASSWORD_BODY = {"content": {"application/json": {"schema": LinkPassword.model_json_schema()}}}
+
 blueprint = create_blueprint("publicLinks", __name__)
 
 
@@ -18,18 +21,14 @@ blueprint = create_blueprint("publicLinks", __name__)
 @allow_anonymous
 def open_link(path: LinkPath) -> OpenedLink:
     """Open a link. A client that can send a body with GET may pass `{password}` here too."""
-    try:
-        body = LinkPassword.model_validate(request.get_json(silent=True) or {})
-    except ValidationError as error:
-        raise_validation_error(error)
-    return _open_link(path.token, body.password)
+    return _open_link(path.token)
 
 
-@blueprint.post("/public/<token>", responses={200: OpenedLink})
+@blueprint.post("/public/<token>", request_body=PASSWORD_BODY, responses={200: OpenedLink})
 @allow_anonymous
-def unlock_link(path: LinkPath, body: LinkPassword) -> OpenedLink:
+def unlock_link(path: LinkPath) -> OpenedLink:
     """Open a link with its password. Five wrong passwords lock the link for ten minutes."""
-    return _open_link(path.token, body.password)
+    return _open_link(path.token)
 
 
 @blueprint.get("/public/<token>/nodes/<uuid:id>/children", responses={200: Page[PublicNode]})
@@ -54,8 +53,15 @@ def _authorize_link(token: str) -> Share:
     return access.authorize_link(get_context(), token, access_token)
 
 
-def _open_link(token: str, password: str | None) -> OpenedLink:
-    context = get_context()
+def _read_password() -> str | None:
+    try:
+        return LinkPassword.model_validate_json(request.get_data() or b"{}").password
+    except ValidationError as error:
+        raise_validation_error(error)
+
+
+def _open_link(token: str) -> OpenedLink:
+    context, password = get_context(), _read_password()
     link = access.unlock_link(context, token, password) if password else _authorize_link(token)
     return OpenedLink(
         node=content.describe_public_node(access.require_link_node(context, link, link.node_id)),

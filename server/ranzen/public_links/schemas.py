@@ -42,7 +42,7 @@ class LinkPassword(RequestModel):
     password: str | None = Field(default=None, max_length=1000)
 
 
-class LinkPath(RequestModel):
+class LinkPath(ApiModel):
     token: str
 
 

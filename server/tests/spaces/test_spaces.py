@@ -1,4 +1,13 @@
+from datetime import timedelta
+
 import pytest
+from sqlalchemy import select
+
+from ranzen.spaces.models import Space
+from ranzen.spaces.service import restore_space
+from ranzen.spaces.tasks import purge_deleted_spaces
+from ranzen.versions.models import Version
+from tests.support.files import download_file, upload_file
 
 
 def create_space(user, name="Mathematik 8b", type="class"):
@@ -80,3 +89,32 @@ def test_deleted_space_is_gone_for_its_members(people, teacher, student):
 
     assert list_space_names(student) == []
     assert student.client.get(f"/spaces/{space.id}").status_code == 404
+
+
+def test_deleted_space_can_be_restored_with_its_files_for_30_days(
+    context, people, teacher, time_machine
+):
+    space = people.create_space(teacher)
+    file = upload_file(teacher, content=b"Referat", parent_id=space.root_node_id)
+    teacher.client.delete(f"/spaces/{space.id}")
+    time_machine.move_to(timedelta(days=29))
+    purge_deleted_spaces.run(context)
+
+    restore_space(context, context.session.get_one(Space, space.id, populate_existing=True))
+    context.commit()
+
+    assert download_file(teacher, file["id"]) == b"Referat"
+
+
+def test_deleted_space_is_purged_with_its_files_after_30_days(
+    context, people, teacher, time_machine
+):
+    space, kept_space = people.create_space(teacher), people.create_space(teacher)
+    upload_file(teacher, parent_id=space.root_node_id)
+    teacher.client.delete(f"/spaces/{space.id}")
+    time_machine.move_to(timedelta(days=31))
+
+    purge_deleted_spaces.run(context)
+
+    assert context.session.scalars(select(Space.id)).all() == [kept_space.id]
+    assert context.session.scalars(select(Version)).all() == []
