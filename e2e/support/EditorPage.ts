@@ -6,7 +6,7 @@ import type { Account } from './Account';
 
 export interface EditorOptions {
   mode?: 'live' | 'preview';
-  /** Routes the socket through the test, which `disconnect` needs. */
+  /** Routes the socket through the test, which `disconnect` and `losesBroadcasts` need. */
   canDisconnect?: boolean;
 }
 
@@ -16,6 +16,8 @@ export class EditorPage {
   /** The file that the next `pickImage` message chooses. */
   pickedImage: { name: string; content: Uint8Array } | null = null;
   clipboardText = '';
+  /** Drops co-editors' updates while the socket stays open, as a Redis restart does. */
+  losesBroadcasts = false;
   private socketRoutes: WebSocketRoute[] = [];
   private isOffline = false;
 
@@ -63,8 +65,13 @@ export class EditorPage {
   }
 
   private routeSocket(route: WebSocketRoute) {
-    if (this.isOffline) void route.close();
-    else this.socketRoutes.push(route, route.connectToServer());
+    if (this.isOffline) return route.close();
+    const serverRoute = route.connectToServer();
+    serverRoute.onMessage((message) => {
+      const isBroadcast = String(message).startsWith('42/editor,["update"');
+      if (!isBroadcast || !this.losesBroadcasts) route.send(message);
+    });
+    this.socketRoutes.push(route, serverRoute);
   }
 
   private async handleMessage(message: PageMessage) {

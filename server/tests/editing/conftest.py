@@ -1,21 +1,16 @@
-import json
 import time
 from types import SimpleNamespace
 
 import pytest
 
 from ranzen.editing import polling
-from ranzen.nodes.models import DocumentType
 from tests.support.editors import EditorClient, build_docx
 from tests.support.files import upload_file
 
 
 @pytest.fixture(autouse=True)
-def page_manifest(settings, tmp_path, monkeypatch):
-    manifest = {f"src/{page}/main.tsx": {"file": f"assets/{page}.js"} for page in DocumentType}
-    (tmp_path / ".vite").mkdir()
-    (tmp_path / ".vite" / "manifest.json").write_text(json.dumps(manifest))
-    monkeypatch.setattr(settings, "web_asset_directory", tmp_path)
+def use_page_manifest(page_manifest):
+    """Every test here renders an editor page."""
 
 
 @pytest.fixture(autouse=True)
