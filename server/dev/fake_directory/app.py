@@ -1,5 +1,6 @@
 """The fake's HTTP interface. It accepts any client and any redirect address."""
 
+import logging
 from typing import Any, cast
 
 from authlib.common.urls import add_params_to_uri
@@ -14,6 +15,7 @@ blueprint = Blueprint("directory", __name__)
 
 
 def create_directory_app(directory: FakeDirectory) -> Flask:
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)
     app = Flask(__name__)
     app.extensions["directory"] = directory
     app.register_blueprint(blueprint)

@@ -10,6 +10,7 @@ from ranzen.settings import Settings
 logger = structlog.get_logger()
 
 SMTP_TIMEOUT_SECONDS = 20
+FIRST_PERMANENT_ERROR_CODE = 500
 
 
 class VerifiedConnection(Connection):
@@ -47,5 +48,9 @@ def deliver_mail(settings: Settings, recipient: str, subject: str, text: str) ->
     try:
         with VerifiedConnection(settings, settings.mail_server) as connection:
             connection.send(message)
-    except smtplib.SMTPRecipientsRefused:
+    except smtplib.SMTPRecipientsRefused as error:
+        if any(code < FIRST_PERMANENT_ERROR_CODE for code, _ in error.recipients.values()):
+            raise
         logger.warning("mail_recipient_refused")
+    except UnicodeError:
+        logger.warning("mail_recipient_invalid")

@@ -11,6 +11,7 @@ from ranzen.assignments.models import Submission, SubmissionFile
 from ranzen.context import ServiceContext
 from ranzen.nodes.models import Node
 from ranzen.permissions.capabilities import AccessLevel
+from ranzen.permissions.expressions import IdExpression
 from ranzen.spaces.models import SpaceRole
 
 _root = aliased(Node)
@@ -57,7 +58,7 @@ def load_submission_access(
     }
 
 
-def select_submission_root_ids(student_id: UUID, drive_ids: Select[UUID]) -> Select[UUID]:
+def select_submission_root_ids(student_id: IdExpression, drive_ids: Select[UUID]) -> Select[UUID]:
     return (
         select(Submission.root_node_id)
         .join(_root, _root.id == Submission.root_node_id)

@@ -16,6 +16,7 @@ from ranzen.drives.service import create_root_node
 from ranzen.nodes.access import is_available
 from ranzen.nodes.models import Node, NodeKind
 from ranzen.permissions import build_visibility_filter, compute_capabilities
+from ranzen.permissions.visibility import load_visible_scope
 from ranzen.sharing.models import Share
 from ranzen.spaces.models import Space, SpaceMember, SpaceRole
 from ranzen.versions.models import Version
@@ -188,10 +189,13 @@ def test_capabilities_and_visibility_filter_agree(context, people):
         for user in users:
             nodes = [node for node in state.nodes.values() if is_available(node, user.id)]
             capabilities = compute_capabilities(context, user.actor, nodes)
-            visible_ids = select(Node.id).where(build_visibility_filter(user.actor))
+            scope = load_visible_scope(context, user.actor)
 
             expected = {node.id for node in nodes if state.may_view(user.id, node)}
             assert {node.id for node in nodes if capabilities[node.id].can_view} == expected
-            assert set(context.session.scalars(visible_ids)) == expected
+            for is_visible in (build_visibility_filter(user.actor), scope.build_filter()):
+                assert set(context.session.scalars(select(Node.id).where(is_visible))) == expected
+            for node in nodes:
+                assert scope.contains_node(node.drive_id, node.path_ids) == (node.id in expected)
 
     check_agreement()

@@ -1,26 +1,12 @@
 """The fake directory behind a real HTTP server, so that tests run the real client."""
 
-from contextlib import contextmanager
-from threading import Thread
-
 import pytest
-from werkzeug.serving import make_server
 
 from dev.fake_directory.app import create_directory_app
 from dev.fake_directory.directory import FakeDirectory
+from dev.fake_directory.serving import serve_in_thread
 
 REDIRECT_URI = "ranzen://auth/callback"
-
-
-@contextmanager
-def serve_wsgi_app(wsgi_app):
-    """Serve `wsgi_app` on a free loopback port and yield its address."""
-    server = make_server("127.0.0.1", 0, wsgi_app, threaded=True)
-    Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}, daemon=True).start()
-    try:
-        yield f"http://127.0.0.1:{server.port}"
-    finally:
-        server.shutdown()
 
 
 @pytest.fixture(scope="session")
@@ -30,7 +16,7 @@ def directory_app():
 
 @pytest.fixture(scope="session")
 def directory_url(directory_app):
-    with serve_wsgi_app(directory_app) as url:
+    with serve_in_thread(directory_app) as url:
         yield url
 
 
