@@ -72,6 +72,8 @@ def decode_cursor(cursor: str, *value_types: type) -> tuple[Any, ...]:
     try:
         values = _get_tuple_adapter(value_types).validate_json(urlsafe_b64decode(cursor))
         reject_unstorable_text(values)
+        if any(isinstance(value, int) and value.bit_length() > 63 for value in values):
+            raise ValueError("integer exceeds BIGINT")
     except ValueError as error:
         raise ValidationFailedError("cursor was not issued for this list") from error
     return values

@@ -2,14 +2,17 @@
 
 import re
 from functools import cache
-from typing import Any
+from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import BaseModel, ConfigDict, field_validator
+from pydantic import BaseModel, BeforeValidator, ConfigDict, field_validator
 from pydantic.alias_generators import to_camel
 
 # PostgreSQL stores neither NUL nor unpaired surrogates, and JSON can carry both.
 UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
+
+# A query parameter for which `?name=` means the same as leaving it out.
+OptionalId = Annotated[UUID | None, BeforeValidator(lambda value: None if value == "" else value)]
 
 
 def reject_unstorable_text(value: object) -> None:

@@ -15,12 +15,18 @@ from dev.fake_job_queue import FakeJobQueue
 from dev.fake_object_store import FakeObjectStore
 from dev.fake_virus_scanner import FakeVirusScanner
 from dev.settings import DevSettings
+from ranzen import celery_worker
 from ranzen.app import create_app
 from ranzen.context import ServiceContext
 from ranzen.database import Base
 from ranzen.web import get_runtime
 
-pytest_plugins = ["tests.support.people", "tests.support.directory", "tests.support.pages"]
+pytest_plugins = [
+    "tests.support.people",
+    "tests.support.directory",
+    "tests.support.pages",
+    "tests.support.live_updates",
+]
 
 
 @pytest.fixture(scope="session")
@@ -114,3 +120,14 @@ def job_queue(app, adapters):
 def run_jobs(app, job_queue):
     """Jobs wait until the test calls this function."""
     return partial(job_queue.run_jobs, app)
+
+
+@pytest.fixture
+def run_job(app, run_jobs):
+    """Runs a periodic job now, and then the jobs that it enqueued."""
+
+    def run_job_and_followers(job):
+        celery_worker.run_job(app, job)
+        run_jobs()
+
+    return run_job_and_followers

@@ -9,7 +9,7 @@ from ranzen.nodes.models import DocumentType, NodeKind
 from ranzen.nodes.names import NodeName, OnConflict, Tags
 from ranzen.pagination import MAX_PAGE_SIZE, PageQuery
 from ranzen.permissions import Capabilities
-from ranzen.schemas import ApiModel, RequestModel
+from ranzen.schemas import ApiModel, OptionalId, RequestModel
 from ranzen.versions.models import ScanReason, ScanState
 
 RenameOrFail = Literal[OnConflict.RENAME, OnConflict.FAIL]
@@ -73,7 +73,7 @@ class SortOrder(StrEnum):
 
 
 class NodeListQuery(PageQuery):
-    parent_id: UUID | None = None
+    parent_id: OptionalId = None
     """The default is the user's root."""
     sort: NodeSort = NodeSort.NAME
     order: SortOrder = SortOrder.ASCENDING

@@ -4,7 +4,6 @@ clamd answers OK for ZIP64 archives without reading their members. An archive's 
 hide that format, so every ZIP archive is unpacked.
 """
 
-import lzma
 import mmap
 import re
 import shutil
@@ -31,7 +30,6 @@ DIRECTORY_ENTRY_PATTERN = re.compile(rb"PK\x01\x02")
 DAMAGED_ARCHIVE_ERRORS = (
     zipfile.BadZipFile,
     zlib.error,
-    lzma.LZMAError,
     struct.error,
     EOFError,
     NotImplementedError,
@@ -55,14 +53,14 @@ INCOMPLETE_SCAN = Threat(ScanReason.SCAN_INCOMPLETE)
 
 def find_threat(scanner: VirusScanner, file: BinaryIO) -> Threat | None:
     """Return why `file`, which is on disk, must be blocked."""
-    return _Inspection(scanner).inspect_file(file, depth=0)
+    return _Inspection(scanner, MAX_UNPACKED_BYTES, MAX_MEMBER_COUNT).inspect_file(file, depth=0)
 
 
 @dataclass
 class _Inspection:
     scanner: VirusScanner
-    remaining_bytes: int = MAX_UNPACKED_BYTES
-    remaining_member_count: int = MAX_MEMBER_COUNT
+    remaining_bytes: int
+    remaining_member_count: int
 
     def inspect_file(self, file: BinaryIO, depth: int) -> Threat | None:
         file.seek(0)
@@ -100,6 +98,7 @@ class _Inspection:
         with TemporaryFile() as member_file:
             if _extract_member(archive, member, member_file):
                 return self.inspect_file(member_file, depth)
+        # The scanner's verdict covers a member only in the classic format, which it reads itself.
         return INCOMPLETE_SCAN if member.extract_version >= ZIP64_VERSION else None
 
 

@@ -1,9 +1,8 @@
 from datetime import datetime
-from uuid import UUID
 
 from ranzen.nodes.schemas import Node
 from ranzen.pagination import PageQuery
-from ranzen.schemas import RequestModel
+from ranzen.schemas import OptionalId, RequestModel
 
 
 class TrashEntry(Node):
@@ -12,7 +11,7 @@ class TrashEntry(Node):
 
 
 class TrashScope(RequestModel):
-    space_id: UUID | None = None
+    space_id: OptionalId = None
     """The default is the user's personal drive."""
 
 

@@ -3,27 +3,27 @@ from uuid import UUID
 from pydantic import Field
 
 from ranzen.nodes.names import NodeName, OnConflict
-from ranzen.schemas import ApiModel, IdPath, RequestModel
+from ranzen.schemas import ApiModel, IdPath, OptionalId, RequestModel
 
 
 class UploadPlacement(RequestModel):
     name: NodeName
-    parent_id: UUID | None = None
+    parent_id: OptionalId = None
     """The default is the user's root."""
-    base_version_id: UUID | None = None
+    base_version_id: OptionalId = None
     """The version that a replacement is based on. If a newer one exists, both files are kept."""
     on_conflict: OnConflict = OnConflict.REPLACE
 
 
 class UploadTarget(UploadPlacement):
-    id: UUID | None = None
+    id: OptionalId = None
     """The id for a new file, or that of a file to replace even if it was renamed or moved."""
 
 
 class UploadSessionCreation(UploadPlacement):
     id: UUID
     """Chosen by the client. Repeating the call returns the existing session."""
-    node_id: UUID | None = None
+    node_id: OptionalId = None
     """Like `id` of POST /uploads."""
     size_bytes: int = Field(ge=1)
 

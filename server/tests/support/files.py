@@ -21,6 +21,14 @@ def create_folder(user, name="Ordner", parent_id=None):
     return get_json(user.client.post("/nodes", json=body))
 
 
+def create_folder_chain(user, depth):
+    """Create nested folders and return them, topmost first."""
+    folders = [create_folder(user)]
+    while len(folders) < depth:
+        folders.append(create_folder(user, parent_id=folders[-1]["id"]))
+    return folders
+
+
 def create_document(user, name="Aufsatz", parent_id=None, document_type="text"):
     body = {"kind": "officeDoc", "name": name, "parentId": parent_id, "documentType": document_type}
     return get_json(user.client.post("/nodes", json=body))
@@ -52,6 +60,10 @@ def update_node(user, node_id, **body):
     return get_json(patch_node(user, node_id, **body))
 
 
+def post_copy(user, node_id, parent_id=None):
+    return user.client.post(f"/nodes/{node_id}/copy", json={"parentId": parent_id})
+
+
 def list_nodes(user, parent_id=None, **query):
     response = user.client.get("/nodes", query_string={"parentId": parent_id, **query})
     return get_json(response)["items"]
@@ -73,6 +85,10 @@ def download_file(user, node_id):
 
 def get_used_bytes(user):
     return get_json(user.client.get("/me/storage"))["usedBytes"]
+
+
+def list_object_keys(object_store):
+    return [info.key for info in object_store.list_objects("")]
 
 
 def run_concurrently(action, users):

@@ -1,0 +1,73 @@
+import zipfile
+from tempfile import TemporaryFile
+
+import pytest
+
+from dev.fake_virus_scanner import EICAR
+from ranzen.scanning import inspection
+from tests.support.archives import create_encrypted_zip, create_zip
+
+INFECTED_MEMBERS = {"eicar.txt": EICAR + b" " * 40}
+CLEAN_MEMBERS = {"a.txt": b"a" * 100, "b.txt": b"b" * 100, "empty.txt": b""}
+
+
+class ShallowScanner:
+    """Like clamd with ZIP64, it does not look into archives."""
+
+    def scan_stream(self, stream):
+        return "Eicar" if stream.read().startswith(EICAR) else None
+
+
+def find_reason(content):
+    with TemporaryFile() as file:
+        file.write(content)
+        threat = inspection.find_threat(ShallowScanner(), file)
+    return threat and threat.reason
+
+
+def nest_in_zips(content, depth):
+    for _ in range(depth):
+        content = create_zip({"inner.zip": content})
+    return content
+
+
+def damage_first_member(content):
+    return content[:60] + b"\xff" * 4 + content[64:]
+
+
+def test_clean_archive_has_no_threat():
+    assert find_reason(create_zip(CLEAN_MEMBERS, is_zip64=True)) is None
+
+
+def test_virus_in_a_nested_zip64_archive_is_found():
+    assert find_reason(nest_in_zips(create_zip(INFECTED_MEMBERS, is_zip64=True), 3)) == "virus"
+
+
+def test_nested_encrypted_archive_is_found():
+    assert find_reason(nest_in_zips(create_encrypted_zip(), 1)) == "encrypted_archive"
+
+
+def test_truncated_ordinary_archive_keeps_the_scanners_verdict():
+    assert find_reason(create_zip(CLEAN_MEMBERS)[:-30]) is None
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        create_zip(INFECTED_MEMBERS, is_zip64=True)[:-30],
+        damage_first_member(create_zip(INFECTED_MEMBERS, is_zip64=True)),
+        create_zip(INFECTED_MEMBERS, is_zip64=True, compression=zipfile.ZIP_BZIP2),
+        create_zip(INFECTED_MEMBERS, compression=zipfile.ZIP_LZMA),
+        nest_in_zips(b"text", 9),
+    ],
+    ids=["truncated ZIP64", "damaged ZIP64", "ZIP64 with bzip2", "LZMA", "too deep"],
+)
+def test_archive_that_cannot_be_read_completely_is_not_clean(content):
+    assert find_reason(content) == "scan_incomplete"
+
+
+@pytest.mark.parametrize(("limit", "value"), [("MAX_UNPACKED_BYTES", 199), ("MAX_MEMBER_COUNT", 2)])
+def test_archive_past_a_limit_is_not_clean(monkeypatch, limit, value):
+    monkeypatch.setattr(inspection, limit, value)
+
+    assert find_reason(create_zip(CLEAN_MEMBERS)) == "scan_incomplete"
