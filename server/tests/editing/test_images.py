@@ -1,20 +1,13 @@
 import io
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import Image
 from sqlalchemy import select
 
 from dev.fake_virus_scanner import EICAR
 from ranzen.scanning.models import ScanEvent
-from tests.support.editors import EditorClient
+from tests.support.editors import EditorClient, build_photo
 from tests.support.files import create_document, get_error, get_json
-
-
-def build_photo(size=(40, 20), **exif_values):
-    exif, output = Image.Exif(), io.BytesIO()
-    exif.update({ExifTags.Base[name]: value for name, value in exif_values.items()})
-    Image.new("RGB", size, "orange").save(output, "JPEG", exif=exif)
-    return output.getvalue()
 
 
 @pytest.fixture

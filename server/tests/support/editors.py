@@ -3,6 +3,7 @@
 import io
 
 import docx
+from PIL import ExifTags, Image
 
 from dev.stack.editor_client import append_text, read_page_config
 from ranzen.editing.snapshots import load_snapshot
@@ -17,6 +18,13 @@ def build_docx(text):
     document, output = docx.Document(), io.BytesIO()
     document.add_paragraph(text)
     document.save(output)
+    return output.getvalue()
+
+
+def build_photo(size=(40, 20), **exif_values):
+    exif, output = Image.Exif(), io.BytesIO()
+    exif.update({ExifTags.Base[name]: value for name, value in exif_values.items()})
+    Image.new("RGB", size, "orange").save(output, "JPEG", exif=exif)
     return output.getvalue()
 
 
