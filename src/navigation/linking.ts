@@ -3,6 +3,13 @@ import * as Linking from 'expo-linking';
 
 import type { AppParamList } from './screens';
 
+/** The navigator remounts for each user, who must not get the link that the previous one opened. */
+function consumeLaunchUrl(): string | null {
+  const url = Linking.getLinkingURL();
+  Linking.clearInitialURL();
+  return url;
+}
+
 /** Opens `ranzen://public/<token>` above the start screen, with or without a session. */
 export function createLinkingOptions(isSignedIn: boolean): LinkingOptions<AppParamList> {
   return {
@@ -11,9 +18,12 @@ export function createLinkingOptions(isSignedIn: boolean): LinkingOptions<AppPar
       initialRouteName: isSignedIn ? 'Tabs' : 'SignIn',
       screens: { PublicLink: 'public/:token' },
     },
-    getInitialURL: Linking.getInitialURL,
+    getInitialURL: consumeLaunchUrl,
     subscribe(listener) {
-      const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+      const subscription = Linking.addEventListener('url', ({ url }) => {
+        Linking.clearInitialURL();
+        listener(url);
+      });
       return () => subscription.remove();
     },
   };

@@ -5,6 +5,7 @@ import {
   getToneColorName,
   radii,
   spacing,
+  TEXT_TINT_OPACITY,
   useTheme,
   type Tone,
 } from '@/infrastructure/theme';
@@ -22,7 +23,12 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const { colors } = useTheme();
   const colorName = getToneColorName(tone);
   return (
-    <View style={[styles.badge, { backgroundColor: getTintColor(colors[colorName], 0.1) }]}>
+    <View
+      style={[
+        styles.badge,
+        { backgroundColor: getTintColor(colors[colorName], TEXT_TINT_OPACITY) },
+      ]}
+    >
       {icon && <Icon name={icon} size={13} color={colorName} />}
       <Text variant="badge" color={colorName} style={styles.label}>
         {label}

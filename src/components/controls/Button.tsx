@@ -69,7 +69,7 @@ const useStyles = createStyleHook((colors) => ({
     gap: spacing.sm,
     minHeight: 50,
     maxWidth: '100%',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },

@@ -6,6 +6,7 @@ import {
   radii,
   sizes,
   spacing,
+  TEXT_TINT_OPACITY,
   useTheme,
   type Tone,
 } from '@/infrastructure/theme';
@@ -39,7 +40,7 @@ export function Banner({
       aria-live="polite"
       style={[
         styles.banner,
-        { backgroundColor: getTintColor(colors[colorName], 0.1) },
+        { backgroundColor: getTintColor(colors[colorName], TEXT_TINT_OPACITY) },
         isInline ? styles.inline : { paddingHorizontal },
       ]}
     >

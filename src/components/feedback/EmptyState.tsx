@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
   },
   texts: { gap: spacing.xs, width: '100%', maxWidth: 300 },
-  action: { minWidth: 200 },
+  action: { minWidth: 200, paddingHorizontal: spacing.xl },
 });

@@ -81,7 +81,7 @@ const useStyles = createStyleHook((colors) => ({
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: 58 },
   leading: { marginLeft: ICON_BUTTON_OFFSET },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: 10 },
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: ICON_BUTTON_OFFSET },
   controls: { gap: spacing.sm, paddingBottom: spacing.md },
 }));

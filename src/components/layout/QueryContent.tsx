@@ -1,7 +1,7 @@
 import type { FetchStatus } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { getErrorCode } from '@/infrastructure/localization';
+import { isAccessError } from '@/infrastructure/api/ApiError';
 
 import { ErrorState, OfflineState } from '../feedback/ErrorState';
 import { Skeleton } from '../feedback/Skeleton';
@@ -16,9 +16,7 @@ export interface QueryState<Data = unknown> {
 
 /** Cached data outlives a failed refetch, except one that reports that access has ended. */
 export function getVisibleData<Data>(query: QueryState<Data>): Data | undefined {
-  const hasLostAccess =
-    query.error && ['not_found', 'permission_denied'].includes(getErrorCode(query.error));
-  return hasLostAccess ? undefined : query.data;
+  return isAccessError(query.error) ? undefined : query.data;
 }
 
 /** The skeleton, offline or error state of a query without visible data. */

@@ -1,6 +1,5 @@
 import {
   createContext,
-  use,
   useState,
   type Dispatch,
   type PropsWithChildren,
@@ -8,6 +7,7 @@ import {
 } from 'react';
 
 import { useCommonTranslation } from '@/infrastructure/localization';
+import { useRequiredContext } from '@/infrastructure/react/useRequiredContext';
 
 import type { ButtonProps } from '../controls/Button';
 import { Dialog, type DialogProps } from './Dialog';
@@ -45,8 +45,7 @@ export function DialogProvider({ children }: PropsWithChildren) {
 
 export function useDialog(): DialogControls {
   const t = useCommonTranslation();
-  const setDialogs = use(SetDialogsContext);
-  if (!setDialogs) throw new Error('useDialog requires an OverlayProvider ancestor');
+  const setDialogs = useRequiredContext(SetDialogsContext, 'SetDialogsContext');
 
   const requestChoice = <Value,>({ choices, ...texts }: ChoiceRequest<Value>) =>
     new Promise<Value | undefined>((resolve) => {

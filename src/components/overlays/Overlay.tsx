@@ -6,7 +6,11 @@ import { create } from 'zustand';
 import { useBackHandler } from './useBackHandler';
 
 /** The ids of the open overlays, bottom first. */
-export const useOverlayStack = create<{ ids: string[] }>(() => ({ ids: [] }));
+const useOverlayStack = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+export function useHasOverlay(): boolean {
+  return useOverlayStack(({ ids }) => ids.length > 0);
+}
 
 interface OverlayProps extends PropsWithChildren {
   label: string;

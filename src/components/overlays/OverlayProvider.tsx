@@ -3,12 +3,12 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DialogProvider } from './DialogProvider';
-import { useOverlayStack } from './Overlay';
+import { useHasOverlay } from './Overlay';
 import { SnackbarProvider } from './SnackbarProvider';
 
 /** Hosts sheets, dialogs and the snackbar. Their content sees the contexts above this provider. */
 export function OverlayProvider({ children }: PropsWithChildren) {
-  const hasOverlay = useOverlayStack(({ ids }) => ids.length > 0);
+  const hasOverlay = useHasOverlay();
   return (
     <PortalProvider shouldAddRootHost={false}>
       <SnackbarProvider>

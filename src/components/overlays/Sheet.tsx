@@ -72,6 +72,8 @@ export function Sheet({
         snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
         enableDynamicSizing={!isTall}
         enablePanDownToClose={!hasUnsavedChanges}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         keyboardBlurBehavior="restore"
         topInset={safeArea.top + spacing.xl}
         backgroundComponent={SheetBackground}

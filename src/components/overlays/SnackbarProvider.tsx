@@ -1,13 +1,15 @@
-import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
+import { createContext, useEffect, useState, type PropsWithChildren } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useErrorMessage } from '@/infrastructure/localization';
+import { useRequiredContext } from '@/infrastructure/react/useRequiredContext';
 import { colorSchemes, radii, sizes, spacing } from '@/infrastructure/theme';
 
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
+import { useHasOverlay } from './Overlay';
 
 const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 10_000;
@@ -52,8 +54,7 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
 
 export function useSnackbar(): SnackbarControls {
   const getErrorMessage = useErrorMessage();
-  const setContent = use(SetSnackbarContext);
-  if (!setContent) throw new Error('useSnackbar requires an OverlayProvider ancestor');
+  const setContent = useRequiredContext(SetSnackbarContext, 'SetSnackbarContext');
   return {
     showMessage: (message, action) => setContent({ message, action }),
     showError: (error) => setContent({ message: getErrorMessage(error) }),
@@ -62,6 +63,11 @@ export function useSnackbar(): SnackbarControls {
 
 function Snackbar({ message, action, onClose }: SnackbarContent & { onClose: () => void }) {
   const safeArea = useSafeAreaInsets();
+  // At the bottom it would cover the buttons of an open sheet.
+  const isAtTop = useHasOverlay();
+  const position = isAtTop
+    ? { top: safeArea.top + spacing.sm }
+    : { bottom: safeArea.bottom + BOTTOM_OFFSET };
 
   function runAction() {
     onClose();
@@ -69,8 +75,11 @@ function Snackbar({ message, action, onClose }: SnackbarContent & { onClose: () 
   }
 
   return (
-    <View style={[styles.container, { bottom: safeArea.bottom + BOTTOM_OFFSET }]}>
-      <KeyboardStickyView style={[styles.snackbar, { pointerEvents: action ? 'auto' : 'none' }]}>
+    <View style={[styles.container, position]}>
+      <KeyboardStickyView
+        enabled={!isAtTop}
+        style={[styles.snackbar, { pointerEvents: action ? 'auto' : 'none' }]}
+      >
         <Text role="alert" variant="label" style={styles.message}>
           {message}
         </Text>

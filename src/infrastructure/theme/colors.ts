@@ -4,6 +4,9 @@ export type ColorName = keyof Colors;
 
 export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'error';
 
+/** The strongest tint on which text in every tone keeps a contrast of 4.5:1. */
+export const TEXT_TINT_OPACITY = 0.08;
+
 export function getToneColorName(tone: Tone): ColorName {
   return tone === 'neutral' ? 'secondaryText' : tone;
 }

@@ -2,21 +2,21 @@ import { Fragment, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components';
-import type { Node } from '@/infrastructure/api/generated/schema';
+import type { Breadcrumb } from '@/infrastructure/api/generated/schema';
 import { sizes, spacing } from '@/infrastructure/theme';
 
+import type { LocalNodeDetail } from '../../data/nodeQueries';
+import { useAncestors } from '../../data/useAncestors';
 import { useFilesTranslation } from '../useFilesTranslation';
 import { useNodeLabels } from '../useNodeLabels';
 
-type Breadcrumb = Pick<Node, 'id' | 'name'>;
-
 interface BreadcrumbsProps {
-  ancestors: readonly Breadcrumb[];
-  currentName: string;
+  folder: LocalNodeDetail;
   onSelect: (ancestor: Breadcrumb) => void;
 }
 
-export function Breadcrumbs({ ancestors, currentName, onSelect }: BreadcrumbsProps) {
+export function Breadcrumbs({ folder, onSelect }: BreadcrumbsProps) {
+  const ancestors = useAncestors(folder);
   const t = useFilesTranslation();
   const { getDisplayName } = useNodeLabels();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -43,7 +43,7 @@ export function Breadcrumbs({ ancestors, currentName, onSelect }: BreadcrumbsPro
         </Fragment>
       ))}
       <Text variant="label" weight="semibold" color="primary">
-        {currentName}
+        {folder.name}
       </Text>
     </ScrollView>
   );

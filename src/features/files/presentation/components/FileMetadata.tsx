@@ -10,19 +10,19 @@ import { useFormatters } from '@/infrastructure/localization';
 import { spacing } from '@/infrastructure/theme';
 
 import type { LocalNodeDetail } from '../../data/nodeQueries';
+import { useAncestors } from '../../data/useAncestors';
 import { useFilesTranslation } from '../useFilesTranslation';
 import { useNodeLabels } from '../useNodeLabels';
 
 export function FileMetadata({ node }: { node: LocalNodeDetail }) {
   const t = useFilesTranslation();
   const user = useCurrentUser();
+  const ancestors = useAncestors(node);
   const isUnsent = useIsUnsentNode(node.id);
   const { getDisplayName } = useNodeLabels();
   const { formatByteCount, formatDateTime } = useFormatters();
   const location =
-    node.parentId === null
-      ? t('sharedWithMe')
-      : (node.breadcrumbs ?? []).map(getDisplayName).join(' › ');
+    node.parentId === null ? t('sharedWithMe') : ancestors.map(getDisplayName).join(' › ');
   // A blocked replacement leaves the clean current version in place.
   const hasCleanContent = node.scanState === 'blocked' && node.currentVersionId !== null;
   const scanState = hasCleanContent ? 'clean' : node.scanState;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner, Button, Chip, ScrollContent, Text, useSnackbar } from '@/components';
 import { useOpenIn } from '@/features/offline/presentation/useOpenIn';
@@ -11,11 +11,14 @@ import { useRescanMutation } from '../../data/nodeMutations';
 import type { LocalNodeDetail } from '../../data/nodeQueries';
 import { getEditableExtension } from '../../domain/fileTypes';
 import { getExtension } from '../../domain/nodeNames';
+import { findPreviewRestriction } from '../../domain/previewRestrictions';
 import { useOpenNodeSheet } from '../nodeSheets';
 import { PreviewCard } from '../preview/PreviewCard';
 import { useFilesTranslation } from '../useFilesTranslation';
 import { FileMetadata } from './FileMetadata';
 import { TagChips } from './TagChips';
+
+const MIN_BUTTON_WIDTH = 136;
 
 export function FileOverview({
   node,
@@ -72,7 +75,12 @@ function MainActions({ node }: { node: Node }) {
   const isOnline = useIsOnline();
   const navigation = useNavigation();
   const { openNode } = useOpenIn();
-  const isEditable = node.kind === 'officeDoc' && !node.isEncrypted;
+  const isEditable = node.kind === 'officeDoc' && !findPreviewRestriction(node);
+  // With large text, the buttons wrap into one row each.
+  const buttonStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale,
+  };
   const { canShare, canEdit } = node.capabilities;
   return (
     <>
@@ -83,7 +91,7 @@ function MainActions({ node }: { node: Node }) {
             label={t(canEdit ? 'actions.edit' : 'actions.view')}
             isDisabled={!isOnline}
             onPress={() => navigation.navigate('Editor', { nodeId: node.id })}
-            style={styles.action}
+            style={buttonStyle}
           />
         )}
         {!(isEditable && canShare) && (
@@ -92,7 +100,7 @@ function MainActions({ node }: { node: Node }) {
             icon="open-in-new"
             label={t('actions.openIn')}
             onPress={() => openNode(node)}
-            style={styles.action}
+            style={buttonStyle}
           />
         )}
         {canShare && (
@@ -102,7 +110,7 @@ function MainActions({ node }: { node: Node }) {
             label={t('actions.share')}
             isDisabled={!isOnline}
             onPress={() => openSheet({ type: 'share', node })}
-            style={styles.action}
+            style={buttonStyle}
           />
         )}
       </View>
@@ -139,5 +147,4 @@ function ScanNotice({ node }: { node: Node }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  action: { flexGrow: 1, minWidth: '45%' },
 });

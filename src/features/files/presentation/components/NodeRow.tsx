@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { CardRow, Icon, type RowProps } from '@/components';
 import { NodeSyncStatus } from '@/features/sync/presentation/components/NodeSyncStatus';
 import { useServices } from '@/infrastructure/device/services';
@@ -16,10 +18,16 @@ export function NodeRow({
   ...rowProps
 }: Omit<NodeMenuOptions, 'onTrash'> & Partial<RowProps>) {
   const t = useFilesTranslation();
+  const navigation = useNavigation();
   const openNode = useOpenNode();
   const openSheet = useOpenNodeSheet();
   const { haptics } = useServices();
   const { getSummary } = useNodeLabels();
+
+  function handlePress() {
+    // The second tap of a double tap arrives after the screen has lost focus.
+    if (navigation.isFocused()) openNode(node);
+  }
 
   function handleLongPress() {
     haptics.play('selection');
@@ -40,7 +48,7 @@ export function NodeRow({
         </>
       }
       trailing={<NodeMenuButton node={node} onSelect={onSelect} />}
-      onPress={() => openNode(node)}
+      onPress={handlePress}
       onLongPress={handleLongPress}
       {...rowProps}
     />

@@ -130,6 +130,8 @@ export const de = {
     password: 'Diese Datei ist mit einem Passwort geschützt. Öffne sie in einer anderen App.',
     damaged: 'Diese Datei lässt sich nicht anzeigen. Vielleicht ist sie beschädigt.',
     tooLarge: 'Dateien über 50 MB haben keine Vorschau. Öffne sie in einer anderen App.',
+    documentTooLarge:
+      'Dokumente über 100 MB kann Ranzen weder anzeigen noch bearbeiten. Öffne die Datei in einer anderen App.',
     onDemand: 'Tippe, um die Vorschau zu laden.',
     empty: 'Diese Datei ist leer.',
     offline: 'Die Vorschau erscheint, sobald du online bist.',

@@ -135,6 +135,8 @@ export const en: typeof de = {
     password: 'This file is protected by a password. Open it in another app.',
     damaged: 'This file cannot be shown. It may be damaged.',
     tooLarge: 'Files over 50 MB have no preview. Open it in another app.',
+    documentTooLarge:
+      'Ranzen cannot show or edit documents over 100 MB. Open the file in another app.',
     onDemand: 'Tap to load the preview.',
     empty: 'This file is empty.',
     offline: 'The preview will appear once you are online.',

@@ -3,6 +3,7 @@ import { CommonActions, useNavigation, type StaticScreenProps } from '@react-nav
 import { Header, QueryFallbackScreen, Screen, UnderlinedTabs } from '@/components';
 import { CommentThread } from '@/features/comments/presentation/components/CommentThread';
 import { useIsUnsentNode } from '@/features/sync/data/queueHooks';
+import { SyncBanner } from '@/features/sync/presentation/components/SyncBanner';
 import { VersionList } from '@/features/versions/presentation/components/VersionList';
 
 import { useNodeQuery } from '../../data/nodeQueries';
@@ -50,6 +51,7 @@ export function FileDetailScreen({ route }: StaticScreenProps<FileDetailParams>)
           )
         }
       />
+      <SyncBanner />
       {activeTab === 'overview' && <FileOverview node={node} onRefresh={query.refetch} />}
       {activeTab === 'comments' && <CommentThread node={node} />}
       {activeTab === 'versions' && <VersionList node={node} />}

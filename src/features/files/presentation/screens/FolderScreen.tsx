@@ -44,13 +44,7 @@ export function FolderScreen({ route }: StaticScreenProps<{ nodeId: string }>) {
         }
         tabs={
           folder &&
-          folder.parentId !== null && (
-            <Breadcrumbs
-              ancestors={folder.breadcrumbs ?? []}
-              currentName={folder.name}
-              onSelect={openAncestor}
-            />
-          )
+          folder.parentId !== null && <Breadcrumbs folder={folder} onSelect={openAncestor} />
         }
       />
       <SyncBanner />

@@ -7,6 +7,7 @@ import { useFormatters } from '@/infrastructure/localization';
 
 import { useVersionsQuery } from '../../data/versionQueries';
 import { useVersionsTranslation } from '../useVersionsTranslation';
+import { UploadVersionButton } from './UploadVersionButton';
 import { VersionRow } from './VersionRow';
 
 /** A file's versions, newest first, in one card per day. */
@@ -30,6 +31,7 @@ export function VersionList({ node }: { node: Node }) {
           ))}
         </GroupedCard>
       )}
+      header={<UploadVersionButton node={node} />}
       footer={
         <Text variant="secondary" align="center">
           {t(isOnline ? 'hint' : 'offline')}

@@ -8,6 +8,8 @@ export const de = {
   restoreMessage:
     'Ihr Inhalt wird zur neuesten Version. Alle bisherigen Versionen bleiben erhalten.',
   restored: 'Version %{number} wiederhergestellt',
+  upload: 'Neue Version hochladen',
+  otherFileType: '„%{pickedName}“ hat einen anderen Dateityp als „%{name}“.',
   hint: 'Tippe auf eine Version, um sie in einer anderen App zu öffnen. Die neuesten 50 bleiben immer erhalten.',
   empty: 'Die erste Version erscheint nach dem Upload.',
   offline: 'Zum Wiederherstellen brauchst du eine Verbindung.',
