@@ -72,6 +72,7 @@ def upgrade() -> None:
             sa.Computed("coalesce((ts_lexize('german_stem', word))[1], word)", persisted=True),
             nullable=False,
         ),
+        sa.Column("chunk_count", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("word", name=op.f("pk_search_words")),
     )
     op.create_index(op.f("ix_search_words_stem"), "search_words", ["stem"], unique=False)

@@ -22,7 +22,7 @@ TEXTS = {
         "Hello {name},\n\n"
         "The virus scan blocked and deleted an uploaded file.\n\n"
         "School: {school_name}\nFinding: {signature}\n\n"
-        "The app shows the file and the person under Account > Administration > Audit.\n"
+        "The app shows the file and the person under Account > Admin portal > Audit.\n"
     ),
 }
 

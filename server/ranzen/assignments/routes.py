@@ -13,6 +13,7 @@ from ranzen.assignments.schemas import (
 from ranzen.pagination import Page, PageQuery
 from ranzen.schemas import IdPath
 from ranzen.web import BINARY_BODY, create_blueprint, get_actor, get_context
+from ranzen.web.zip_response import build_zip_response
 
 blueprint = create_blueprint("assignments", __name__)
 
@@ -69,11 +70,8 @@ def list_submissions(path: IdPath) -> Page[SubmissionSummary]:
 @blueprint.get("/assignments/<uuid:id>/archive", responses={200: BINARY_BODY})
 def download_submissions(path: IdPath) -> Response:
     """Stream the handed-in versions as a zip file with one folder per student."""
-    zip_stream = archive.build_archive(get_context(), get_actor(), path.id)
-    response = Response(zip_stream, mimetype="application/zip", direct_passthrough=True)
-    response.content_length = len(zip_stream)
-    response.headers.set("Content-Disposition", "attachment", filename="submissions.zip")
-    return response
+    zip_archive = archive.build_archive(get_context(), get_actor(), path.id)
+    return build_zip_response(zip_archive, "submissions.zip")
 
 
 @blueprint.get("/submissions/<uuid:id>", responses={200: Submission})

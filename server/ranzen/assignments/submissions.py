@@ -10,7 +10,6 @@ from ranzen.assignments import schemas
 from ranzen.assignments.access import lock_assignment, lock_submission, require_submission
 from ranzen.assignments.errors import AssignmentClosedError, NotSubmittedError
 from ranzen.assignments.models import Assignment, Submission, SubmissionState
-from ranzen.assignments.portable_names import make_portable_name
 from ranzen.assignments.roster import compute_status, is_student, select_manager_ids
 from ranzen.assignments.submitted_files import (
     clear_submitted_files,
@@ -32,6 +31,7 @@ from ranzen.permissions.roles import get_space_role
 from ranzen.signals import access_changed
 from ranzen.spaces.models import SpaceRole
 from ranzen.versions.service import save_live_edits
+from ranzen.zip_archive import make_portable_name
 
 
 def open_submission(

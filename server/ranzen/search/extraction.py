@@ -1,4 +1,4 @@
-"""Reads the text of a file. The index job runs this in a subprocess with time and memory limits."""
+"""Reads the text of a file. The index job runs the parsers in a subprocess with limits."""
 
 import re
 import unicodedata
@@ -42,6 +42,10 @@ ODF_SEPARATOR_TAGS = ("{*}p", "{*}h", "{*}s", "{*}tab", "{*}line-break", "{*}not
 
 def supports_extraction(file_name: str) -> bool:
     return _get_extension(file_name) in TEXT_READERS
+
+
+def is_plain_text(file_name: str) -> bool:
+    return TEXT_READERS.get(_get_extension(file_name)) is _read_plain_text
 
 
 def extract_text(file_path: Path, file_name: str) -> str:

@@ -7,8 +7,8 @@ from ranzen.accounts.models import User
 from ranzen.context import ServiceContext
 from ranzen.drives.models import Drive
 from ranzen.nodes.models import NATURAL_COLLATION, Node, NodeKind
-from ranzen.permissions import build_visibility_filter
 from ranzen.permissions.memberships import select_space_ids
+from ranzen.permissions.visibility import VisibleScope, load_visible_scope
 from ranzen.search.folding import fold_text
 from ranzen.search.schemas import FilterOption, SearchFilterOptions, SearchQuery, SearchType
 from ranzen.spaces.models import Space
@@ -37,15 +37,13 @@ TYPE_FILTERS: dict[SearchType, ColumnElement[bool]] = {
     SearchType.OFFICE_DOC: Node.kind == NodeKind.OFFICE_DOC,
     **{key: or_(*map(Node.mime.like, patterns)) for key, patterns in MIME_PATTERNS.items()},
 }
+# A root has no name that users see.
+IS_SEARCHABLE = Node.parent_id.is_not(None) & (~Node.is_file | Node.current_version_id.is_not(None))
 
 
-def build_searchable_filter(actor: Actor) -> ColumnElement[bool]:
-    """Match the folders and clean files that the actor may see. A root has no visible name."""
-    return (
-        build_visibility_filter(actor)
-        & Node.parent_id.is_not(None)
-        & (~Node.is_file | Node.current_version_id.is_not(None))
-    )
+def build_searchable_filter(scope: VisibleScope) -> ColumnElement[bool]:
+    """Match the visible folders and clean files."""
+    return scope.build_filter() & IS_SEARCHABLE
 
 
 def build_query_filters(actor: Actor, query: SearchQuery) -> list[ColumnElement[bool]]:
@@ -66,9 +64,11 @@ def build_query_filters(actor: Actor, query: SearchQuery) -> list[ColumnElement[
     return filters
 
 
-def list_tags(
-    context: ServiceContext, actor: Actor, text: str, limit: int = MAX_TAG_SUGGESTION_COUNT
-) -> list[str]:
+def suggest_tags(context: ServiceContext, actor: Actor, text: str) -> list[str]:
+    return _list_tags(context, load_visible_scope(context, actor), text, MAX_TAG_SUGGESTION_COUNT)
+
+
+def _list_tags(context: ServiceContext, scope: VisibleScope, text: str, limit: int) -> list[str]:
     """Return the tags of visible nodes that contain `text`, the most used first."""
     tags = func.unnest(Node.tags).table_valued("tag").render_derived().lateral()
     folded_tag = func.fold_search_text(tags.c.tag)
@@ -76,7 +76,7 @@ def list_tags(
     statement = (
         select(most_used_spelling)
         .join_from(Node, tags, true())
-        .where(build_searchable_filter(actor), func.strpos(folded_tag, fold_text(text.strip())) > 0)
+        .where(build_searchable_filter(scope), func.strpos(folded_tag, fold_text(text.strip())) > 0)
         .group_by(folded_tag)
         .order_by(func.count().desc(), folded_tag)
         .limit(limit)
@@ -85,6 +85,7 @@ def list_tags(
 
 
 def load_filter_options(context: ServiceContext, actor: Actor) -> SearchFilterOptions:
+    scope = load_visible_scope(context, actor)
     spaces = context.session.execute(
         select(Space.id, Space.name)
         .where(Space.id.in_(select_space_ids(actor.user_id)))
@@ -92,11 +93,11 @@ def load_filter_options(context: ServiceContext, actor: Actor) -> SearchFilterOp
     ).all()
     owners = context.session.execute(
         select(User.id, User.display_name.label("name"))
-        .where(User.id.in_(select(Node.owner_id).where(build_searchable_filter(actor))))
+        .where(User.id.in_(select(Node.owner_id).where(build_searchable_filter(scope))))
         .order_by(User.display_name.collate(NATURAL_COLLATION))
     ).all()
     return SearchFilterOptions(
         spaces=[FilterOption.model_validate(row) for row in spaces],
         owners=[FilterOption.model_validate(row) for row in owners],
-        tags=list_tags(context, actor, "", MAX_TAG_OPTION_COUNT),
+        tags=_list_tags(context, scope, "", MAX_TAG_OPTION_COUNT),
     )

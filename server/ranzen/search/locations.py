@@ -3,32 +3,36 @@
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
-from ranzen.accounts.actor import Actor
 from ranzen.context import ServiceContext
-from ranzen.database import build_id_filter
 from ranzen.drives.models import Drive
 from ranzen.nodes.models import Node
 from ranzen.pagination import AnyRow
-from ranzen.permissions import build_visibility_filter
+from ranzen.permissions.visibility import VisibleScope
 from ranzen.search.schemas import LocationScope, SearchLocation
 from ranzen.spaces.models import Space
 
+_FOLDER_QUERY = (
+    select(Node.id, Node.name, Node.drive_id, Node.ancestor_ids, Drive.root_node_id)
+    .add_columns(Space.name.label("space_name"))
+    .join(Drive, Drive.id == Node.drive_id)
+    .outerjoin(Space, Space.id == Drive.space_id)
+    .where(Node.id == any_(bindparam("ids", type_=ARRAY(Uuid()))))
+)
+
 
 def load_locations(
-    context: ServiceContext, actor: Actor, ancestor_ids_by_node_id: Mapping[UUID, Sequence[UUID]]
+    context: ServiceContext,
+    scope: VisibleScope,
+    ancestor_ids_by_node_id: Mapping[UUID, Sequence[UUID]],
 ) -> dict[UUID, SearchLocation]:
     ancestor_ids = {id_ for ids in ancestor_ids_by_node_id.values() for id_ in ids}
-    rows = context.session.execute(
-        select(
-            Node.id, Node.name, Node.parent_id, Drive.root_node_id, Space.name.label("space_name")
-        )
-        .join(Drive, Drive.id == Node.drive_id)
-        .outerjoin(Space, Space.id == Drive.space_id)
-        .where(build_id_filter(Node.id, ancestor_ids), build_visibility_filter(actor))
-    )
-    visible_folders = {row.id: row for row in rows}
+    visible_folders = {
+        folder.id: folder
+        for folder in context.session.execute(_FOLDER_QUERY, {"ids": list(ancestor_ids)})
+        if scope.contains_node(folder.drive_id, [*folder.ancestor_ids, folder.id])
+    }
     return {
         node_id: _build_location([visible_folders[id_] for id_ in ids if id_ in visible_folders])
         for node_id, ids in ancestor_ids_by_node_id.items()
@@ -37,7 +41,7 @@ def load_locations(
 
 def _build_location(folders: Sequence[AnyRow]) -> SearchLocation:
     names = [folder.name for folder in folders if folder.id != folder.root_node_id]
-    if not folders or folders[0].parent_id is not None:
+    if not folders or folders[0].ancestor_ids:
         return SearchLocation(scope=LocationScope.SHARED, names=names)
     if folders[0].space_name is None:
         return SearchLocation(scope=LocationScope.PERSONAL, names=names)

@@ -1,82 +1,81 @@
-"""Turns a search term into conditions on names, tags and content."""
+"""Turns a search term into conditions on `SearchChunk`."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, and_, cast, false, func, literal_column, select, union
-from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlalchemy import ColumnElement, Text, and_, any_, cast, false, func, literal
+from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 
 from ranzen.context import ServiceContext
-from ranzen.nodes.models import Node
 from ranzen.search.folding import build_spelling_pattern
-from ranzen.search.models import SearchChunk, SearchWord
+from ranzen.search.models import SearchChunk
 from ranzen.search.terms import SearchTerm
+from ranzen.search.vocabulary import expand_word, load_stem
 
 MIN_PREFIX_LENGTH = 3
 MIN_INFIX_LENGTH = 4
 # A shorter stem, such as `wint` for `Winter`, occurs inside too many unrelated words.
 MIN_STEM_INFIX_LENGTH = 5
-MAX_COMPOUND_COUNT = 300
 
 
 @dataclass(frozen=True)
 class TermMatcher:
-    term: SearchTerm
+    folded_text: str
     stem: str
     chunk_filter: ColumnElement[bool]
-
-    @property
-    def name_filter(self) -> ColumnElement[bool]:
-        return Node.search_name.contains(self.term.folded_text, autoescape=True)
-
-    @property
-    def label_filter(self) -> ColumnElement[bool]:
-        """Match the name or a tag."""
-        return Node.search_labels.contains(self.term.folded_text, autoescape=True)
+    """Tests a given chunk."""
+    index_filter: ColumnElement[bool] | None
+    """Matches the same chunks through the index. None for a frequent term."""
 
 
 def build_term_matcher(context: ServiceContext, term: SearchTerm) -> TermMatcher:
+    word_matchers = [_build_word_matcher(context, word) for word in dict.fromkeys(term.words)]
     if term.is_single_word:
-        stem = _load_stem(context, term.folded_text)
-        return TermMatcher(term, stem, _build_word_filter(context, term.folded_text, stem))
-    return TermMatcher(term, term.folded_text, _build_literal_filter(term))
+        return word_matchers[0]
+    return _build_literal_matcher(term.folded_text, word_matchers)
 
 
-def _load_stem(context: ServiceContext, word: str) -> str:
-    # A stop word has no stem.
-    stems: list[str] | None = context.session.scalar(
-        select(func.ts_lexize(literal_column("'german_stem'"), word))
-    )
-    return stems[0] if stems else word
-
-
-def _build_word_filter(context: ServiceContext, word: str, stem: str) -> ColumnElement[bool]:
-    """Match the words that start with `word`, its inflections, and compounds that contain it."""
-    if len(word) < MIN_PREFIX_LENGTH:
-        return _build_tsquery_filter(f"'{word}'")
-    other_words = select(SearchWord.word).where(~SearchWord.word.startswith(word))
-    statements = [other_words.where(SearchWord.stem == stem)]
+def _build_word_matcher(context: ServiceContext, word: str) -> TermMatcher:
+    """Match the inflections of `word`, and words that contain it or, if short, start with it."""
+    stem = load_stem(context, word)
+    # As text, a tsvector lists its words in quotes. `word` holds only letters and digits.
     if len(word) >= MIN_INFIX_LENGTH:
         infix = stem if len(stem) >= MIN_STEM_INFIX_LENGTH else word
-        compounds = other_words.where(SearchWord.word.contains(infix))
-        shortest_first = compounds.order_by(func.length(SearchWord.word), SearchWord.word)
-        statements.append(shortest_first.limit(MAX_COMPOUND_COUNT))
-    lexemes = [f"'{other_word}'" for other_word in context.session.scalars(union(*statements))]
-    return _build_tsquery_filter(" | ".join([f"'{word}':*", *lexemes]))
+        like_pattern, substring = f"%{infix}%", infix
+    elif len(word) >= MIN_PREFIX_LENGTH:
+        like_pattern, substring = f"{word}%", f"'{word}"
+    else:
+        like_pattern, substring = word, f"'{word}'"
 
-
-def _build_literal_filter(term: SearchTerm) -> ColumnElement[bool]:
-    """Find the chunks with all words of `term` in the index, then compare their text."""
-    if not term.words:
-        return false()
-    lexemes = (
-        f"'{word}':*" if len(word) >= MIN_PREFIX_LENGTH else f"'{word}'" for word in term.words
-    )
-    return and_(
-        _build_tsquery_filter(" & ".join(lexemes)),
-        SearchChunk.text.regexp_match(build_spelling_pattern(term.folded_text)),
+    expansion = expand_word(context, stem, like_pattern)
+    has_substring = func.strpos(cast(SearchChunk.words, Text), substring) > 0
+    return TermMatcher(
+        word,
+        stem,
+        chunk_filter=_build_word_filter(expansion.inflections) | has_substring,
+        index_filter=None
+        if expansion.all_words is None
+        else _build_word_filter(expansion.all_words),
     )
 
 
-def _build_tsquery_filter(tsquery: str) -> ColumnElement[bool]:
-    """The lexemes of `tsquery` consist of letters and digits, so they need no escaping."""
-    return SearchChunk.words.bool_op("@@")(cast(tsquery, TSQUERY))
+def _build_literal_matcher(folded_text: str, word_matchers: Sequence[TermMatcher]) -> TermMatcher:
+    """Match a phrase or a term with symbols. Without any word it matches no content."""
+    if not word_matchers:
+        return TermMatcher(folded_text, folded_text, false(), false())
+    chunk_filter = and_(
+        *(matcher.chunk_filter for matcher in word_matchers),
+        SearchChunk.text.regexp_match(build_spelling_pattern(folded_text)),
+    )
+    index_filters = (
+        matcher.index_filter & chunk_filter
+        for matcher in word_matchers
+        if matcher.index_filter is not None
+    )
+    return TermMatcher(folded_text, folded_text, chunk_filter, next(index_filters, None))
+
+
+def _build_word_filter(words: Sequence[str]) -> ColumnElement[bool]:
+    # One tsquery with many `|` is far slower, since the index evaluates all of it for each row.
+    tsqueries = literal([f"'{word}'" for word in words], ARRAY(TSQUERY))
+    return SearchChunk.words.bool_op("@@")(any_(tsqueries))

@@ -34,6 +34,8 @@ class SearchWord(Base):
     stem: Mapped[str] = mapped_column(
         Computed("coalesce((ts_lexize('german_stem', word))[1], word)", persisted=True), index=True
     )
+    # How many chunks have contained the word. It only selects the faster of two query plans.
+    chunk_count: Mapped[int]
 
 
 class IndexRequest(Base):

@@ -32,4 +32,4 @@ def get_filter_options() -> SearchFilterOptions:
 @blueprint.get("/search/tags", responses={200: Page[str]})
 def suggest_tags(query: TagQuery) -> Page[str]:
     """Suggest tags from the nodes that the user may see."""
-    return Page(items=filters.list_tags(get_context(), get_actor(), query.q))
+    return Page(items=filters.suggest_tags(get_context(), get_actor(), query.q))

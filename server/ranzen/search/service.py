@@ -14,6 +14,7 @@ from ranzen.nodes import schemas as node_schemas
 from ranzen.nodes.describing import describe_nodes
 from ranzen.nodes.models import Node
 from ranzen.pagination import AnyRow, Page
+from ranzen.permissions.visibility import VisibleScope, load_visible_scope
 from ranzen.search.filters import build_query_filters, build_searchable_filter
 from ranzen.search.locations import load_locations
 from ranzen.search.matching import TermMatcher, build_term_matcher
@@ -36,31 +37,36 @@ def search_nodes(context: ServiceContext, actor: Actor, query: SearchQuery) -> P
         return Page(items=[])
 
     matchers = [build_term_matcher(context, term) for term in terms]
-    candidate_filter = and_(build_searchable_filter(actor), *filters)
+    scope = load_visible_scope(context, actor)
+    candidate_filter = and_(build_searchable_filter(scope), *filters)
     rows, next_cursor = fetch_matches(context, candidate_filter, matchers, query)
-    return Page(items=_describe_results(context, actor, rows, matchers), next_cursor=next_cursor)
+    return Page(items=_describe_results(context, scope, rows, matchers), next_cursor=next_cursor)
 
 
 def list_recent_files(context: ServiceContext, actor: Actor) -> Page[SearchResult]:
+    scope = load_visible_scope(context, actor)
     rows = context.session.execute(
         select(Node.id, Node.ancestor_ids)
-        .where(build_searchable_filter(actor), Node.is_file)
+        .where(build_searchable_filter(scope), Node.is_file)
         .order_by(Node.updated_at.desc(), Node.id)
         .limit(RECENT_FILE_COUNT)
     ).all()
-    return Page(items=_describe_results(context, actor, rows, matchers=[]))
+    return Page(items=_describe_results(context, scope, rows, matchers=[]))
 
 
 def _describe_results(
-    context: ServiceContext, actor: Actor, rows: Sequence[AnyRow], matchers: Sequence[TermMatcher]
+    context: ServiceContext,
+    scope: VisibleScope,
+    rows: Sequence[AnyRow],
+    matchers: Sequence[TermMatcher],
 ) -> list[SearchResult]:
     if not rows:
         return []
-    nodes = describe_nodes(context, actor, [row.id for row in rows])
-    locations = load_locations(context, actor, {row.id: row.ancestor_ids for row in rows})
+    nodes = describe_nodes(context, scope.actor, [row.id for row in rows])
+    locations = load_locations(context, scope, {row.id: row.ancestor_ids for row in rows})
     passages = _load_matching_passages(context, list(nodes), matchers)
     pattern = compile_highlight_pattern(
-        text for matcher in matchers for text in (matcher.term.folded_text, matcher.stem)
+        text for matcher in matchers for text in (matcher.folded_text, matcher.stem)
     )
     return [
         _build_result(nodes[row.id], locations[row.id], passages.get(row.id), pattern)
@@ -72,7 +78,7 @@ def _describe_results(
 def _load_matching_passages(
     context: ServiceContext, node_ids: Sequence[UUID], matchers: Sequence[TermMatcher]
 ) -> dict[UUID, str | None]:
-    """Return the text of each node's first chunk among those that match the most terms."""
+    """Return the text of each node's first chunk that matches a term."""
     if not matchers:
         return {}
     chunk_filters = [matcher.chunk_filter for matcher in matchers]

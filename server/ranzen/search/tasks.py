@@ -6,8 +6,9 @@ from sqlalchemy import update
 from ranzen.clock import get_current_time
 from ranzen.context import ServiceContext
 from ranzen.jobs import Queue, define_job
-from ranzen.search.indexing import prune_vocabulary_batch, update_version_index
+from ranzen.search.indexing import update_version_index
 from ranzen.search.models import IndexRequest
+from ranzen.search.vocabulary import prune_vocabulary_batch
 
 INDEX_RETRY_DELAY = timedelta(minutes=10)
 

@@ -1,9 +1,9 @@
 import type { de } from './de';
 
 export const en: typeof de = {
-  title: 'Administration',
+  title: 'Admin portal',
   switchSchool: 'Switch school',
-  adminsOnly: 'Only school admins can open the administration.',
+  adminsOnly: 'Only school admins can open the admin portal.',
   usage: '%{used} of %{quota}',
   noResults: { title: 'No results', message: 'Change the search or remove a filter.' },
   roles: { student: 'Student', teacher: 'Teacher', admin: 'Admin' },
