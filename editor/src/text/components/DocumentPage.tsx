@@ -83,6 +83,7 @@ export function DocumentPage(props: TextEditorProps): ReactNode {
         <EditorContent editor={editor} className="text-document" />
         <div
           className={styles.remainder}
+          data-testid="document-end"
           onClick={() => editor.isEditable && editor.commands.command(focusDocumentEnd)}
         />
         <NoteList {...props} />

@@ -1,0 +1,100 @@
+import { expect, test } from '../support/TextEditor';
+
+test('words typed on both sides of a dropped connection end up once everywhere', async ({
+  createTextDocument,
+}) => {
+  const document = await createTextDocument();
+  const teacher = await document.open({ canDisconnect: true });
+  const student = await document.openAsStudent('edit');
+  await teacher.body.tap();
+  await teacher.typeText('Tiere: ');
+  await expect(student.body).toHaveText('Tiere:');
+
+  await teacher.typeText('Hu');
+  await teacher.session.disconnect();
+  await teacher.typeText('nd');
+  await student.selectText('Tiere', 'start');
+  await student.typeText('Katze ');
+  await teacher.session.reconnect();
+
+  await expect(teacher.body).toHaveText('Katze Tiere: Hund');
+  await expect(student.body).toHaveText('Katze Tiere: Hund');
+  await expect((await document.openSavedFile()).body).toHaveText('Katze Tiere: Hund');
+});
+
+test('a composed character survives a co-editor typing in the same paragraph', async ({
+  createTextDocument,
+}) => {
+  const document = await createTextDocument();
+  const teacher = await document.open();
+  const student = await document.openAsStudent('edit');
+  const keyboard = await teacher.page.context().newCDPSession(teacher.page);
+  await teacher.body.tap();
+  await teacher.typeText('le ch');
+  await keyboard.send('Input.imeSetComposition', { text: '^', selectionStart: 1, selectionEnd: 1 });
+  await expect(student.body).toContainText('le ch');
+
+  await student.selectText('le', 'start');
+  await student.typeText('Voici ');
+  await expect(teacher.body).toContainText('Voici le');
+  await keyboard.send('Input.insertText', { text: 'â' });
+  await teacher.typeText('teau');
+
+  await expect(teacher.body).toHaveText('Voici le château');
+  await expect(student.body).toHaveText('Voici le château');
+});
+
+test('closing right after the last key keeps that key', async ({ createTextDocument }) => {
+  const document = await createTextDocument();
+  const editor = await document.open();
+  await editor.body.tap();
+  await editor.typeText('Ende');
+
+  await editor.page.evaluate(() => {
+    window.document.execCommand('insertText', false, '!');
+    window.postMessage(JSON.stringify({ type: 'back' }));
+  });
+  await editor.session.waitForMessage('close');
+  await editor.page.close();
+
+  await expect((await document.openSavedFile()).body).toHaveText('Ende!');
+});
+
+test('undo takes back only one’s own edits', async ({ createTextDocument }) => {
+  const document = await createTextDocument();
+  const teacher = await document.open();
+  const student = await document.openAsStudent('edit');
+  await teacher.body.tap();
+  await teacher.page.keyboard.insertText('Hund');
+  await expect(student.body).toHaveText('Hund');
+  await student.selectText('Hund', 'end');
+  await student.typeText('Katze');
+  await expect(teacher.body).toHaveText('HundKatze');
+
+  await teacher.tapButtons('Undo');
+
+  await expect(student.body).toHaveText('Katze');
+});
+
+test('a co-editor’s caret carries their name', async ({ createTextDocument }) => {
+  const document = await createTextDocument();
+  const teacher = await document.open();
+  const student = await document.openAsStudent('edit', 'tobias.brandt');
+
+  await student.body.tap();
+
+  await expect(teacher.body.locator('[data-caret-name="Tobias"]')).toBeAttached();
+});
+
+test('a viewer follows edits live and cannot edit', async ({ createTextDocument }) => {
+  const document = await createTextDocument();
+  const teacher = await document.open();
+  const viewer = await document.openAsStudent('view');
+
+  await teacher.body.tap();
+  await teacher.typeText('Tafelbild');
+
+  await expect(viewer.body).toHaveText('Tafelbild');
+  await expect(viewer.body).toHaveAttribute('contenteditable', 'false');
+  await expect(viewer.page.getByRole('toolbar')).toBeHidden();
+});
