@@ -38,17 +38,22 @@ def assert_elements_remain(original_root, saved_root, ignored_names=()):
 
 def assert_libreoffice_opens(office_file):
     with tempfile.TemporaryDirectory() as output_directory:
-        # A profile of its own lets several conversions run at once.
-        profile_option = f"-env:UserInstallation={Path(output_directory, 'profile').as_uri()}"
-        options = ["--headless", "--convert-to", "pdf", "--outdir", output_directory]
-        result = subprocess.run(
-            ["soffice", profile_option, *options, office_file.path],
-            capture_output=True,
-            check=True,
-            timeout=LIBREOFFICE_TIMEOUT_SECONDS,
-        )
-        pdf_path = Path(output_directory, f"{office_file.path.stem}.pdf")
-        assert pdf_path.exists(), f"LibreOffice cannot open {office_file.path}: {result.stderr}"
+        convert_with_libreoffice(office_file.path, "pdf", output_directory)
+
+
+def convert_with_libreoffice(path, extension, output_directory):
+    # A profile of its own lets several conversions run at once.
+    profile_option = f"-env:UserInstallation={Path(output_directory, 'profile').as_uri()}"
+    options = ["--headless", "--convert-to", extension, "--outdir", output_directory]
+    result = subprocess.run(
+        ["soffice", profile_option, *options, path],
+        capture_output=True,
+        check=True,
+        timeout=LIBREOFFICE_TIMEOUT_SECONDS,
+    )
+    output_path = Path(output_directory, f"{path.stem}.{extension}")
+    assert output_path.exists(), f"LibreOffice cannot open {path}: {result.stderr}"
+    return output_path
 
 
 def count_elements(root, ignored_names):

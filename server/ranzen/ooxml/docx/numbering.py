@@ -3,8 +3,8 @@
 from ranzen.ooxml.docx.formatting import MAX_LIST_LEVEL, Format
 from ranzen.ooxml.docx.markup import find_child, get_integer, get_value
 from ranzen.ooxml.docx.styles import StyleSheet
-from ranzen.ooxml.docx.symbols import convert_symbols
 from ranzen.ooxml.package import Element
+from ranzen.ooxml.symbols import convert_symbols
 
 # The `w:numId` that removes the list of a paragraph's style.
 NO_LIST_ID = "0"

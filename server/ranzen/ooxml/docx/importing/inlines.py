@@ -23,10 +23,10 @@ from ranzen.ooxml.docx.structure import (
     find_checkbox,
     iterate_run_content,
 )
-from ranzen.ooxml.docx.symbols import SYMBOLS_BY_FONT, convert_symbols
 from ranzen.ooxml.elements import get_local_name, remove_invalid_characters
 from ranzen.ooxml.package import Element
 from ranzen.ooxml.rich_text import Marks, Node, Text, omit_none
+from ranzen.ooxml.symbols import SYMBOLS_BY_FONT, convert_symbols
 
 Inline = Node | Text
 
