@@ -1,5 +1,6 @@
 """Usage: gunicorn --config deploy/gunicorn.conf.py ranzen.wsgi:app"""
 
+import gc
 import os
 
 bind = f"127.0.0.1:{os.environ.get('PORT', '8000')}"
@@ -20,3 +21,9 @@ accesslog = None
 # A percent-encoded name of 255 characters takes up to 3,060 bytes.
 limit_request_line = 8190
 control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    """Keep the garbage collector from walking the loaded application during long listings."""
+    gc.freeze()
+    gc.set_threshold(50_000)

@@ -49,6 +49,11 @@ class ServiceContext:
         self.session = Session(runtime.engine, expire_on_commit=False)
         self._commit_effects: dict[Hashable, Effect] = {}
         self._rollback_effects: list[Effect] = []
+        self._retained_rows: set[object] = set()
+
+    def retain_rows(self, *rows: object) -> None:
+        """Let `session.get` find the rows without a query. The session holds them only weakly."""
+        self._retained_rows.update(rows)
 
     def run_after_commit(self, effect: Effect, key: Hashable | None = None) -> None:
         """Run `effect` if the transaction commits. Effects with an equal `key` run once."""
@@ -80,6 +85,7 @@ class ServiceContext:
     def _run_effects(self, effects: list[Effect]) -> None:
         self._commit_effects = {}
         self._rollback_effects = []
+        self._retained_rows.clear()
         for effect in effects:
             try:
                 effect()

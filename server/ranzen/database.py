@@ -13,6 +13,7 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 from ranzen.clock import get_current_time
 
 CONNECT_TIMEOUT_SECONDS = 5
+ID_ARRAY = ARRAY(sa.Uuid())
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreatedAt = Annotated[datetime, mapped_column(default=get_current_time)]
@@ -39,7 +40,7 @@ class Base(DeclarativeBase):
             values_callable=lambda members: [member.value for member in members],
         ),
         list[str]: ARRAY(sa.Text),
-        list[UUID]: ARRAY(sa.Uuid),
+        list[UUID]: ID_ARRAY,
         dict[str, Any]: JSONB,
     }
 
@@ -48,7 +49,7 @@ def build_id_filter(
     column: sa.SQLColumnExpression[UUID | None], ids: Iterable[UUID]
 ) -> sa.ColumnElement[bool]:
     """Like `column.in_(ids)` with one array parameter, so the number of ids has no limit."""
-    return column == sa.any_(sa.literal(list(ids), ARRAY(sa.Uuid)))
+    return column == sa.any_(sa.literal(list(ids), ID_ARRAY))
 
 
 def parse_database_url(database_url: str) -> sa.URL:

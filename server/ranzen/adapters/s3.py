@@ -37,7 +37,8 @@ class S3ObjectStore:
                 read_timeout=25,
                 retries={"mode": "standard", "total_max_attempts": 2},
                 max_pool_connections=100,
-                s3={"addressing_style": "path"},
+                # boto3 sends a CRC32 with each body. Signing would hash the body a second time.
+                s3={"addressing_style": "path", "payload_signing_enabled": False},
             ),
         )
         self._encryption: dict[str, Any] = (

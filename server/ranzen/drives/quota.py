@@ -4,7 +4,7 @@ from datetime import timedelta
 from http import HTTPStatus
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import bindparam, delete, func, select, update
 
 from ranzen.clock import get_current_time
 from ranzen.context import ServiceContext
@@ -14,6 +14,11 @@ from ranzen.objects.keys import generate_version_key
 from ranzen.objects.service import discard_object
 from ranzen.versions.pruning import choose_versions_to_prune, prune_versions
 
+_RESERVED_BYTES = select(func.sum(QuotaReservation.size_bytes)).where(
+    QuotaReservation.drive_id == bindparam("drive_id"),
+    QuotaReservation.expires_at > bindparam("current_time"),
+)
+
 
 class QuotaExceededError(ApiError):
     status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
@@ -22,11 +27,8 @@ class QuotaExceededError(ApiError):
 
 def get_free_bytes(context: ServiceContext, drive: Drive) -> int:
     """Return the quota that is neither used nor reserved. It is negative above the quota."""
-    reserved_bytes = context.session.scalar(
-        select(func.sum(QuotaReservation.size_bytes)).where(
-            QuotaReservation.drive_id == drive.id, QuotaReservation.expires_at > get_current_time()
-        )
-    )
+    parameters = {"drive_id": drive.id, "current_time": get_current_time()}
+    reserved_bytes = context.session.scalar(_RESERVED_BYTES, parameters)
     return drive.quota_bytes - drive.used_bytes - int(reserved_bytes or 0)
 
 

@@ -1,6 +1,6 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ranzen.context import ServiceContext
 from ranzen.drives.models import Drive
@@ -8,6 +8,15 @@ from ranzen.live.events import Topic, publish_change
 from ranzen.nodes.models import Node, NodeKind
 
 DEFAULT_ROOT_NAME = "root"
+
+# FOR NO KEY UPDATE, in the order of ids so that two moves between the same drives cannot deadlock.
+LOCK_DRIVES = (
+    select(Drive)
+    .order_by(Drive.id)
+    .with_for_update(of=Drive, key_share=True)
+    .execution_options(populate_existing=True)
+)
+_LOCK_DRIVE = LOCK_DRIVES.where(Drive.id == bindparam("drive_id"))
 
 
 def create_drive(
@@ -61,8 +70,9 @@ def get_space_drive(context: ServiceContext, space_id: UUID) -> Drive:
 
 def lock_drive(context: ServiceContext, drive_id: UUID) -> Drive:
     """Serialize writes to the drive's tree and quota until the transaction ends."""
-    statement = select(Drive).where(Drive.id == drive_id).with_for_update(key_share=True)
-    return context.session.scalars(statement.execution_options(populate_existing=True)).one()
+    drive = context.session.scalars(_LOCK_DRIVE, {"drive_id": drive_id}).one()
+    context.retain_rows(drive)
+    return drive
 
 
 def publish_drive_change(context: ServiceContext, drive: Drive) -> None:

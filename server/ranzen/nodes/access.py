@@ -3,15 +3,24 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import any_, bindparam, select
 
 from ranzen.accounts.actor import Actor
 from ranzen.context import ServiceContext
-from ranzen.database import build_id_filter
+from ranzen.database import ID_ARRAY
 from ranzen.drives.models import Drive
+from ranzen.drives.service import LOCK_DRIVES
 from ranzen.errors import NotFoundError, PermissionDeniedError
 from ranzen.nodes.models import Node
 from ranzen.permissions import Capability, compute_capabilities
+
+_LOAD_NODE = (
+    select(Node).where(Node.id == bindparam("node_id")).execution_options(populate_existing=True)
+)
+_NODE_DRIVE_IDS = select(Node.drive_id).where(
+    Node.id == any_(bindparam("node_ids", type_=ID_ARRAY))
+)
+_LOCK_NODE_DRIVES = LOCK_DRIVES.where(Drive.id.in_(_NODE_DRIVE_IDS))
 
 
 def require_node(
@@ -66,7 +75,7 @@ def has_capability(
 
 def load_node(context: ServiceContext, node_id: UUID) -> Node | None:
     """Read the row again, since one that was loaded before a lock may be stale."""
-    return context.session.get(Node, node_id, populate_existing=True)
+    return context.session.scalar(_LOAD_NODE, {"node_id": node_id})
 
 
 def get_node_drive(context: ServiceContext, node: Node) -> Drive:
@@ -74,19 +83,14 @@ def get_node_drive(context: ServiceContext, node: Node) -> Drive:
 
 
 def lock_node_drives(context: ServiceContext, node_ids: Sequence[UUID]) -> None:
-    """Lock the drives that hold the nodes. The order by id keeps two moves from deadlocking."""
-    drive_ids = select(Node.drive_id).where(build_id_filter(Node.id, node_ids))
-    drives = (
-        select(Drive)
-        .where(Drive.id.in_(drive_ids))
-        .order_by(Drive.id)
-        .with_for_update(of=Drive, key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    """Like `lock_drive`, for the drives that hold the nodes."""
+    parameters = {"node_ids": list(node_ids)}
     while True:
-        locked_drive_ids = {drive.id for drive in context.session.scalars(drives)}
+        drives = context.session.scalars(_LOCK_NODE_DRIVES, parameters).all()
+        context.retain_rows(*drives)
         # A node may have moved to another drive while this transaction waited.
-        if locked_drive_ids.issuperset(context.session.scalars(drive_ids)):
+        current_drive_ids = context.session.scalars(_NODE_DRIVE_IDS, parameters)
+        if {drive.id for drive in drives}.issuperset(current_drive_ids):
             return
 
 

@@ -24,6 +24,7 @@ from ranzen.nodes.tree import (
 )
 from ranzen.permissions import Capability
 from ranzen.scanning.firewall import enforce_firewall
+from ranzen.signals import node_changed
 from ranzen.versions.models import IS_STORED_VERSION, Version, VersionSource
 from ranzen.versions.service import build_version_copy, save_live_edits, send_version_signals
 
@@ -75,6 +76,8 @@ def copy_subtree(context: ServiceContext, source: Node, parent: Node, creator_id
     context.session.flush()
     for node, version in file_copies:
         send_version_signals(context, node, version)
+    for node in nodes[1:]:
+        node_changed.send(context, node=copies_by_source_id[node.id])
     announce_node_change(context, root_copy)
     publish_usage_change(context, drive, root_copy)
     return root_copy

@@ -47,7 +47,8 @@ class _Location(NamedTuple):
 
 def describe_node(context: ServiceContext, actor: Actor, node_id: UUID) -> schemas.Node:
     """Describe a node. This checks no rights."""
-    rows = context.session.execute(select_node_rows(actor).where(Node.id == node_id)).all()
+    parameters = {"viewer_id": actor.user_id, "node_id": node_id}
+    rows = context.session.execute(_build_single_row_statement(), parameters).all()
     if not rows:
         raise create_not_found_error(node_id)
     return describe_rows(context, actor, rows)[0]
@@ -80,10 +81,12 @@ def describe_rows(
         )
         for item in items
     ]
-    capabilities = compute_capabilities(context, actor, [*_locate_parents(locations), *locations])
+    parents = _locate_parents(locations)
+    capabilities = compute_capabilities(context, actor, [*parents, *locations])
+    hidden_parent_ids = [parent.id for parent in parents if not capabilities[parent.id].can_view]
     for item in items:
         item["capabilities"] = capabilities[item["id"]]
-        if item["parent_id"] and not capabilities[item["parent_id"]].can_view:
+        if item["parent_id"] in hidden_parent_ids:
             item["parent_id"] = None
     return _NODE_LIST_ADAPTER.validate_python(items)
 
@@ -94,6 +97,11 @@ def _locate_parents(locations: list[_Location]) -> list[_Location]:
         child._replace(id=parent_id, ancestor_ids=child.ancestor_ids[:-1], kind=NodeKind.FOLDER)
         for parent_id, child in children.items()
     ]
+
+
+@cache
+def _build_single_row_statement() -> AnySelect:
+    return _build_node_row_statement().where(Node.id == bindparam("node_id"))
 
 
 @cache

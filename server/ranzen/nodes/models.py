@@ -51,12 +51,6 @@ class Node(Base):
         ),
         Index("ix_nodes_listing", "parent_id", "is_file", "name", "id"),
         Index(None, "ancestor_ids", postgresql_using="gin"),
-        Index(
-            None,
-            "search_labels",
-            postgresql_using="gin",
-            postgresql_ops={"search_labels": "gin_trgm_ops"},
-        ),
         Index(None, "trash_root_id", postgresql_where=text("trash_root_id IS NOT NULL")),
         Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
     )

@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import Text, cast, func, literal, select, update
+from sqlalchemy import Text, bindparam, cast, func, literal, select, update
 
 from ranzen.context import ServiceContext
 from ranzen.drives.models import Drive
@@ -15,14 +15,16 @@ from ranzen.nodes.names import generate_name_candidates
 
 MAX_FOLDER_DEPTH = 64
 
+_NAME_KEY = func.lower(cast(bindparam("name"), Text).collate(NATURAL_COLLATION)).collate("C")
+_CHILD_BY_NAME = (
+    select(Node)
+    .filter_by(parent_id=bindparam("parent_id"), name_key=_NAME_KEY, deleted_at=None)
+    .execution_options(populate_existing=True)
+)
+
 
 def find_child_by_name(context: ServiceContext, parent_id: UUID | None, name: str) -> Node | None:
-    name_key = func.lower(cast(name, Text).collate(NATURAL_COLLATION)).collate("C")
-    return context.session.scalar(
-        select(Node)
-        .where(Node.parent_id == parent_id, Node.name_key == name_key, Node.deleted_at.is_(None))
-        .execution_options(populate_existing=True)
-    )
+    return context.session.scalar(_CHILD_BY_NAME, {"parent_id": parent_id, "name": name})
 
 
 def find_available_name(

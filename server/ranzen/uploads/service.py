@@ -99,7 +99,8 @@ def complete_upload(
     if isinstance(destination, Replay):
         release_reservation(context, reservation.id)
         return destination.node
-    enforce_firewall(context, actor.user_id, get_drive_id(destination), [target.name])
+    if (drive_id := get_drive_id(destination)) != reservation.drive_id:
+        enforce_firewall(context, actor.user_id, drive_id, [target.name])
 
     version = Version(
         object_key=reservation.object_key,

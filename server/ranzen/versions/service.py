@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from ranzen.clock import get_current_time
 from ranzen.context import ServiceContext
@@ -12,6 +12,8 @@ from ranzen.nodes.events import announce_node_change, publish_node_change, publi
 from ranzen.nodes.models import Node, NodeKind
 from ranzen.signals import content_requested, version_added, version_scanned
 from ranzen.versions.models import ScanState, Version, VersionSource
+
+_LAST_NUMBER = select(func.max(Version.number)).where(Version.node_id == bindparam("node_id"))
 
 
 def add_version(context: ServiceContext, node: Node, version: Version) -> Version:
@@ -25,19 +27,19 @@ def add_version(context: ServiceContext, node: Node, version: Version) -> Versio
             raise
         drive.used_bytes += version.size_bytes
 
-    last_number = select(func.max(Version.number)).where(Version.node_id == node.id)
-    version.number = (context.session.scalar(last_number) or 0) + 1
+    version.id = uuid4()
+    version.number = (context.session.scalar(_LAST_NUMBER, {"node_id": node.id}) or 0) + 1
     version.node_id = node.id
     if node.current_version_id is None:
         node.size_bytes = version.size_bytes
     context.session.add(version)
-    context.session.flush()
 
     if version.is_clean:
         promote_version(context, node, version)
     send_version_signals(context, node, version)
     publish_node_change(context, node)
     publish_usage_change(context, drive, node)
+    context.session.flush()
     return version
 
 

@@ -5,9 +5,9 @@ from collections.abc import Callable
 
 from flask import Response, current_app, request
 
-from ranzen.errors import ValidationFailedError
+from ranzen.errors import ApiError, ValidationFailedError
 from ranzen.idempotency.models import IdempotencyRecord
-from ranzen.idempotency.service import lock_idempotency_key
+from ranzen.idempotency.service import find_record, insert_record
 from ranzen.web.authentication import ViewT, get_actor, is_authentication_required
 from ranzen.web.context import get_context
 
@@ -32,28 +32,20 @@ def dispatch_once(call_view: Callable[[], Response]) -> Response:
         )
 
     context, user_id = get_context(), get_actor().user_id
-    if record := lock_idempotency_key(context, user_id, key):
+    record = find_record(context, user_id, key)
+    if record is not None:
         return _replay_response(record)
-
-    transaction = context.session.get_transaction()
-    response = call_view()
-    # An upload commits before its transfer. That releases the lock, so a replay can overtake it.
-    has_lost_lock = context.session.get_transaction() is not transaction
-    if has_lost_lock and (record := lock_idempotency_key(context, user_id, key)):
-        response = _replay_response(record)
+    try:
+        response = call_view()
+        # The record commits together with the write, or not at all.
+        insert_record(context, user_id, key, _hash_request(), response.status_code, response.data)
+    except ApiError:
+        # A concurrent request with the same key may have committed first and caused the refusal.
         context.rollback()
-        return response
-
-    # The record commits together with the write, or not at all.
-    context.session.add(
-        IdempotencyRecord(
-            user_id=user_id,
-            key=key,
-            request_hash=_hash_request(),
-            status=response.status_code,
-            body=response.get_data(),
-        )
-    )
+        record = find_record(context, user_id, key)
+        if record is None:
+            raise
+        return _replay_response(record)
     return response
 
 

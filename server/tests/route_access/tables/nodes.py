@@ -23,6 +23,7 @@ CASES = [
         "POST /nodes/{id}/copy", READERS, lambda scenario: {"id": scenario.file_id, "json": {}}
     ),
     RouteCase("POST /nodes/access-check", SIGNED_IN, lambda _: {"json": {"nodeIds": []}}),
+    RouteCase("POST /nodes/{id}/rescan", WRITERS, select_file),
     RouteCase("GET /nodes/{id}/text", READERS, select_file),
     RouteCase(
         "GET /nodes/{id}/thumbnail",
