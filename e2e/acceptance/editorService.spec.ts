@@ -38,6 +38,7 @@ test('check 6: two edits give versions 1 to 3, and restoring 1 gives 4', async (
   await page.getByRole('tab', { name: 'Versions' }).tap();
   await expect(page.getByRole('button', { name: /^Restore version/ })).toHaveCount(2);
   await page.getByRole('button', { name: 'Restore version 1' }).tap();
+  await page.getByRole('button', { name: 'Restore', exact: true }).tap();
 
   await expect(page.getByRole('button', { name: /^Restore version/ })).toHaveCount(3);
   expect(await teacher.downloadFile(node.id)).toEqual(firstContent);

@@ -18,6 +18,8 @@ export function Modal({ label, position, onClose, children }: ModalProps): React
   useLayoutEffect(() => {
     const dialog = dialogRef.current;
     dialog?.showModal();
+    // A focused first button would show a focus ring and answer a stray Enter.
+    if (document.activeElement instanceof HTMLButtonElement) dialog?.focus();
     // Closing before the element is removed returns the focus to the editor.
     return () => dialog?.close();
   }, []);
@@ -25,6 +27,7 @@ export function Modal({ label, position, onClose, children }: ModalProps): React
   return (
     <dialog
       ref={dialogRef}
+      tabIndex={-1}
       aria-label={label}
       className={styles.modal}
       data-position={position}

@@ -65,12 +65,15 @@ def require_generation(context: ServiceContext, generation_id: UUID) -> Generati
 
 
 def is_replacement_pending(context: ServiceContext, generation: Generation) -> bool:
+    # The loaded row can predate a save, whose pending version would then pass as a replacement.
     has_pending_version = exists().where(
-        Version.node_id == generation.node_id,
-        Version.number > generation.head_version_number,
+        Generation.id == generation.id,
+        ~Generation.is_closed,
+        Version.node_id == Generation.node_id,
+        Version.number > Generation.head_version_number,
         Version.scan_state == ScanState.PENDING,
     )
-    return not generation.is_closed and context.session.scalars(select(has_pending_version)).one()
+    return context.session.scalars(select(has_pending_version)).one()
 
 
 def delete_generations(context: ServiceContext, condition: ColumnElement[bool]) -> None:

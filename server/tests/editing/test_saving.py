@@ -8,6 +8,7 @@ from dev.stack.editor_client import get_text
 from ranzen.clock import get_current_time
 from ranzen.drives.models import Drive
 from ranzen.editing import saving
+from ranzen.editing.generations import find_open_generation, is_replacement_pending
 from ranzen.editing.models import EditSession, Generation
 from ranzen.editing.tasks import delete_unused_generations, enqueue_due_saves
 from ranzen.subprocess_limits import SubprocessLimitError
@@ -100,6 +101,15 @@ def test_download_contains_live_edits(editor, teacher, node_id):
     editor.type_text(" Welt")
 
     assert download_text(teacher, node_id) == "Hallo Welt"
+
+
+def test_pending_save_is_no_replacement_for_a_generation_loaded_before_it(context, editor, node_id):
+    editor.type_text("a")
+    generation = find_open_generation(context, node_id)
+    with context.runtime.open_context() as job_context:
+        saving.save_document.run(job_context, generation.id, generation.last_sequence)
+
+    assert not is_replacement_pending(context, generation)
 
 
 def test_copy_contains_live_edits(editor, teacher, node_id):
