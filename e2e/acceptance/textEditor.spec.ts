@@ -116,7 +116,7 @@ test('hardware shortcuts format text and break the page', async ({ editDocument 
 test('replace all changes every match', async ({ editDocument }) => {
   const { editor } = await editDocument();
   await editor.typeText('Der Hund sieht einen hund.');
-  await editor.tapButtons('More', 'Find and replace');
+  await editor.tapButtons('More actions', 'Find and replace');
   await editor.page.getByLabel('Find').fill('Hund');
   await editor.page.getByLabel('Replace with').fill('Fuchs');
   await editor.tapButtons('All');
@@ -127,7 +127,7 @@ test('replace all changes every match', async ({ editDocument }) => {
 test('the word count follows the text', async ({ editDocument }) => {
   const { editor } = await editDocument();
   await editor.typeText('Ein kurzer Satz');
-  await editor.tapButtons('More', 'Word count');
+  await editor.tapButtons('More actions', 'Word count');
 
   await expect(editor.page.getByRole('definition')).toHaveText(['3', '15', '13']);
 });

@@ -14,6 +14,9 @@ interface CollaborationOptions {
   undoManager?: Y.UndoManager;
 }
 
+/** Undo keeps these nodes for as long as they hold a co-editor's content. */
+const PROTECTED_NODES = new Set(['paragraph', 'table', 'tableRow', 'tableCell']);
+
 function createCaretElement(user: CursorUser): HTMLElement {
   const caret = document.createElement('span');
   caret.className = styles.caret ?? '';
@@ -79,7 +82,7 @@ export function createCollaborationExtensions(options: CollaborationOptions): Ex
   return [
     undoManager
       ? createSyncExtension(fragment, undoManager)
-      : Collaboration.configure({ fragment }),
+      : Collaboration.configure({ fragment, yUndoOptions: { protectedNodes: PROTECTED_NODES } }),
     createCaretExtension(awareness),
     StoredMarkRetention,
   ];

@@ -1,3 +1,4 @@
+import type { Editor } from '@tiptap/core';
 import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
@@ -5,12 +6,14 @@ import { Dialog } from '@/components/Dialog';
 
 import type { DeletionRequest } from '../editing/lockedContentGuard';
 import { getLockedLabel, texts } from '../texts';
+import { closeAndRun } from './closeAndRun';
 
 export function DeletionDialog(props: {
+  editor: Editor;
   request: DeletionRequest;
   onClose: () => void;
 }): ReactNode {
-  const { request, onClose } = props;
+  const { editor, request, onClose } = props;
   return (
     <Dialog
       isDestructive
@@ -18,10 +21,7 @@ export function DeletionDialog(props: {
       message={texts.locked.confirmMessage(uniq(request.kinds.map(getLockedLabel)).join(', '))}
       confirmLabel={texts.delete}
       onCancel={onClose}
-      onConfirm={() => {
-        request.confirm();
-        onClose();
-      }}
+      onConfirm={() => closeAndRun(editor, onClose, request.command)}
     />
   );
 }

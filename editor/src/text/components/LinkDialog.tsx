@@ -7,6 +7,7 @@ import { TextField } from '@/components/TextField';
 import { getSelectedAddress, setLink } from '../editing/links';
 import { normalizeAddress } from '../model/address';
 import { texts } from '../texts';
+import { closeAndRun } from './closeAndRun';
 
 export function LinkDialog({
   editor,
@@ -26,8 +27,7 @@ export function LinkDialog({
       setError(texts.link.invalidAddress);
       return;
     }
-    editor.commands.command(setLink(url, text.trim() || address.trim()));
-    onClose();
+    closeAndRun(editor, onClose, setLink(url, text.trim() || address.trim()));
   };
 
   return (

@@ -8,6 +8,7 @@ import { Stepper } from '@/components/Stepper';
 import { insertTable } from '../editing/insertion';
 import { texts } from '../texts';
 import styles from './bars.module.css';
+import { closeAndRun } from './closeAndRun';
 
 const ROW_COUNTS = range(1, 41);
 const COLUMN_COUNTS = range(1, 13);
@@ -22,10 +23,7 @@ export function NewTableDialog(props: { editor: Editor; onClose: () => void }): 
       title={texts.table.insert}
       confirmLabel={texts.insert}
       onCancel={onClose}
-      onConfirm={() => {
-        editor.commands.command(insertTable(rowCount, columnCount));
-        onClose();
-      }}
+      onConfirm={() => closeAndRun(editor, onClose, insertTable(rowCount, columnCount))}
     >
       <div className={styles.labelledRow}>
         {columns}

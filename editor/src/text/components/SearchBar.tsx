@@ -2,7 +2,7 @@ import closeIcon from '@material-design-icons/svg/filled/close.svg';
 import nextIcon from '@material-design-icons/svg/filled/keyboard_arrow_down.svg';
 import previousIcon from '@material-design-icons/svg/filled/keyboard_arrow_up.svg';
 import { useEditorState, type Editor } from '@tiptap/react';
-import { findNext, findPrev, replaceAll, replaceNext } from 'prosemirror-search';
+import { findNext, findPrev } from 'prosemirror-search';
 import { useEffect, useState, type KeyboardEvent, type ReactNode } from 'react';
 
 import { Chip } from '@/components/Chip';
@@ -11,7 +11,13 @@ import { showSnackbar } from '@/components/Snackbar';
 import { useBackHandler } from '@/session/backNavigation';
 import { useIsEditable } from '@/session/sessionContext';
 
-import { getSearchProgress, runSearchCommand, setSearchQuery } from '../editing/search';
+import {
+  getSearchProgress,
+  replaceAllMatches,
+  replaceSelectedMatch,
+  runSearchCommand,
+  setSearchQuery,
+} from '../editing/search';
 import { texts } from '../texts';
 import styles from './bars.module.css';
 
@@ -25,13 +31,10 @@ export function SearchBar({ editor, onClose }: { editor: Editor; onClose: () => 
     editor,
     selector: () => getSearchProgress(editor.state),
   });
-  useEffect(
-    () => setSearchQuery(editor, searchText, replacement),
-    [editor, searchText, replacement],
-  );
+  useEffect(() => setSearchQuery(editor, searchText), [editor, searchText]);
 
   const closeSearch = (): void => {
-    setSearchQuery(editor, '', '');
+    setSearchQuery(editor, '');
     editor.commands.focus();
     onClose();
   };
@@ -41,9 +44,9 @@ export function SearchBar({ editor, onClose }: { editor: Editor; onClose: () => 
     if (event.key === 'Enter') runSearchCommand(editor, event.shiftKey ? findPrev : findNext);
     if (event.key === 'Escape') closeSearch();
   };
-  const replaceAllMatches = (): void => {
+  const replaceAll = (): void => {
     if (matchCount === 0) return;
-    runSearchCommand(editor, replaceAll);
+    replaceAllMatches(editor, replacement);
     showSnackbar(labels.replaced(matchCount));
   };
 
@@ -93,8 +96,8 @@ export function SearchBar({ editor, onClose }: { editor: Editor; onClose: () => 
               onKeyDown={handleKeyDown}
             />
           </div>
-          <Chip label={labels.replace} onClick={() => runSearchCommand(editor, replaceNext)} />
-          <Chip label={labels.replaceAll} onClick={replaceAllMatches} />
+          <Chip label={labels.replace} onClick={() => replaceSelectedMatch(editor, replacement)} />
+          <Chip label={labels.replaceAll} onClick={replaceAll} />
         </div>
       )}
     </div>

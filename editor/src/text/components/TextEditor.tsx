@@ -52,7 +52,11 @@ export function TextEditor(): ReactNode {
       <DocumentPage editor={editor} renderer={renderer} />
       {isCounting && <StatisticsSheet editor={editor} onClose={() => setIsCounting(false)} />}
       {isEditable && deletionRequest && (
-        <DeletionDialog request={deletionRequest} onClose={() => setDeletionRequest(null)} />
+        <DeletionDialog
+          editor={editor}
+          request={deletionRequest}
+          onClose={() => setDeletionRequest(null)}
+        />
       )}
     </EditorLayout>
   );

@@ -14,7 +14,7 @@ const DOCUMENT_BOUND_ELEMENTS =
   '[data-node^="locked"], [data-mark="runSource"], [data-mark="trackedInsertion"], a[data-address]';
 /** All other data attributes have a meaning only in the document that they were copied from. */
 const PORTABLE_DATA_NAMES = new Set([
-  ...['mark', 'value', 'node', 'isChecked', 'colwidth'],
+  ...['pmSlice', 'mark', 'value', 'node', 'isChecked', 'colwidth'],
   ...['textAlign', 'listId', 'listType', 'listLevel'],
 ]);
 
@@ -23,6 +23,8 @@ function removeDocumentReferences(root: HTMLElement): void {
     element.replaceWith(...element.childNodes);
   }
   for (const { dataset } of root.querySelectorAll<HTMLElement>('*')) {
+    // ProseMirror lists the enclosing nodes here, with all their attributes.
+    if (dataset.pmSlice) dataset.pmSlice = dataset.pmSlice.replace(/\[.*/, '[]');
     for (const name in dataset) {
       if (!PORTABLE_DATA_NAMES.has(name)) delete dataset[name];
     }

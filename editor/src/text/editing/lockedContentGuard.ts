@@ -8,7 +8,8 @@ import { isLocked } from '../schema/atoms';
 export interface DeletionRequest {
   /** The kind of each locked node that the refused edit would have deleted. */
   kinds: string[];
-  confirm: () => void;
+  /** Carries out the deletion without asking again. */
+  command: Command;
 }
 
 interface LockedNode {
@@ -75,7 +76,7 @@ export function createLockedContentGuard(
           }
           requestConfirmation({
             kinds: deletedNodes.map(({ node }) => node.attrs.kind),
-            confirm: () => editor.chain().setMeta(IS_CONFIRMED_META, true).command(command).run(),
+            command: ({ chain }) => chain().setMeta(IS_CONFIRMED_META, true).command(command).run(),
           });
         });
         return false;

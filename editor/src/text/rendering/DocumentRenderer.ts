@@ -52,9 +52,9 @@ export class DocumentRenderer {
       plugins: [this.createPlugin()],
     });
     const view = new EditorView(null, { state, editable: () => false });
-    const result = document.createDocumentFragment();
-    result.append(...view.dom.cloneNode(true).childNodes);
     view.destroy();
+    const result = document.createDocumentFragment();
+    result.append(...view.dom.childNodes);
     return result;
   }
 }

@@ -12,15 +12,28 @@ function getCropStyle(crop: unknown): string {
   return `transform: ${scale} translate(${-left}%, ${-top}%)`;
 }
 
+/** Browsers draw no EMF or WMF, the formats of clip art and of older equations. */
+async function convertMetafileToDataUrl(url: string): Promise<string> {
+  const { convertMetafileToSvg } = await import('emf-converter');
+  const svg = await convertMetafileToSvg(new Uint8Array(await (await fetch(url)).arrayBuffer()));
+  return `data:image/svg+xml,${encodeURIComponent(svg ?? '')}`;
+}
+
 export function createImageView(node: Node, getResourceUrl: (id: string) => string): NodeView {
-  const { resourceId, label, crop } = node.attrs;
+  const { resourceId, label, crop, isMetafile } = node.attrs;
   const image = createElement('img', {
     loading: 'lazy',
-    src: getResourceUrl(resourceId),
+
     alt: label ?? texts.image.title,
     draggable: 'false',
     style: getCropStyle(crop),
   });
+  const url = getResourceUrl(resourceId);
+  // An image that cannot be loaded or converted shows its alternative text.
+  const displayUrl = isMetafile
+    ? convertMetafileToDataUrl(url).catch(() => url)
+    : Promise.resolve(url);
+  void displayUrl.then((source) => image.setAttribute('src', source));
   const dom = createElement('span', { 'data-node': 'image' }, image);
   applyGeometry(dom, node.attrs);
   return { dom };

@@ -99,6 +99,7 @@
 .text-document [data-locked='frame'] {
   --min-indent: 0px;
 
+  width: min(100%, var(--width) * var(--point));
   min-width: min(100%, 7em);
   padding: var(--space-xs) var(--space-sm);
   border: 1px solid var(--color-border);

@@ -50,7 +50,7 @@ export const atoms = [
   createAtom('image', 'inline', {
     ...geometryAttributes,
     ...createStringAttributes('resourceId'),
-    ...createJsonAttributes('crop'),
+    ...createJsonAttributes('crop', 'isMetafile'),
   }),
   createAtom('pageBreak', 'inline'),
   createAtom('checkbox', 'inline', createJsonAttributes('isChecked')),

@@ -11,7 +11,8 @@ from ranzen.ooxml.docx.markup import (
 )
 from ranzen.ooxml.elements import get_local_name
 from ranzen.ooxml.images import read_image_resource
-from ranzen.ooxml.package import Element
+from ranzen.ooxml.office_format import Resource
+from ranzen.ooxml.package import Element, Package
 from ranzen.ooxml.rich_text import Node, Text
 
 DRAWING_NAMES = ("drawing", "pict", "object", "AlternateContent")
@@ -29,6 +30,7 @@ KINDS_BY_DESCENDANT = {
 # A wider floating object leaves no room for text beside it on a phone.
 MAX_FLOAT_WIDTH_RATIO = 0.6
 CROP_UNITS_PER_PERCENT = 1000
+METAFILE_MIME = "application/octet-stream"
 
 
 def read_drawing(context: ImportContext, element: Element) -> Node | Text:
@@ -65,26 +67,33 @@ def _find_own(drawing: Element, *names: str) -> Element | None:
 def _read_pictures(context: ImportContext, drawing: Element) -> list[Format]:
     pictures = []
     for reference in find_outermost(drawing, ("blip", "imagedata"), ("txbxContent",)):
-        if resource_id := _load_picture(context, reference):
+        if resource := _load_picture(context, reference):
             picture = next(reference.iterancestors("{*}pic", "{*}wsp"), None)
             size = _read_size(find_child(picture, "spPr", "xfrm", "ext"))
             crop = _read_crop(find_child(reference.getparent(), "srcRect"))
-            pictures.append({"resourceId": resource_id, "crop": crop, **size})
+            is_metafile = resource.mime == METAFILE_MIME or None
+            pictures.append(
+                {"resourceId": resource.id, "isMetafile": is_metafile, "crop": crop, **size}
+            )
     return pictures
 
 
-def _load_picture(context: ImportContext, reference: Element) -> str | None:
+def _load_picture(context: ImportContext, reference: Element) -> Resource | None:
     attribute = "embed" if get_local_name(reference) == "blip" else "id"
     relationship = context.source.find_relationship(context.part_name, reference, attribute)
     if relationship is None or relationship.is_external:
         return None
     part_name = relationship.target
     if part_name not in context.resources_by_part:
-        context.resources_by_part[part_name] = read_image_resource(
-            context.source.package, part_name
-        )
-    resource = context.resources_by_part[part_name]
-    return resource.id if resource else None
+        context.resources_by_part[part_name] = _read_resource(context.source.package, part_name)
+    return context.resources_by_part[part_name]
+
+
+def _read_resource(package: Package, part_name: str) -> Resource | None:
+    # The editor converts Windows metafiles to SVG.
+    if part_name.lower().endswith((".emf", ".wmf")) and package.has_part(part_name):
+        return Resource(package.read_part(part_name), METAFILE_MIME)
+    return read_image_resource(package, part_name)
 
 
 def _read_crop(rectangle: Element | None) -> list[float] | None:

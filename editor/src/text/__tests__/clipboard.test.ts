@@ -1,0 +1,90 @@
+// @vitest-environment jsdom
+import { describe, expect, it } from 'vitest';
+
+import {
+  copyDocument,
+  createEditor,
+  EQUATION,
+  pasteHtml,
+  readLines,
+  readMarks,
+} from './createEditor';
+
+function pasteIntoNewDocument(html: string, sourceId = 'worksheet') {
+  const client = createEditor(undefined, { sourceId });
+  pasteHtml(client.editor, html);
+  return client;
+}
+
+function buildWordListItem(marker: string, level: number, text: string) {
+  return `<p class=MsoListParagraph style='mso-list:l0 level${level} lfo1'><![if !supportLists]><span
+    style='mso-list:Ignore'>${marker}<span>&nbsp;</span></span><![endif]>${text}<o:p></o:p></p>`;
+}
+
+describe('pasting from other programs', () => {
+  it('turns Word’s typed markers into a nested list', () => {
+    const html =
+      buildWordListItem('1.', 1, 'A') +
+      buildWordListItem('o', 2, 'B') +
+      buildWordListItem('2.', 1, 'C');
+    expect(readLines(pasteIntoNewDocument(html).editor)).toEqual(['1. A', '◦ B', '2. C']);
+  });
+
+  it('flattens the nested lists of a web page', () => {
+    const html = '<ol>\n<li>A <ul><li><div>B</div></li></ul></li>\n<li>\n<p>C</p></li></ol>';
+    expect(readLines(pasteIntoNewDocument(html).editor)).toEqual(['1. A', '◦ B', '2. C']);
+  });
+
+  it('keeps Word’s size, colour and highlight', () => {
+    const html = `<span style='font-size:14.0pt;color:#C00000;background:yellow'>Text</span>`;
+    const expected = { fontSize: 14, color: '#C00000', highlight: '#FFFF00' };
+    expect(readMarks(pasteIntoNewDocument(html).editor, 'Text')).toEqual(expected);
+  });
+
+  it('drops the default size and colours of a web page', () => {
+    const html =
+      '<span style="font-size: 14px; color: #202122; background-color: #fff">Text</span>';
+    expect(readMarks(pasteIntoNewDocument(html).editor, 'Text')).toEqual({});
+  });
+
+  it('ignores the bold wrapper of Google Docs', () => {
+    const html = '<b style="font-weight:normal;" id="docs-internal-guid-1"><p>Text</p></b>';
+    expect(readMarks(pasteIntoNewDocument(html).editor, 'Text')).toEqual({});
+  });
+
+  it('keeps a table and makes its header cells bold', () => {
+    const { editor } = pasteIntoNewDocument(
+      '<table><tr><th>Kopf</th></tr><tr><td>1</td></tr></table>',
+    );
+    expect(editor.view.dom.querySelectorAll('td')).toHaveLength(2);
+    expect(readMarks(editor, 'Kopf')).toEqual({ bold: true });
+  });
+
+  it('reports an image that it leaves out', () => {
+    const client = pasteIntoNewDocument('<p>Text<img src="https://example.org/a.png"></p>');
+    expect(client.editor.view.dom.querySelector('img')).toBeNull();
+    expect(client.onPastedContentOmitted).toHaveBeenCalledOnce();
+  });
+});
+
+describe('pasting from this editor', () => {
+  const IMPORTED = `<p data-source="1"><span data-mark="runSource" data-value="2">Text</span>${EQUATION}</p>`;
+
+  it('keeps locked content and source references within one document', () => {
+    const original = createEditor(IMPORTED).editor;
+    const { editor } = pasteIntoNewDocument(copyDocument(original));
+    expect(editor.getJSON()).toEqual(original.getJSON());
+  });
+
+  it('drops the source references of another document', () => {
+    const { editor } = pasteIntoNewDocument(copyDocument(createEditor(IMPORTED).editor), 'letter');
+    expect(editor.getJSON()).toEqual(createEditor('<p>Text</p>').editor.getJSON());
+  });
+
+  it('keeps the tabs and spaces of another document', () => {
+    const original = createEditor().editor;
+    original.view.dispatch(original.state.tr.insertText('Name:\tKlasse:  8b'));
+    const { editor } = pasteIntoNewDocument(copyDocument(original), 'letter');
+    expect(editor.getText()).toBe('Name:\tKlasse:  8b');
+  });
+});
