@@ -1,6 +1,7 @@
 import type { InitialState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { Screen } from '@/components';
 import { UiProvider } from '@/components/UiProvider';
 import { AccountLanguageSync } from '@/features/account/presentation/components/AccountLanguageSync';
 import { SessionProvider } from '@/features/auth/data/SessionProvider';
@@ -25,15 +26,18 @@ export function App({ services, initialState }: AppProps): ReactElement | null {
   return (
     <ServicesContext value={services}>
       <UiProvider>
-        <SessionProvider>
-          <Screens initialState={initialState} />
-        </SessionProvider>
+        {/* Draws the theme's background while a session loads. */}
+        <Screen>
+          <SessionProvider>
+            <SessionContent initialState={initialState} />
+          </SessionProvider>
+        </Screen>
       </UiProvider>
     </ServicesContext>
   );
 }
 
-function Screens({ initialState }: Pick<AppProps, 'initialState'>): ReactElement {
+function SessionContent({ initialState }: Pick<AppProps, 'initialState'>): ReactElement {
   const isSignedIn = useOptionalSession() !== null;
   const navigator = (
     <RootNavigator isSignedIn={isSignedIn} initialState={initialState}>

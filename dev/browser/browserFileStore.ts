@@ -9,6 +9,8 @@ export function getFileName(uri: string): string {
 }
 
 export const browserFileStore: FileStore = {
+  getFreeBytes: () => Infinity,
+
   async getUri(path) {
     const blob = await readBlob(path);
     return blob ? createUri(path, blob) : null;

@@ -40,6 +40,7 @@ export function createMemoryFiles(
   }
 
   return {
+    getFreeBytes: () => Infinity,
     getUri: async (path) => (files.has(path) ? getMemoryUri(path) : null),
     moveFile: async (sourceUri, path) => {
       files.set(path, readFile(sourceUri));

@@ -22,6 +22,7 @@ export interface FileUpload extends FileTransfer {
  * directory on updates. A `uri` is valid only while the app runs.
  */
 export interface FileStore {
+  getFreeBytes: () => number;
   /** Resolves to null if there is no file at `path`. */
   getUri: (path: string) => Promise<string | null>;
   /** Moves a file, such as the picker's temporary copy, to `path`. */

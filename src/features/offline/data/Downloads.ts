@@ -11,6 +11,8 @@ import { buildLocalFileName } from '../domain/localFileName';
 
 /** The room for files that were only opened, and not made available offline. */
 const MAX_CACHED_BYTES = 500_000_000;
+/** Downloads leave this much free, so that the queue can still be stored. */
+const RESERVED_BYTES = 50_000_000;
 
 export interface DownloadRecord {
   nodeId: string;
@@ -18,6 +20,14 @@ export interface DownloadRecord {
   path: string;
   sizeBytes: number;
   lastUsedAt: number;
+}
+
+export class DeviceFullError extends Error {
+  readonly code = 'device_full';
+
+  constructor(sizeBytes: number, freeBytes: number) {
+    super(`size_bytes=${sizeBytes} does not fit the device's free_bytes=${freeBytes}`);
+  }
 }
 
 interface DownloadOptions {
@@ -89,6 +99,8 @@ export class Downloads {
   }
 
   private async downloadFile(node: Node, { signal, onProgress }: DownloadOptions): Promise<string> {
+    const freeBytes = this.fileStore.getFreeBytes() - RESERVED_BYTES;
+    if (node.sizeBytes > freeBytes) throw new DeviceFullError(node.sizeBytes, freeBytes);
     // A file transfer reports no status and would store a captive portal's page as the file. This
     // request fails with the reason in both cases.
     const params = { path: { id: node.id } };

@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { fetchAllChildren, fetchReadableNode } from '@/features/sync/data/nodeRequests';
 import { BackgroundTask } from '@/infrastructure/api/BackgroundTask';
@@ -24,6 +25,8 @@ const MAX_SUBSCRIPTION_COUNT = 50;
 /** Keeps the files and folders that are marked "Available offline" downloaded and current. */
 export class OfflineNodes {
   readonly records: RecordStore<OfflineEntry>;
+  /** Why the last run left a file missing, or null. */
+  readonly downloadError: StoreApi<unknown> = createStore<unknown>(() => null);
   private readonly changedIds = new Set<string>();
   private readonly listTask: BackgroundTask;
   private readonly downloadTask: BackgroundTask;
@@ -114,13 +117,17 @@ export class OfflineNodes {
         entry !== undefined && isDownloadMissing(entry.node, this.downloads.records.get(nodeId))
       );
     };
+    let lastError: unknown = null;
     for (const { node } of this.records.getAll()) {
       if (!isMissing(node.id) || !onlineManager.isOnline()) continue;
       this.activeDownload = { nodeId: node.id, controller: new AbortController() };
       const { signal } = this.activeDownload.controller;
       // A file that fails stays missing and is retried, and does not hold up the others.
-      await Promise.allSettled([this.downloads.fetchFile(node, { signal })]);
+      await this.downloads.fetchFile(node, { signal }).catch((error: unknown) => {
+        if (!signal.aborted) lastError = error;
+      });
     }
+    this.downloadError.setState(lastError, true);
     if (this.records.getIds().some(isMissing)) return 'unfinished';
   }
 

@@ -1,7 +1,7 @@
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 
 import type { Page } from '@/infrastructure/api/client';
-import type { Node } from '@/infrastructure/api/generated/schema';
+import type { Node, Space } from '@/infrastructure/api/generated/schema';
 import { changesQueryData } from '@/infrastructure/api/queryClient';
 import { queryKeys } from '@/infrastructure/api/queryKeys';
 import { refreshQueries } from '@/infrastructure/api/refreshQueries';
@@ -35,7 +35,7 @@ export class NodeCache {
   /** Returns the newest copy of every cached node. The result is stable until the cache changes. */
   getNodes(): ReadonlyMap<string, Node> {
     this.nodesById ??= new Map(
-      this.findQueries((query) => isListQuery(query) || isDetailQuery(query))
+      this.findQueries((query) => isNodeListQuery(query) || isDetailQuery(query))
         .flatMap(readNodes)
         .map((node) => [node.id, node]),
     );
@@ -51,13 +51,14 @@ export class NodeCache {
     return this.childrenByFolderId.get(folderId);
   }
 
-  /** Returns the nodes that lead to all other cached ones: those opened, and those shared. */
+  /** Returns the nodes that lead to all other cached ones: opened, shared or a space's root. */
   listEntryNodeIds(): string[] {
     const openedIds = this.findQueries(({ queryKey }) => queryKey[0] === 'node').map(
       ({ queryKey }) => String(queryKey[1]),
     );
     const sharedNodes = this.findQueries(isSharedListQuery).flatMap(readNodes);
-    return [...openedIds, ...sharedNodes.map((node) => node.id)];
+    const rootIds = this.listSpaces().map((space) => space.rootNodeId);
+    return [...openedIds, ...sharedNodes.map((node) => node.id), ...rootIds];
   }
 
   /** Shows the result of a write at once, then refetches what it has touched. */
@@ -92,9 +93,23 @@ export class NodeCache {
       queryKey[0] === 'node' && nodeIds.has(String(queryKey[1]));
     // A reset also empties the screens that show the node, which then load the server's refusal.
     void this.queryClient.resetQueries({ predicate: belongsToNode });
-    for (const query of this.findQueries(isListQuery)) {
+    for (const query of this.findQueries(isNodeListQuery)) {
       if (!readNodes(query).some((node) => nodeIds.has(node.id))) continue;
       this.updateItems(query, (items) => items.filter((item) => !nodeIds.has(getNode(item).id)));
+    }
+    for (const space of this.listSpaces()) {
+      if (nodeIds.has(space.rootNodeId)) this.removeSpace(space.id);
+    }
+  }
+
+  private listSpaces(): Space[] {
+    return this.findQueries(isSpaceListQuery).flatMap(readItems<Space>);
+  }
+
+  private removeSpace(spaceId: string): void {
+    void this.queryClient.resetQueries({ queryKey: queryKeys.space(spaceId) });
+    for (const query of this.findQueries(isSpaceListQuery)) {
+      this.updateItems<Space>(query, (spaces) => spaces.filter(({ id }) => id !== spaceId));
     }
   }
 
@@ -133,7 +148,11 @@ function isSharedListQuery({ queryKey }: Query): boolean {
   return queryKey[0] === 'shared';
 }
 
-function isListQuery(query: Query): boolean {
+function isSpaceListQuery({ queryKey }: Query): boolean {
+  return queryKey[0] === 'spaces' && queryKey.length === 1;
+}
+
+function isNodeListQuery(query: Query): boolean {
   return isChildrenQuery(query) || isSharedListQuery(query);
 }
 
@@ -141,7 +160,12 @@ function getNode(item: ListItem): Node {
   return 'node' in item ? item.node : item;
 }
 
+function readItems<Item>(query: Query): Item[] {
+  return (query.state.data as ListData<Item>).pages.flatMap((page) => page.items);
+}
+
 function readNodes(query: Query): Node[] {
-  if (isDetailQuery(query)) return [query.state.data as Node];
-  return (query.state.data as ListData).pages.flatMap((page) => page.items.map(getNode));
+  return isDetailQuery(query)
+    ? [query.state.data as Node]
+    : readItems<ListItem>(query).map(getNode);
 }

@@ -9,6 +9,8 @@ const TRANSFER_DIRECTORY_NAME = 'transfers';
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
 export const nativeFileStore: FileStore = {
+  getFreeBytes: () => Paths.availableDiskSpace,
+
   async getUri(path) {
     const file = new File(Paths.document, path);
     return file.exists ? file.uri : null;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { Banner, EmptyState, IconButton, List, ProgressBar, Text, useSnackbar } from '@/components';
 import { NodeRow } from '@/features/files/presentation/components/NodeRow';
@@ -8,7 +9,7 @@ import { applyOperations, sortFoldersFirst } from '@/features/sync/domain/queueO
 import { NodeSyncStatus } from '@/features/sync/presentation/components/NodeSyncStatus';
 import type { Node } from '@/infrastructure/api/generated/schema';
 import { useSession } from '@/infrastructure/api/session';
-import { useFormatters } from '@/infrastructure/localization';
+import { useErrorMessage, useFormatters } from '@/infrastructure/localization';
 
 import { useDownloadedBytes, useOfflineState, useOfflineTree } from '../../data/offlineHooks';
 import { listPinnedNodes, listSubtree, sumFileBytes } from '../../domain/offlineTree';
@@ -22,6 +23,8 @@ export function OfflineNodeList(): ReactElement {
   const { offlineNodes } = useSyncRuntime();
   const operations = useOperations();
   const tree = useOfflineTree();
+  const downloadError = useStore(offlineNodes.downloadError);
+  const getErrorMessage = useErrorMessage();
   const nodes = sortFoldersFirst(listPinnedNodes(tree)).map((node) =>
     applyOperations(node, operations),
   );
@@ -35,6 +38,14 @@ export function OfflineNodeList(): ReactElement {
       header={
         nodes.length > 0 && (
           <>
+            {downloadError !== null && (
+              <Banner
+                isInline
+                tone="error"
+                icon="error-outline"
+                message={getErrorMessage(downloadError)}
+              />
+            )}
             {!isTrustedDevice && <Banner isInline tone="primary" message={t('sharedDevice')} />}
             <Text variant="secondary">
               {t('totalSize', { size: formatByteCount(sumFileBytes(tree.values())) })}
