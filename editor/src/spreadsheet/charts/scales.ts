@@ -3,11 +3,14 @@ import { meanBy, range, sumBy } from 'es-toolkit';
 import { roundToPrecision } from '../notation/numberFormats';
 import type { ChartPoint } from './chartValues';
 
+/** A smaller step underflows to zero. */
+const MIN_STEP = 1e-300;
+
 /** Returns about `count` round, evenly spaced numbers whose span covers `values`. */
 export function computeTicks(values: number[], count: number): number[] {
   const minimum = values.reduce((first, second) => Math.min(first, second), values[0] ?? 0);
   const maximum = values.reduce((first, second) => Math.max(first, second), values[0] ?? 0);
-  const roughStep = maximum / count - minimum / count || Math.abs(maximum) || 1;
+  const roughStep = Math.max(maximum / count - minimum / count || Math.abs(maximum) || 1, MIN_STEP);
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= roughStep) ?? 10);
   const first = Math.floor(roundToPrecision(minimum / step));

@@ -34,6 +34,7 @@ export const NUMBER_FORMATS = {
 } satisfies Record<FormatKind, NumberFormat>;
 export const DATE_TIME_FORMAT = 22;
 
+const FIRST_CUSTOM_FORMAT_ID = 164;
 const DAYS_FROM_1900_TO_1904 = 1462;
 const KINDS_BY_TYPE: Record<string, FormatKind> = {
   general: 'general',
@@ -105,6 +106,7 @@ export function setDecimals(
 }
 
 function getPattern(numberFormat: NumberFormat = 0, language: Language): string {
+  if (typeof numberFormat === 'number' && numberFormat >= FIRST_CUSTOM_FORMAT_ID) return 'General';
   const pattern =
     typeof numberFormat === 'number' ? getFormatFromId(numberFormat, language) : numberFormat;
   return pattern && isUsablePattern(pattern) ? pattern : 'General';

@@ -1,0 +1,121 @@
+import { writeFile } from 'node:fs/promises';
+
+import { expect, test, type Locator, type Page } from '@playwright/test';
+import { memoize } from 'es-toolkit';
+
+import { de } from '../../editor/src/spreadsheet/locales/de';
+import { en } from '../../editor/src/spreadsheet/locales/en';
+import type { Account } from './Account';
+import type { EditorPage } from './EditorPage';
+import { runPythonModule } from './python';
+
+const FILES_MODULE = 'tests.ooxml.xlsx.browser_files';
+
+/** `description` is a name from browser_files.py, followed by its arguments. */
+export const buildWorkbook = memoize((description: string) =>
+  runPythonModule(FILES_MODULE, 'build', ...description.split(' ')),
+);
+
+/** Returns the contents, values, formats and charts of the file's sheets by name. */
+export async function readSavedWorkbook(account: Account, nodeId: string) {
+  const savedPath = test.info().outputPath('saved.xlsx');
+  await writeFile(savedPath, await account.downloadFile(nodeId));
+  return JSON.parse(String(await runPythonModule(FILES_MODULE, 'read', savedPath)));
+}
+
+/** Operates the spreadsheet editor by touch. */
+export class SpreadsheetEditor {
+  readonly page: Page;
+  readonly texts: typeof de;
+  readonly grid: Locator;
+  readonly input: Locator;
+  readonly status: Locator;
+
+  constructor(
+    readonly editor: EditorPage,
+    language: 'de' | 'en',
+  ) {
+    this.page = editor.page;
+    this.texts = { de, en }[language];
+    this.grid = this.page.getByRole('grid');
+    this.input = this.page.locator('textarea');
+    this.status = this.page.getByRole('status', { name: this.texts.status });
+  }
+
+  getCell(reference: string): Locator {
+    return this.page.locator(`#cell-${reference}`).first();
+  }
+
+  getButton(name: string): Locator {
+    return this.page.getByRole('button', { name, exact: true }).last();
+  }
+
+  async tapButtons(...names: string[]) {
+    for (const name of names) await this.getButton(name).tap();
+  }
+
+  /** Taps by coordinates, because a selection handle may lie above the cell. */
+  async tapCell(reference: string) {
+    const { x, y } = await this.findCenter(this.getCell(reference));
+    await this.page.touchscreen.tap(x, y);
+  }
+
+  async selectCell(reference: string) {
+    const activeId = await this.grid.getAttribute('aria-activedescendant');
+    if (activeId !== `cell-${reference}`) await this.tapCell(reference);
+    await expect(this.grid).toHaveAttribute('aria-activedescendant', `cell-${reference}`);
+  }
+
+  async selectRange(first: string, last: string) {
+    await this.selectCell(first);
+    await this.drag(this.page.getByLabel(this.texts.handles.end), this.getCell(last));
+  }
+
+  async enterText(reference: string, text: string) {
+    await this.selectCell(reference);
+    await this.input.fill(text);
+    await this.tapButtons(this.texts.confirmInput);
+  }
+
+  async chooseCellAction(name: string) {
+    await this.tapButtons(this.texts.panels.cells, name);
+  }
+
+  async closePanel() {
+    await this.page.keyboard.press('Escape');
+    await expect(this.page.getByRole('dialog')).toBeHidden();
+  }
+
+  async expectCells(expectedTexts: Record<string, string>) {
+    for (const [reference, text] of Object.entries(expectedTexts)) {
+      await expect(this.getCell(reference), reference).toHaveText(text);
+    }
+  }
+
+  async drag(source: Locator, target: Locator) {
+    const [start, end] = [await this.findCenter(source), await this.findCenter(target)];
+    const middle = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
+    const session = await this.page.context().newCDPSession(this.page);
+    const steps = [
+      { type: 'touchStart', touchPoints: [start] },
+      { type: 'touchMove', touchPoints: [middle] },
+      { type: 'touchMove', touchPoints: [end] },
+      { type: 'touchEnd', touchPoints: [] },
+    ] as const;
+    // Timestamps a second apart make it a slow drag. A fling would swallow the next tap.
+    const startTime = Date.now() / 1000 - steps.length;
+    for (const [index, { type, touchPoints }] of steps.entries()) {
+      await session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: [...touchPoints],
+        timestamp: startTime + index,
+      });
+    }
+  }
+
+  private async findCenter(locator: Locator) {
+    const box = await locator.boundingBox();
+    if (!box) throw new Error(`${locator} is not visible`);
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  }
+}

@@ -1,0 +1,83 @@
+import json
+from pathlib import Path
+
+import pytest
+
+from ranzen.ooxml.xlsx.areas import encode_cell_key
+from ranzen.ooxml.xlsx.calculation import supervisor
+from ranzen.ooxml.xlsx.schema import ErrorValue
+from ranzen.ooxml.xlsx.state import WorkbookState
+from tests.ooxml.xlsx.support import (
+    EditedWorkbook,
+    create_formula,
+    create_grade_workbook,
+    create_package_with_sheet,
+    create_workbook,
+)
+
+# The editor's tests run the same cases, so both sides give equal results.
+SHARED = json.loads(Path(__file__).with_name("calculation_cases.json").read_bytes())
+
+
+@pytest.fixture(scope="module")
+def shared_results():
+    cells = {encode_cell_key(reference): value for reference, value in SHARED["cells"].items()}
+    for row, (language, formula, _) in enumerate(SHARED["cases"], 100):
+        cells[f"{row},1"] = create_formula(formula, language)
+    workbook = WorkbookState({}, {"s0": {"name": "Noten", "cells": cells}})
+    values = supervisor.calculate_workbook(workbook)["s0"].values
+    return {tuple(case[:2]): values[row, 1] for row, case in enumerate(SHARED["cases"], 100)}
+
+
+@pytest.mark.parametrize(("language", "formula", "expected"), SHARED["cases"])
+def test_formula_gives_the_expected_value(shared_results, language, formula, expected):
+    expected_value = ErrorValue(**expected) if isinstance(expected, dict) else expected
+    assert shared_results[language, formula] == expected_value
+
+
+def test_saved_values_follow_an_edit_through_names_tables_and_sheets():
+    edited = EditedWorkbook(create_grade_workbook())
+    edited.sheet["cells"]["3,2"] = 20
+
+    workbook = edited.load_saved(data_only=True)
+
+    assert workbook["Noten"]["C3"].value == 1
+    assert [cell.value for cell in workbook["Übersicht"][1]] == [20, 53, 20]
+
+
+@pytest.mark.parametrize("formula", ["IFERROR(WEBSERVICE(C1),0)", "[1]Extern!A1", "A1+1"])
+def test_uncomputable_formula_keeps_its_stored_value(formula):
+    cells = f"<c><f>{formula}</f><v>7</v></c>"
+    edited = EditedWorkbook(create_package_with_sheet(f"<sheetData><row>{cells}</row></sheetData>"))
+    edited.sheet["cells"]["1,2"] = create_formula("|1,1|*2")
+
+    assert [cell.value for cell in edited.load_saved(data_only=True).active[1]] == [7, 14]
+
+
+def test_old_formula_intersects_a_range_with_its_row():
+    edited = EditedWorkbook(create_workbook([1], [2, "=A1:A3*10"], [3]))
+
+    assert [cell.value for cell in edited.load_saved(data_only=True).active["B"]] == [
+        None,
+        20,
+        None,
+    ]
+
+
+def test_spilling_formula_is_saved_as_a_dynamic_array():
+    edited = EditedWorkbook(create_workbook([2], [1]))
+    edited.sheet["cells"]["1,2"] = create_formula("_xlfn._xlws.SORT(|1,1,2,1|)")
+
+    reopened = EditedWorkbook(edited.export()).sheet
+
+    assert reopened["cells"]["1,2"]["mode"] == "dynamic"
+    assert reopened["storedValues"].to_py() == {"1,2": 1, "2,2": 2}
+
+
+def test_formula_that_crashes_the_engine_does_not_prevent_other_results():
+    edited = EditedWorkbook(create_workbook([2, "=A1*3"]))
+    edited.sheet["cells"]["5,1"] = create_formula(
+        'LEN(REPT(REPT(REPT("x",9),9),ROWS(MUNIT(10^6))))'
+    )
+
+    assert [cell.value for cell in edited.load_saved(data_only=True).active[1]] == [2, 6]
