@@ -8,6 +8,7 @@ import { en } from '../../editor/src/spreadsheet/locales/en';
 import type { Account } from './Account';
 import type { EditorPage } from './EditorPage';
 import { runPythonModule } from './python';
+import { getCenter, Touchscreen } from './Touchscreen';
 
 const FILES_MODULE = 'tests.ooxml.xlsx.browser_files';
 
@@ -56,7 +57,7 @@ export class SpreadsheetEditor {
 
   /** Taps by coordinates, because a selection handle may lie above the cell. */
   async tapCell(reference: string) {
-    const { x, y } = await this.findCenter(this.getCell(reference));
+    const { x, y } = await getCenter(this.getCell(reference));
     await this.page.touchscreen.tap(x, y);
   }
 
@@ -93,29 +94,7 @@ export class SpreadsheetEditor {
   }
 
   async drag(source: Locator, target: Locator) {
-    const [start, end] = [await this.findCenter(source), await this.findCenter(target)];
-    const middle = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
-    const session = await this.page.context().newCDPSession(this.page);
-    const steps = [
-      { type: 'touchStart', touchPoints: [start] },
-      { type: 'touchMove', touchPoints: [middle] },
-      { type: 'touchMove', touchPoints: [end] },
-      { type: 'touchEnd', touchPoints: [] },
-    ] as const;
-    // Timestamps a second apart make it a slow drag. A fling would swallow the next tap.
-    const startTime = Date.now() / 1000 - steps.length;
-    for (const [index, { type, touchPoints }] of steps.entries()) {
-      await session.send('Input.dispatchTouchEvent', {
-        type,
-        touchPoints: [...touchPoints],
-        timestamp: startTime + index,
-      });
-    }
-  }
-
-  private async findCenter(locator: Locator) {
-    const box = await locator.boundingBox();
-    if (!box) throw new Error(`${locator} is not visible`);
-    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+    const [start, end] = [await getCenter(source), await getCenter(target)];
+    await new Touchscreen(this.page).dragElement(source, { x: end.x - start.x, y: end.y - start.y });
   }
 }

@@ -24,9 +24,11 @@ export const test = baseTest.extend<Fixtures>({
   createWorkbook: ({ createAccount, openDevice, language: defaultLanguage }, provide) =>
     provide(async (description) => {
       const teacher = await createAccount('teacher');
+      // In one folder, a second upload of the name would replace the first.
+      const folder = await teacher.createFolder('Physik');
       const { id: nodeId } = description
-        ? await teacher.uploadFile('Physik 8b.xlsx', await buildWorkbook(description))
-        : await teacher.createDocument('spreadsheet', 'Physik 8b');
+        ? await teacher.uploadFile('Physik 8b.xlsx', await buildWorkbook(description), folder.id)
+        : await teacher.createDocument('spreadsheet', 'Physik 8b', folder.id);
       const openAs = async (
         account: Account,
         { language = defaultLanguage, ...options }: OpenOptions = {},

@@ -50,6 +50,10 @@ export class Calculator {
     return this.results ? this.getResult(sheet, position)?.value : sheet.getStoredValue(position);
   };
 
+  get isStarting(): boolean {
+    return this.results === undefined;
+  }
+
   getResult(sheet: Sheet, position: Position): CellResult | undefined {
     return this.results?.get(sheet.id)?.get(sheet.getKey(position));
   }

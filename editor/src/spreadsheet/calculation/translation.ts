@@ -55,7 +55,8 @@ export class FormulaTranslator {
       const nodes = parseCalls(this.expandReferences(this.formula.formula, 0));
       return this.translateExpression(nodes, true);
     } catch (error) {
-      if (error instanceof OversizedResultError) return '#SPILL!';
+      // An imported formula worked in Excel, so it keeps its stored value.
+      if (error instanceof OversizedResultError) return this.formula.language && '#SPILL!';
       if (error instanceof UnsupportedFormulaError) return undefined;
       throw error;
     }
@@ -103,12 +104,7 @@ export class FormulaTranslator {
   }
 
   private translateExpression(nodes: FormulaNode[], isScalar: boolean): string {
-    if (
-      nodes.length > 1 &&
-      nodes.some((node) => countReferencedCells(node) > RULES.maxOperandCells)
-    ) {
-      throw new OversizedResultError();
-    }
+    if (nodes.length > 1) requireSmallRanges(nodes);
     const operands: FormulaNode[][] = [[]];
     const operators = [''];
     for (const node of nodes) {
@@ -140,6 +136,7 @@ export class FormulaTranslator {
     if (!isKnown || (this.workbook.isDate1904 && RULES.dateFunctions.includes(call.name))) {
       throw new UnsupportedFormulaError();
     }
+    if (RULES.arrayFunctions.includes(call.name)) requireSmallRanges(call.arguments.flat());
     const staysScalar = isScalar && (!call.name || RULES.scalarFunctions.includes(call.name));
     const texts = call.arguments.map((nodes, index) =>
       this.wrapArgument(call, index, this.translateExpression(nodes, staysScalar)),
@@ -194,6 +191,12 @@ function countReferencedCells(node: FormulaNode): number {
   if (isCall(node) || !isRange(node)) return 0;
   const area = node.value.includes(':') ? parseArea(node.value) : undefined;
   return area ? countCells(area) : 1;
+}
+
+function requireSmallRanges(nodes: FormulaNode[]): void {
+  if (nodes.some((node) => countReferencedCells(node) > RULES.maxOperandCells)) {
+    throw new OversizedResultError();
+  }
 }
 
 function isArray(nodes: FormulaNode[] = []): boolean {

@@ -2,13 +2,10 @@ import type { EditHistory } from '@/components/EditorLayout';
 import { showSnackbar } from '@/components/Snackbar';
 import { commonTexts } from '@/localization/commonTexts';
 
-import { buildSeries, CHART_COLORS, writeDrawing } from '../edits/charts';
 import { copyCells, pasteCells } from '../edits/clipboard';
 import { fillCells, findFillSource } from '../edits/fill';
-import { EditRefusedError, refuseIf } from '../edits/restrictions';
-import { createObjectId } from '../edits/sheets';
+import { EditRefusedError } from '../edits/restrictions';
 import { applyStyle } from '../edits/styles';
-import { createAnchor } from '../grid/drawingGeometry';
 import {
   formatArea,
   limitArea,
@@ -17,16 +14,13 @@ import {
   type Area,
   type Dimension,
 } from '../model/areas';
-import { findDataRegion } from '../model/regions';
 import type { CellStyle } from '../model/schema';
 import { findFunction } from '../notation/vocabulary';
 import type { PanelName, Spreadsheet } from '../Spreadsheet';
 import { texts } from '../texts';
 import { changeDraft, commitDraft, discardDraft, startTyping, stopTyping } from './draft';
-import { goToCell, selectArea } from './selection';
+import { goToCell } from './selection';
 
-const NEW_CHART_SIZE = { width: 330, height: 240 };
-const NEW_CHART_MARGIN = 12;
 const PANELS_FOR_PROTECTED_SHEETS: PanelName[] = ['cells', 'view', 'sheet', 'rename'];
 
 export type StyleToggle = 'isBold' | 'isItalic' | 'isUnderlined' | 'isStruck' | 'isWrapped';
@@ -120,37 +114,4 @@ function findNumberRun(
     first -= 1;
   if (first > last) return undefined;
   return spanPositions({ ...active, [dimension]: first }, { ...active, [dimension]: last });
-}
-
-/** Puts a bar chart below the selected data and opens its settings. */
-export function insertChart(spreadsheet: Spreadsheet): void {
-  spreadsheet.edit((sheet, selection) => {
-    const area = findDataRegion(sheet, selection);
-    const seriesLayout = { hasCategories: false, hasTrendline: false };
-    const series = buildSeries(
-      { sheet, area },
-      'bar',
-      seriesLayout,
-      spreadsheet.calculator.getValue,
-    );
-    refuseIf(series.length === 0, 'noChartData');
-    const layout = spreadsheet.layouts.getLayout(sheet, 1);
-    const data = layout.getRectangle(area);
-    const anchor = createAnchor(sheet, layout, {
-      left: data.left + NEW_CHART_MARGIN,
-      top: data.top + data.height + NEW_CHART_MARGIN,
-      ...NEW_CHART_SIZE,
-    });
-    const drawingId = createObjectId();
-    const chart = {
-      type: 'bar' as const,
-      colors: CHART_COLORS,
-      source: sheet.encodeArea(area),
-      series,
-    };
-    writeDrawing(sheet, drawingId, { kind: 'chart', anchor, chart });
-    selectArea(spreadsheet, area);
-    const revealedPosition = { row: sheet.axes.row.findStart(anchor.end.row), column: area.left };
-    spreadsheet.update({ selectedDrawingId: drawingId, panel: 'chart', revealedPosition });
-  });
 }

@@ -90,7 +90,11 @@ export function FormulaBar(): ReactNode {
             spreadsheet.update({ isInputFocused: true, usesHardwareKeys: false });
             if (!spreadsheet.state.draft) startDraft(spreadsheet);
           }}
-          onBlur={() => spreadsheet.update({ isInputFocused: false })}
+          onBlur={() => {
+            spreadsheet.update({ isInputFocused: false });
+            // A formula stays open, since the user may close the keyboard to pick a reference.
+            if (!spreadsheet.state.draft?.text.startsWith('=')) commitDraft(spreadsheet);
+          }}
           onChange={(event) => handleChange(spreadsheet, event)}
           onSelect={({ currentTarget: { value, selectionEnd } }) => {
             const current = spreadsheet.state.draft;

@@ -95,6 +95,7 @@ export function Grid(): ReactNode {
       role="grid"
       tabIndex={0}
       aria-label={texts.grid(sheet.name)}
+      aria-busy={spreadsheet.calculator.isStarting}
       aria-readonly={!spreadsheet.isEditable}
       aria-activedescendant={`cell-${formatPosition(spreadsheet.selection.active)}`}
       className={styles.scroller}

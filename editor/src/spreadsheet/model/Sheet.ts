@@ -1,14 +1,13 @@
-import { sortBy } from 'es-toolkit';
 import type * as Y from 'yjs';
 
 import {
-  areOverlapping,
   containsPosition,
   countCells,
   hasWholeLines,
   listPositions,
   MAX_COLUMN,
   MAX_ROW,
+  removeOverlaps,
   spanPositions,
   spanSize,
   type Area,
@@ -106,16 +105,9 @@ export class Sheet {
     return this.cachedCellIndex;
   }
 
-  /** Of merges that overlap after concurrent edits, the one that starts first counts. */
+  /** Concurrent edits can leave merges that overlap. */
   get merges(): Area[] {
-    if (!this.cachedMerges) {
-      const areas = [...this.getMap('merges').keys()].flatMap((key) => this.resolveArea(key) ?? []);
-      this.cachedMerges = [];
-      for (const area of sortBy(areas, ['top', 'left', 'bottom', 'right'])) {
-        const isFree = !this.cachedMerges.some((merge) => areOverlapping(merge, area));
-        if (isFree && countCells(area) > 1) this.cachedMerges.push(area);
-      }
-    }
+    this.cachedMerges ??= removeOverlaps([...this.getMap('merges').keys()].flatMap((key) => this.resolveArea(key) ?? []));
     return this.cachedMerges;
   }
 

@@ -1,5 +1,5 @@
 import { toCol } from '@borgar/fx';
-import { range } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
 
 export const MAX_ROW = 1_048_576;
 export const MAX_COLUMN = 16_384;
@@ -113,6 +113,17 @@ export function areOverlapping(first: Area, second: Area): boolean {
     first.left <= second.right &&
     second.left <= first.right
   );
+}
+
+/** Of areas that overlap, keeps the one that starts first. */
+export function removeOverlaps(areas: Area[]): Area[] {
+  let openAreas: Area[] = [];
+  return sortBy(areas, ['top', 'left', 'bottom', 'right']).filter((area) => {
+    openAreas = openAreas.filter(({ bottom }) => bottom >= area.top);
+    const isFree = !openAreas.some((openArea) => areOverlapping(openArea, area));
+    if (isFree) openAreas.push(area);
+    return isFree;
+  });
 }
 
 export function uniteAreas(first: Area, second: Area): Area {

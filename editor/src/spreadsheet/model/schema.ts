@@ -103,8 +103,9 @@ const chartDataSchema = z.optional(
 );
 export type ChartData = z.infer<typeof chartDataSchema>;
 
+export const CHART_TYPES = ['bar', 'line', 'scatter', 'pie'] as const;
 const chartSchema = z.object({
-  type: z.enum(['bar', 'line', 'scatter', 'pie']),
+  type: z.enum(CHART_TYPES),
   title: optionalText,
   categoryTitle: optionalText,
   valueTitle: optionalText,

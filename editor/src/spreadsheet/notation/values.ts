@@ -19,6 +19,8 @@ export interface ParsedValue {
 
 /** Postcodes, phone and account numbers, "(3)", and grades or scores such as "1-2" and "7/10". */
 const NUMERIC_LOOKING_TEXT = /^(0\d+|\+\d{8,}|\d{16,}|\(.*\)|\d{1,2}\s?[-/]\s?\d{1,2})$/;
+/** A number with both separators, or a date with its day first and a full year. */
+const UNAMBIGUOUS_NUMERAL = /\d[.,]\d{3}[.,]\d|^\d\d?[. ][^/]+\d{4}/;
 const EURO_PATTERN = /^(-?)(?:€|EUR) ?(.+)$|^(.+?) ?(?:€|EUR)$/;
 
 export function parseValueInput(input: string, notation: Notation): ParsedValue {
@@ -28,7 +30,7 @@ export function parseValueInput(input: string, notation: Notation): ParsedValue 
   const numeral = normalizeNumeral(amount ? sign + amount : text, notation);
   const parsed = NUMERIC_LOOKING_TEXT.test(text)
     ? undefined
-    : parseValue(numeral, { locale: notation.language });
+    : parseInEitherLanguage(numeral, notation);
   if (typeof parsed?.value === 'boolean' && !amount) return { value: parsed.value };
   if (typeof parsed?.value !== 'number' || !Number.isFinite(parsed.value)) return { value: input };
   const numberFormat = amount ? NUMBER_FORMATS.currency : parsed.formatId;
@@ -56,6 +58,12 @@ export function formatValueInput(
   const text =
     kind === 'percent' ? `${roundToPrecision(value * 100)}%` : String(roundToPrecision(value));
   return notation.language === 'de' ? text.replace('.', ',') : text;
+}
+
+function parseInEitherLanguage(numeral: string, { language }: Notation): ReturnType<typeof parseValue> {
+  const parsed = parseValue(numeral, { locale: language });
+  if (parsed || !UNAMBIGUOUS_NUMERAL.test(numeral)) return parsed;
+  return parseValue(numeral, { locale: language === 'de' ? 'en' : 'de' });
 }
 
 function normalizeNumeral(text: string, { language }: Notation): string {

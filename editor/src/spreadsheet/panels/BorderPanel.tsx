@@ -17,6 +17,7 @@ import { applyBorder, type BorderPreset } from '../edits/styles';
 import { useSpreadsheet } from '../spreadsheetContext';
 import { texts } from '../texts';
 import type { PanelProps } from './panelProps';
+import styles from './Panels.module.css';
 
 const PRESETS: [BorderPreset, string][] = [
   ['all', allIcon],
@@ -46,7 +47,7 @@ export function BorderPanel({ onClose }: PanelProps): ReactNode {
   };
   return (
     <BottomSheet title={texts.panels.border} onClose={onClose}>
-      <SheetSection label={texts.borderSides}>
+      <SheetSection label={texts.borderSides}><div className={styles.iconRow}>
         {PRESETS.map(([preset, icon]) => (
           <IconButton
             key={preset}
@@ -56,7 +57,7 @@ export function BorderPanel({ onClose }: PanelProps): ReactNode {
             onClick={() => changeChoice({ preset })}
           />
         ))}
-      </SheetSection>
+      </div></SheetSection>
       <SheetSection label={texts.lineStyle}>
         {LINE_STYLES.map((style) => (
           <Chip

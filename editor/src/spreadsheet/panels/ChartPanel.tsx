@@ -1,7 +1,3 @@
-import barIcon from '@material-design-icons/svg/filled/bar_chart.svg';
-import pieIcon from '@material-design-icons/svg/filled/pie_chart.svg';
-import scatterIcon from '@material-design-icons/svg/filled/scatter_plot.svg';
-import lineIcon from '@material-design-icons/svg/filled/show_chart.svg';
 import type { ReactNode } from 'react';
 
 import { BottomSheet, SheetSection } from '@/components/BottomSheet';
@@ -12,18 +8,12 @@ import { readChartValues } from '../charts/chartValues';
 import { ChartView } from '../charts/ChartView';
 import { buildSeries, writeDrawing, type SeriesLayout } from '../edits/charts';
 import { formatArea } from '../model/areas';
-import type { Chart } from '../model/schema';
+import { CHART_TYPES, type Chart } from '../model/schema';
 import { useSpreadsheet } from '../spreadsheetContext';
 import { texts } from '../texts';
 import type { PanelProps } from './panelProps';
 import styles from './Panels.module.css';
 
-const TYPES: [Chart['type'], string][] = [
-  ['bar', barIcon],
-  ['line', lineIcon],
-  ['scatter', scatterIcon],
-  ['pie', pieIcon],
-];
 const PREVIEW_SIZE = { width: 356, height: 170 };
 const MAX_TITLE_LENGTH = 100;
 
@@ -72,10 +62,10 @@ export function ChartPanel({ onClose }: PanelProps): ReactNode {
         />
       </div>
       <SheetSection label={texts.chartType}>
-        {TYPES.map(([type, icon]) => (
+        {CHART_TYPES.map((type) => (
           <Chip
             key={type}
-            icon={icon}
+            
             label={texts.chartTypes[type]}
             isSelected={type === chart.type}
             onClick={() => rebuildSeries(type, type === 'scatter' ? { hasCategories: true } : {})}

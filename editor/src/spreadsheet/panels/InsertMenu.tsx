@@ -8,7 +8,8 @@ import type { ReactNode } from 'react';
 
 import { MenuSheet } from '@/components/MenuSheet';
 
-import { insertChart, openPanel } from '../commands/general';
+import { insertChart } from '../commands/charts';
+import { openPanel } from '../commands/general';
 import { goToCell } from '../commands/selection';
 import { insertLines } from '../edits/structure';
 import { countLines, getLineSpan, listBoundedDimensions } from '../model/areas';

@@ -35,3 +35,16 @@
   max-width: 400px;
   margin: 0 auto;
 }
+
+.iconRow {
+  display: grid;
+  flex: 1;
+  grid-template-columns: repeat(4, auto);
+  justify-content: space-between;
+}
+
+@media (min-width: 384px) {
+  .iconRow {
+    grid-template-columns: repeat(8, auto);
+  }
+}

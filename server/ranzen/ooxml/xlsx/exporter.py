@@ -5,7 +5,6 @@ from typing import Any
 from pycrdt import Doc, Map
 
 from ranzen.ooxml.elements import get_local_name
-from ranzen.ooxml.office_format import ResourceLoader
 from ranzen.ooxml.relationships import (
     delete_orphaned_parts,
     find_referenced_ids,
@@ -21,19 +20,20 @@ from ranzen.ooxml.xlsx.writing.chart_data import refresh_chart_caches, shift_cha
 from ranzen.ooxml.xlsx.writing.context import ExportContext
 from ranzen.ooxml.xlsx.writing.drawings import write_drawings
 from ranzen.ooxml.xlsx.writing.layout import write_columns, write_frozen_pane, write_merges
+from ranzen.ooxml.xlsx.writing.pivot_tables import shift_pivot_sources, shift_pivot_tables
 from ranzen.ooxml.xlsx.writing.references import shift_references
 from ranzen.ooxml.xlsx.writing.styles import StyleWriter
 from ranzen.ooxml.xlsx.writing.tables import TableWriter
 from ranzen.ooxml.xlsx.writing.workbook import write_workbook
 
 
-def export_package(content: bytes, document: Doc[Any], load_resource: ResourceLoader) -> bytes:
-    """`load_resource` is unused, since the editor inserts no images into a workbook."""
+def export_workbook(content: bytes, document: Doc[Any]) -> bytes:
     source = SourceWorkbook(content)
     context = ExportContext(source, _read_state(document, source))
     with delete_orphaned_parts(source.package):
         parts = write_workbook(context)
         shift_chart_references(context)
+        shift_pivot_sources(context)
         _write_sheets({part: context.workbook.sheets[key] for key, part in parts.items()}, context)
     return source.package.serialize()
 
@@ -85,6 +85,7 @@ def _shift_sheet_features(
     for entry in [part, *context.source.list_related_parts(part, "ctrlProp", "tableSingleCells")]:
         shift_references(package.edit_xml(entry), sheet, context)
     tables.write_tables(part, sheet)
+    shift_pivot_tables(part, sheet, context)
     move_annotations(part, sheet, context)
     write_drawings(part, sheet, context)
     remove_relationships(package, part, relationship_ids - find_removable_ids())

@@ -6,7 +6,6 @@ from pycrdt import Doc, Map
 
 from ranzen.ooxml.office_format import ImportedDocument
 from ranzen.ooxml.xlsx.formulas import FormulaEncoder
-from ranzen.ooxml.xlsx.reading.public_view import reduce_to_public_view
 from ranzen.ooxml.xlsx.reading.workbook import WorkbookReader
 from ranzen.ooxml.xlsx.source import SourceWorkbook
 
@@ -31,6 +30,9 @@ def import_package(content: bytes, *, is_public: bool = False) -> ImportedDocume
     reader = WorkbookReader(source, _create_chart_encoder(source, is_public))
     settings, sheets = reader.read_settings(), reader.read_sheets()
     if is_public:
+        # Only this branch needs the calculation, whose modules are slow to load.
+        from ranzen.ooxml.xlsx.reading.public_view import reduce_to_public_view
+
         settings, sheets = reduce_to_public_view(settings, sheets)
     document: Doc[Any] = Doc()
     with document.transaction():

@@ -1,5 +1,7 @@
 import pytest
 
+from ranzen.ooxml.package import Package
+from ranzen.ooxml.xlsx.new_package import relate_part
 from tests.ooxml.xlsx.support import (
     EditedWorkbook,
     create_grade_workbook,
@@ -126,6 +128,23 @@ def test_sorted_row_takes_its_formula_and_note_along(edited):
     sheet = edited.load_saved().active
     assert [cell.value for cell in sheet[2]] == ["Ben", 9, "=B2/Maximum"]
     assert sheet["A2"].comment.text == "Hat nachgeschrieben"
+
+
+@pytest.mark.parametrize(
+    ("owner_part", "kind", "child"),
+    [
+        ("xl/worksheets/sheet1.xml", "pivotTable", '<location ref="E3:F9"/>'),
+        ("xl/workbook.xml", "pivotCacheDefinition", '<worksheetSource ref="E3:F9" sheet="Noten"/>'),
+    ],
+)
+def test_insertion_shifts_pivot_tables(owner_part, kind, child):
+    package = Package(create_package_with_sheet("<sheetData/>"))
+    package.write_part("xl/pivot.xml", f"<definition>{child}</definition>".encode())
+    relate_part(package, owner_part, kind, "xl/pivot.xml")
+    edited = EditedWorkbook(package.serialize())
+    edited.sheet["rowPresence"]["0.5"] = True
+
+    assert edited.parse_saved("xl/pivot.xml")[0].get("ref") == "E4:F10"
 
 
 def test_insertion_shifts_sparklines():

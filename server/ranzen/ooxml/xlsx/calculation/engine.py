@@ -1,6 +1,7 @@
 """Runs IronCalc. Some formulas hang or crash it, so this runs only in a limited subprocess."""
 
 import contextlib
+import signal
 from dataclasses import dataclass, field
 from typing import Any
 
@@ -45,7 +46,9 @@ class SheetResults:
         return positions
 
 
-def evaluate_sheets(sheets: list[EngineSheet], names: dict[str, str]) -> list[SheetResults]:
+def evaluate_sheets(sheets: list[EngineSheet], names: dict[str, str], cpu_limit_seconds: float) -> list[SheetResults]:
+    # The signal ends the process. Unlike a timeout, it does not depend on the machine's load.
+    signal.setitimer(signal.ITIMER_PROF, cpu_limit_seconds)
     model = _create_model(sheets, names)
     results = [SheetResults() for _ in sheets]
     for index, sheet in enumerate(sheets):

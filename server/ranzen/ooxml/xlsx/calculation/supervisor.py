@@ -17,8 +17,9 @@ from ranzen.ooxml.xlsx.schema import CellValue, Formula, RichText
 from ranzen.ooxml.xlsx.state import SheetState, WorkbookState
 from ranzen.subprocess_limits import SubprocessLimitError, run_with_limits
 
-BASE_TIMEOUT_SECONDS = 10
-TIMEOUT_SECONDS_PER_CELL = 0.0001
+BASE_CPU_SECONDS = 3
+CPU_SECONDS_PER_CELL = 0.0002
+TIMEOUT_SECONDS = 60
 MEMORY_LIMIT_BYTES = 1_000_000_000
 MAX_EXCLUDED_PATTERNS = 2
 CELL_REFERENCE = re.compile(r"\$?[A-Z]{1,3}\$?[0-9]+")
@@ -38,7 +39,9 @@ def calculate_workbook(workbook: WorkbookState) -> dict[str, SheetResults]:
 def _evaluate_safe_formulas(sheets: list[EngineSheet], names: dict[str, str]) -> list[SheetResults]:
     # Copies of one formula share a pattern, so one search finds a whole filled column.
     formulas = (formula for sheet in sheets for formula in sheet.formulas.values())
-    patterns = sorted({_get_pattern(formula) for formula in formulas if formula.text})
+    # Typed formulas come last: they are the likeliest cause, and probes without it are quick.
+    ordered_formulas = sorted(formulas, key=lambda formula: formula.mode == "dynamic")
+    patterns = list(dict.fromkeys(filter(None, map(_get_pattern, ordered_formulas))))
 
     def is_failing(last_index: int) -> bool:
         return _evaluate_patterns(sheets, names, set(patterns[: last_index + 1])) is None
@@ -52,7 +55,7 @@ def _evaluate_safe_formulas(sheets: list[EngineSheet], names: dict[str, str]) ->
 
 
 def _get_pattern(formula: EngineFormula) -> str:
-    return CELL_REFERENCE.sub("", formula.text or "")
+    return CELL_REFERENCE.sub("A1", formula.text or "")
 
 
 def _evaluate_patterns(
@@ -70,7 +73,8 @@ def _evaluate_patterns(
             evaluate_sheets,
             [replace(sheet, formulas=restrict_formulas(sheet)) for sheet in sheets],
             names,
-            timeout_seconds=BASE_TIMEOUT_SECONDS + TIMEOUT_SECONDS_PER_CELL * cell_count,
+            BASE_CPU_SECONDS + CPU_SECONDS_PER_CELL * cell_count,
+            timeout_seconds=TIMEOUT_SECONDS,
             memory_limit_bytes=MEMORY_LIMIT_BYTES,
         )
     except SubprocessLimitError:

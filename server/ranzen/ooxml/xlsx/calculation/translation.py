@@ -62,6 +62,9 @@ class FormulaTranslator:
         try:
             return self._translate_expression(nodes, is_scalar=True)
         except _OversizedResultError:
+            # An imported formula worked in Excel, so it keeps its stored value.
+            if self.formula.language is None:
+                raise UnsupportedFormulaError from None
             return "#SPILL!"
 
     def _expand_references(self, text: str, depth: int) -> list[Token]:
@@ -103,9 +106,8 @@ class FormulaTranslator:
         return text
 
     def _translate_expression(self, nodes: list[Token | _Call], is_scalar: bool) -> str:
-        cell_counts = [count_referenced_cells(node) for node in nodes if isinstance(node, Token)]
-        if len(nodes) > 1 and max(cell_counts, default=0) > RULES["maxOperandCells"]:
-            raise _OversizedResultError
+        if len(nodes) > 1:
+            _require_small_ranges(nodes)
         operands: list[list[Token | _Call]] = [[]]
         operators = [""]
         for node in nodes:
@@ -137,6 +139,8 @@ class FormulaTranslator:
         has_other_epoch = self.workbook.settings.is_date_1904
         if not is_known or (has_other_epoch and call.name in RULES["dateFunctions"]):
             raise UnsupportedFormulaError
+        if call.name in RULES["arrayFunctions"]:
+            _require_small_ranges([node for nodes in call.arguments for node in nodes])
         is_scalar = is_scalar and (not call.name or call.name in RULES["scalarFunctions"])
         arguments = [
             self._wrap_argument(call, index, self._translate_expression(nodes, is_scalar))
@@ -175,6 +179,12 @@ class FormulaTranslator:
         language = self.formula.language or self.workbook.settings.language
         candidates = (f"{name}_{language.upper()}", name)
         return next((entry for entry in candidates if entry in RULES["lambdas"]), None)
+
+
+def _require_small_ranges(nodes: list[Token | _Call]) -> None:
+    tokens = (node for node in nodes if isinstance(node, Token))
+    if any(count_referenced_cells(token) > RULES["maxOperandCells"] for token in tokens):
+        raise _OversizedResultError
 
 
 def _is_array(nodes: list[Token | _Call]) -> bool:

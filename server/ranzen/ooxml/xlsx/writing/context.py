@@ -27,6 +27,9 @@ class ExportContext:
     def package(self) -> Package:
         return self.source.package
 
+    def find_sheet(self, original_name: str) -> SheetState | None:
+        return self.workbook.sheets.get(self.source.encoder.sheet_ids.get(original_name.lower(), ""))
+
     def shift_formula(
         self, formula: str, sheet: SheetState | None, offset: Position = (0, 0)
     ) -> str:
@@ -38,9 +41,7 @@ class ExportContext:
         """Update an element that names its cells by `sheet` and `ref` attributes."""
         sheet = own_sheet
         if sheet_name := element.get("sheet"):
-            sheet = self.workbook.sheets.get(
-                self.source.encoder.sheet_ids.get(sheet_name.lower(), "")
-            )
+            sheet = self.find_sheet(sheet_name)
         # A relationship id points to another workbook.
         if sheet is None or get_relationship_id(element):
             return

@@ -1,4 +1,4 @@
-"""Writes the list of sheets and what refers to it: names, views and pivot caches."""
+"""Writes the list of sheets and what refers to it: names and views."""
 
 from ranzen.ooxml.elements import remove_children, remove_element
 from ranzen.ooxml.package import PACKAGE_ROOT, Element
@@ -32,7 +32,6 @@ def write_workbook(context: ExportContext) -> dict[str, str]:
     parts = _write_sheet_entries(root, context)
     _write_names(root, new_indexes, context)
     _write_views(root, new_indexes, context)
-    _shift_pivot_sources(context)
     _remove_stale_sheet_titles(context)
     _request_recalculation(root, context)
     return parts
@@ -74,13 +73,6 @@ def _write_views(root: Element, new_indexes: dict[int, int], context: ExportCont
         if active_index != original_index:
             view.set("activeTab", str(active_index))
             set_attribute(view, "firstSheet", None)
-
-
-def _shift_pivot_sources(context: ExportContext) -> None:
-    source = context.source
-    for part in source.list_related_parts(source.part, "pivotCacheDefinition"):
-        for element in source.package.edit_xml(part).iter("{*}worksheetSource", "{*}rangeSet"):
-            context.shift_sheet_area(element)
 
 
 def _remove_stale_sheet_titles(context: ExportContext) -> None:
