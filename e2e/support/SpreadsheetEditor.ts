@@ -95,6 +95,11 @@ export class SpreadsheetEditor {
 
   async drag(source: Locator, target: Locator) {
     const [start, end] = [await getCenter(source), await getCenter(target)];
-    await new Touchscreen(this.page).dragElement(source, { x: end.x - start.x, y: end.y - start.y });
+    const touchscreen = new Touchscreen(this.page);
+    await touchscreen.pressFingers(start);
+    await touchscreen.moveFingers([{ x: end.x - start.x, y: end.y - start.y }]);
+    // The finger comes to rest, because the tap after a fling only stops the fling.
+    await touchscreen.moveFingers([{ x: 2, y: 2 }], 8);
+    await touchscreen.liftFingers();
   }
 }

@@ -16,18 +16,32 @@ const MAX_ROW_DISTANCE = 20;
 export function insertChart(spreadsheet: Spreadsheet): void {
   spreadsheet.edit((sheet, selection) => {
     const area = findDataRegion(sheet, selection);
-    const seriesLayout = { hasCategories: isFirstColumnAscending(spreadsheet, area), hasTrendline: false };
-    const series = buildSeries({ sheet, area }, 'bar', seriesLayout, spreadsheet.calculator.getValue);
+    const seriesLayout = {
+      hasCategories: isFirstColumnAscending(spreadsheet, area),
+      hasTrendline: false,
+    };
+    const series = buildSeries(
+      { sheet, area },
+      'bar',
+      seriesLayout,
+      spreadsheet.calculator.getValue,
+    );
     refuseIf(series.length === 0, 'noChartData');
     const layout = spreadsheet.layouts.getLayout(sheet, 1);
-    const lastRow = sheet.extent.row - area.bottom <= MAX_ROW_DISTANCE ? sheet.extent.row : area.bottom;
+    const lastRow =
+      sheet.extent.row - area.bottom <= MAX_ROW_DISTANCE ? sheet.extent.row : area.bottom;
     const anchor = createAnchor(sheet, layout, {
       left: layout.column.getStart(area.left) + CHART_MARGIN,
       top: layout.row.getStart(lastRow + 1) + CHART_MARGIN,
       ...CHART_SIZE,
     });
     const drawingId = createObjectId();
-    const chart = { type: 'bar' as const, colors: CHART_COLORS, source: sheet.encodeArea(area), series };
+    const chart = {
+      type: 'bar' as const,
+      colors: CHART_COLORS,
+      source: sheet.encodeArea(area),
+      series,
+    };
     writeDrawing(sheet, drawingId, { kind: 'chart', anchor, chart });
     selectArea(spreadsheet, area);
     const revealedPosition = {
@@ -43,5 +57,8 @@ function isFirstColumnAscending({ sheet, calculator }: Spreadsheet, area: Area):
   const numbers = listPositions({ ...area, right: area.left })
     .map((position) => calculator.getValue(sheet, position))
     .filter((value) => typeof value === 'number');
-  return numbers.length > 2 && numbers.every((number, index) => number > (numbers[index - 1] ?? -Infinity));
+  return (
+    numbers.length > 2 &&
+    numbers.every((number, index) => number > (numbers[index - 1] ?? -Infinity))
+  );
 }

@@ -107,7 +107,9 @@ export class Sheet {
 
   /** Concurrent edits can leave merges that overlap. */
   get merges(): Area[] {
-    this.cachedMerges ??= removeOverlaps([...this.getMap('merges').keys()].flatMap((key) => this.resolveArea(key) ?? []));
+    this.cachedMerges ??= removeOverlaps(
+      [...this.getMap('merges').keys()].flatMap((key) => this.resolveArea(key) ?? []),
+    );
     return this.cachedMerges;
   }
 

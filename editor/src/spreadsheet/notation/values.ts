@@ -60,7 +60,10 @@ export function formatValueInput(
   return notation.language === 'de' ? text.replace('.', ',') : text;
 }
 
-function parseInEitherLanguage(numeral: string, { language }: Notation): ReturnType<typeof parseValue> {
+function parseInEitherLanguage(
+  numeral: string,
+  { language }: Notation,
+): ReturnType<typeof parseValue> {
   const parsed = parseValue(numeral, { locale: language });
   if (parsed || !UNAMBIGUOUS_NUMERAL.test(numeral)) return parsed;
   return parseValue(numeral, { locale: language === 'de' ? 'en' : 'de' });

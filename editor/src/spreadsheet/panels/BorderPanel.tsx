@@ -47,17 +47,19 @@ export function BorderPanel({ onClose }: PanelProps): ReactNode {
   };
   return (
     <BottomSheet title={texts.panels.border} onClose={onClose}>
-      <SheetSection label={texts.borderSides}><div className={styles.iconRow}>
-        {PRESETS.map(([preset, icon]) => (
-          <IconButton
-            key={preset}
-            icon={icon}
-            label={texts.borders[preset]}
-            isActive={preset === choice.preset}
-            onClick={() => changeChoice({ preset })}
-          />
-        ))}
-      </div></SheetSection>
+      <SheetSection label={texts.borderSides}>
+        <div className={styles.iconRow}>
+          {PRESETS.map(([preset, icon]) => (
+            <IconButton
+              key={preset}
+              icon={icon}
+              label={texts.borders[preset]}
+              isActive={preset === choice.preset}
+              onClick={() => changeChoice({ preset })}
+            />
+          ))}
+        </div>
+      </SheetSection>
       <SheetSection label={texts.lineStyle}>
         {LINE_STYLES.map((style) => (
           <Chip

@@ -65,7 +65,7 @@ export function ChartPanel({ onClose }: PanelProps): ReactNode {
         {CHART_TYPES.map((type) => (
           <Chip
             key={type}
-            
+
             label={texts.chartTypes[type]}
             isSelected={type === chart.type}
             onClick={() => rebuildSeries(type, type === 'scatter' ? { hasCategories: true } : {})}

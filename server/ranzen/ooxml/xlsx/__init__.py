@@ -15,7 +15,7 @@ __all__ = ["SCHEMA_VERSION", "create_package", "export_package", "import_package
 
 def export_package(content: bytes, document: Doc[Any], load_resource: ResourceLoader) -> bytes:
     """`load_resource` is unused, since the editor inserts no images into a workbook."""
-    # Each import of an office file starts an interpreter, which should not wait for pydantic.
+    # Each import of a workbook starts an interpreter, which should not wait for pydantic.
     from ranzen.ooxml.xlsx.exporter import export_workbook
 
     return export_workbook(content, document)

@@ -46,7 +46,9 @@ class SheetResults:
         return positions
 
 
-def evaluate_sheets(sheets: list[EngineSheet], names: dict[str, str], cpu_limit_seconds: float) -> list[SheetResults]:
+def evaluate_sheets(
+    sheets: list[EngineSheet], names: dict[str, str], cpu_limit_seconds: float
+) -> list[SheetResults]:
     # The signal ends the process. Unlike a timeout, it does not depend on the machine's load.
     signal.setitimer(signal.ITIMER_PROF, cpu_limit_seconds)
     model = _create_model(sheets, names)

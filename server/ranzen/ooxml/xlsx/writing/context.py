@@ -28,7 +28,9 @@ class ExportContext:
         return self.source.package
 
     def find_sheet(self, original_name: str) -> SheetState | None:
-        return self.workbook.sheets.get(self.source.encoder.sheet_ids.get(original_name.lower(), ""))
+        return self.workbook.sheets.get(
+            self.source.encoder.sheet_ids.get(original_name.lower(), "")
+        )
 
     def shift_formula(
         self, formula: str, sheet: SheetState | None, offset: Position = (0, 0)
