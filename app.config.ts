@@ -42,6 +42,7 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['de', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     './plugins/withAsyncStorageSize',
+    './plugins/withoutDocumentBackup',
   ],
   experiments: { reactCompiler: true },
 };

@@ -60,6 +60,7 @@ export const de = {
     directory_unavailable:
       'Das Schulverzeichnis antwortet gerade nicht. Versuch es später noch einmal.',
     file_missing: 'Die Datei ist nicht mehr auf diesem Gerät. Lade sie noch einmal hoch.',
+    device_full: 'Auf diesem Gerät ist nicht genug Platz frei.',
     queue_full: 'Es warten schon 1.500 Änderungen. Versuch es wieder, wenn sie gesendet sind.',
     move_into_descendant: 'Ein Ordner kann nicht in sich selbst abgelegt werden.',
     depth_limit_exceeded: 'Ordner lassen sich höchstens 64 Ebenen tief verschachteln.',

@@ -61,6 +61,7 @@ export const en: typeof de = {
       'This school account cannot use Ranzen. Ranzen is for students, teachers and school admins.',
     directory_unavailable: 'The school directory is not responding. Please try again later.',
     file_missing: 'The file is no longer on this device. Please upload it again.',
+    device_full: 'There is not enough free space on this device.',
     queue_full: '1,500 changes are already waiting. Try again once they are sent.',
     move_into_descendant: 'A folder cannot be put inside itself.',
     depth_limit_exceeded: 'Folders can be nested up to 64 levels deep.',
