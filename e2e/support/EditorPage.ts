@@ -19,7 +19,8 @@ export class EditorPage {
   /** Drops co-editors' updates while the socket stays open, as a Redis restart does. */
   losesBroadcasts = false;
   private socketRoutes: WebSocketRoute[] = [];
-  private isOffline = false;
+  private outage = Promise.resolve();
+  private endOutage = () => {};
 
   constructor(
     readonly page: Page,
@@ -54,24 +55,25 @@ export class EditorPage {
   }
 
   async disconnect() {
-    this.isOffline = true;
+    await expect.poll(() => this.socketRoutes.length).toBeGreaterThan(0);
+    this.outage = new Promise((resolve) => (this.endOutage = resolve));
     await Promise.all(this.socketRoutes.splice(0).map((route) => route.close()));
     await this.waitForSaveState('reconnecting');
   }
 
   async reconnect() {
-    this.isOffline = false;
+    this.endOutage();
     await expect(this.page.locator('[data-save-state=reconnecting]')).toBeHidden();
   }
 
-  private routeSocket(route: WebSocketRoute) {
-    if (this.isOffline) return route.close();
+  private async routeSocket(route: WebSocketRoute) {
+    await this.outage;
     const serverRoute = route.connectToServer();
     serverRoute.onMessage((message) => {
+      if (String(message).startsWith('40/editor')) this.socketRoutes.push(route, serverRoute);
       const isBroadcast = String(message).startsWith('42/editor,["update"');
       if (!isBroadcast || !this.losesBroadcasts) route.send(message);
     });
-    this.socketRoutes.push(route, serverRoute);
   }
 
   private async handleMessage(message: PageMessage) {

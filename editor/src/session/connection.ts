@@ -24,6 +24,7 @@ export function createEditorSocket(
     auth: credentials,
     autoConnect: false,
     transports: ['websocket'],
+    timeout: SILENCE_TIMEOUT_MS,
     reconnectionDelay: 300,
     reconnectionDelayMax: RECONNECT_DELAY_MS,
   });
