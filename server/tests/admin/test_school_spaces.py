@@ -48,7 +48,7 @@ def test_sets_a_space_quota_above_the_default(admin, teacher, space):
 def test_assigns_a_teacher_to_a_space_without_a_manager(admin, teacher, unmanaged_space):
     put_manager(admin, unmanaged_space, teacher)
 
-    assert get_space(teacher, unmanaged_space)["role"] == "manager"
+    assert get_space(teacher, unmanaged_space)["myRole"] == "manager"
 
 
 def test_space_with_a_manager_gets_no_second_one(people, admin, space):

@@ -41,7 +41,7 @@ def list_titles(user, path):
 
 
 def test_students_are_notified_of_a_new_assignment(assignment, student):
-    assert list_notification_kinds(student) == ["assignment_created"]
+    assert list_notification_kinds(student) == ["assignmentCreated"]
 
 
 @pytest.mark.parametrize(

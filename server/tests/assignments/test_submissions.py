@@ -165,7 +165,7 @@ def test_draft_is_editable_only_while_the_assignment_is_open(
 def test_student_is_notified_of_the_return(teacher, student, receipt):
     post_submission_action(teacher, receipt, "return")
 
-    assert list_notification_kinds(student) == ["submission_returned", "assignment_created"]
+    assert list_notification_kinds(student) == ["submissionReturned", "assignmentCreated"]
 
 
 def test_student_reads_the_teachers_feedback(teacher, student, receipt):
