@@ -1,6 +1,7 @@
 """Usage: gunicorn --config deploy/gunicorn.conf.py ranzen.wsgi:app"""
 
 import gc
+import logging
 import os
 
 bind = f"127.0.0.1:{os.environ.get('PORT', '8000')}"
@@ -24,6 +25,10 @@ control_socket_disable = True
 
 
 def post_worker_init(_worker: object) -> None:
-    """Keep the garbage collector from walking the loaded application during long listings."""
+    # gunicorn's own messages take the application's JSON format and redaction.
+    error_logger = logging.getLogger("gunicorn.error")
+    error_logger.handlers.clear()
+    error_logger.propagate = True
+    # Otherwise the garbage collector walks the loaded application during each long listing.
     gc.freeze()
     gc.set_threshold(50_000)

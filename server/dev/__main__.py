@@ -13,7 +13,7 @@ from redis import Redis, RedisError
 from sqlalchemy.exc import ArgumentError, DBAPIError
 
 from dev.database import create_database, create_temporary_database, migrate_database
-from dev.processes import build_api_command, build_celery_command, stop_process_groups
+from dev.processes import build_api_command, build_celery_command, stop_process_trees
 from dev.sample_content.loading import load_sample_content
 from dev.settings import DEV_HOST, FAKE_DIRECTORY_URL, PORT, DevSettings
 from ranzen.adapters.redis import create_redis_client
@@ -36,11 +36,9 @@ def main() -> None:
             load_sample_content(settings)
 
         processes: list[subprocess.Popen[bytes]] = []
-        exit_stack.callback(stop_process_groups, processes)
+        exit_stack.callback(stop_process_trees, processes)
         for command in build_commands(settings):
-            processes.append(
-                subprocess.Popen(command, cwd=SERVER_DIRECTORY, start_new_session=True)
-            )
+            processes.append(subprocess.Popen(command, cwd=SERVER_DIRECTORY))
         process_id, _ = os.wait()
         commands = [process.args for process in processes if process.pid == process_id]
         sys.exit(f"A server process ended unexpectedly: {commands}")

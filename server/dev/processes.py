@@ -1,12 +1,12 @@
 """Child processes that are stopped together with everything that they started."""
 
-import os
 import signal
 import subprocess
 import sys
-import time
 from collections.abc import Iterable
 from contextlib import suppress
+
+import psutil
 
 from ranzen.settings import SERVER_DIRECTORY
 
@@ -34,19 +34,18 @@ def build_celery_command(entry_package: str, *arguments: str) -> list[str]:
     ]
 
 
-def stop_process_groups(processes: Iterable[subprocess.Popen[bytes]]) -> None:
-    """Stop processes that were started with `start_new_session=True`, and their children."""
-    processes = list(processes)
-    for process in processes:
-        process.terminate()
-    deadline = time.monotonic() + STOP_TIMEOUT_SECONDS
-    for process in processes:
-        with suppress(subprocess.TimeoutExpired):
-            process.wait(deadline - time.monotonic())
-        kill_process_group(process)
-
-
-def kill_process_group(process: subprocess.Popen[bytes]) -> None:
-    with suppress(ProcessLookupError):
-        os.killpg(process.pid, signal.SIGKILL)
-    process.wait()
+def stop_process_trees(
+    processes: Iterable[subprocess.Popen[bytes]], stop_signal: signal.Signals = signal.SIGTERM
+) -> None:
+    """Signal the processes. After the timeout, kill whatever is left of them and their children."""
+    running_processes = [process for process in processes if process.poll() is None]
+    roots = [psutil.Process(process.pid) for process in running_processes]
+    members = [*roots, *(child for root in roots for child in root.children(recursive=True))]
+    for process in running_processes:
+        process.send_signal(stop_signal)
+    psutil.wait_procs(roots, STOP_TIMEOUT_SECONDS)
+    for member in members:
+        with suppress(psutil.NoSuchProcess):
+            member.kill()
+    for process in running_processes:
+        process.wait()

@@ -13,6 +13,7 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 from ranzen.clock import get_current_time
 
 CONNECT_TIMEOUT_SECONDS = 5
+TCP_TIMEOUT_MILLISECONDS = 30_000
 ID_ARRAY = ARRAY(sa.Uuid())
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
@@ -67,6 +68,8 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> sa.Engine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # Ends a connection to a host that has vanished, as after a failover.
+            "tcp_user_timeout": TCP_TIMEOUT_MILLISECONDS,
             # JIT compilation takes longer than any query of this server.
             "options": "-c timezone=UTC -c jit=off",
         },

@@ -46,6 +46,5 @@ FEATURES = (
 
 def import_feature_modules(module_name: str) -> list[ModuleType]:
     """Import `ranzen.<feature>.<module_name>` of each feature that has it."""
-    packages = (f"ranzen.{feature}" for feature in FEATURES)
-    paths = (f"{package}.{module_name}" for package in packages if find_spec(package))
+    paths = (f"ranzen.{feature}.{module_name}" for feature in FEATURES)
     return [import_module(path) for path in paths if find_spec(path)]

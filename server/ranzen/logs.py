@@ -1,9 +1,19 @@
 """One JSON object per line on stderr, for this server's events and those of its libraries."""
 
 import logging
+import re
 
 import structlog
-from structlog.typing import Processor
+from structlog.typing import EventDict, Processor
+
+# PostgreSQL quotes row values in an error's details, and gunicorn quotes the request's address.
+PERSONAL_DATA_PATTERN = re.compile(r"(DETAIL:|Error handling request|Invalid request) .*")
+
+
+def redact_personal_data(_logger: object, _method_name: str, entry: EventDict) -> EventDict:
+    for key in entry.keys() & {"event", "error", "exception"}:
+        entry[key] = PERSONAL_DATA_PATTERN.sub(r"\1 [redacted]", str(entry[key]))
+    return entry
 
 
 def configure_logging(level: str) -> None:
@@ -28,6 +38,7 @@ def configure_logging(level: str) -> None:
             processors=[
                 structlog.stdlib.ProcessorFormatter.remove_processors_meta,
                 structlog.processors.format_exc_info,
+                redact_personal_data,
                 structlog.processors.JSONRenderer(),
             ],
         )

@@ -8,7 +8,7 @@ from pathlib import Path
 
 import psutil
 
-from dev.processes import kill_process_group
+from dev.processes import stop_process_trees
 from dev.stack.waiting import wait_until
 
 LOOPBACK_HOST = "127.0.0.1"
@@ -60,15 +60,12 @@ class ServiceProcess:
                 user=self.user,
                 stdout=log_file,
                 stderr=log_file,
-                start_new_session=True,
             )
 
     def kill(self) -> None:
         """End the process and its children without any clean-up, as in a crash."""
         if self._process is not None:
-            self._process.send_signal(self.kill_signal)
-            self._process.wait()
-            kill_process_group(self._process)
+            stop_process_trees([self._process], self.kill_signal)
             self._process = None
 
     def wait_until_listening(self) -> None:
@@ -77,6 +74,15 @@ class ServiceProcess:
     def list_child_processes(self) -> list[psutil.Process]:
         """For gunicorn, these are the workers."""
         return psutil.Process(self._process.pid).children() if self._process else []
+
+    def read_cpu_seconds(self) -> float:
+        """Return the CPU time of the process and its children, ended ones included."""
+        assert self._process is not None
+        processes = [psutil.Process(self._process.pid), *self.list_child_processes()]
+        return sum(
+            times.user + times.system + times.children_user + times.children_system
+            for times in (process.cpu_times() for process in processes)
+        )
 
     def read_log(self) -> str:
         return (self.directory / "output.log").read_text(errors="replace")

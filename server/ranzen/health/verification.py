@@ -10,6 +10,7 @@ from sqlalchemy import func, select, union
 from ranzen.clock import get_current_time
 from ranzen.context import ServiceContext
 from ranzen.drives.models import Drive, QuotaReservation
+from ranzen.editing.models import DocumentResource
 from ranzen.nodes.models import Node
 from ranzen.objects.keys import VERSION_KEY_PREFIX
 from ranzen.objects.models import ObjectDeletion
@@ -24,6 +25,7 @@ MIN_UNREFERENCED_AGE = timedelta(hours=1)
 def find_storage_problems(context: ServiceContext, *, check_hashes: bool) -> Iterator[str]:
     yield from _find_wrong_usage(context)
     yield from _find_wrong_current_versions(context)
+    yield from _find_missing_editor_resources(context)
     versions = select(Version).where(IS_STORED_VERSION).execution_options(yield_per=BATCH_SIZE)
     for version in context.session.scalars(versions):
         if problem := _check_object(context, version, check_hashes=check_hashes):
@@ -69,6 +71,13 @@ def _find_wrong_current_versions(context: ServiceContext) -> Iterator[str]:
     node_ids = select(Node.id).where(Node.current_version_id.is_distinct_from(newest_clean_id))
     for node_id in context.session.scalars(node_ids):
         yield f"node_id={node_id}: current_version_id is not the newest clean version"
+
+
+def _find_missing_editor_resources(context: ServiceContext) -> Iterator[str]:
+    keys = select(DocumentResource.object_key).distinct().execution_options(yield_per=BATCH_SIZE)
+    for key in context.session.scalars(keys):
+        if context.adapters.object_store.get_object_size(key) is None:
+            yield f"editor resource object_key={key}: object is missing"
 
 
 def _check_object(context: ServiceContext, version: Version, *, check_hashes: bool) -> str | None:

@@ -14,7 +14,6 @@ from ranzen.jobs import Queue, define_job
 from ranzen.locks import try_transaction_lock
 from ranzen.nodes.access import lock_node_drives
 from ranzen.nodes.models import Node
-from ranzen.scanning.models import ScanEvent
 from ranzen.scanning.report import ScanReport, create_scan_report
 from ranzen.scanning.verdicts import mark_blocked, mark_clean, mark_error
 from ranzen.versions.models import IS_NOT_CLEAN_VERSION, ScanState, Version
@@ -28,7 +27,6 @@ LOST_JOB_TIMEOUT = timedelta(seconds=15)
 REQUEUE_BATCH_SIZE = 500
 # For this long, the uploader sees that a replacement was blocked.
 BLOCKED_VERSION_RETENTION = timedelta(days=7)
-SCAN_EVENT_RETENTION = timedelta(days=365)
 
 
 def schedule_scan(
@@ -78,9 +76,8 @@ def requeue_due_scans(context: ServiceContext) -> None:
 
 
 @define_job(queue=Queue.SLOW, interval=timedelta(hours=1))
-def purge_scan_records(context: ServiceContext) -> None:
+def purge_blocked_versions(context: ServiceContext) -> None:
     now = get_current_time()
-    context.session.execute(delete(ScanEvent).where(ScanEvent.at < now - SCAN_EVENT_RETENTION))
     # The node of a blocked first upload is purged with the trash, together with its version.
     context.session.execute(
         delete(Version).where(

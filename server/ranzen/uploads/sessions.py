@@ -2,10 +2,11 @@
 
 import math
 from datetime import timedelta
-from typing import IO
+from typing import IO, NoReturn
 from uuid import UUID
 
 from ranzen.accounts.actor import Actor
+from ranzen.adapters.object_store import ObjectNotFoundError
 from ranzen.context import ServiceContext
 from ranzen.drives.models import QuotaReservation
 from ranzen.drives.quota import extend_reservation, release_reservation
@@ -83,9 +84,13 @@ def upload_part(
     # The transfer holds neither a lock nor a database connection.
     context.commit()
     content = RequestBodyReader(body, size_bytes).read(size_bytes)
-    context.adapters.object_store.put_part(
-        reservation.object_key, str(reservation.multipart_upload_id), part.number, content
-    )
+    try:
+        context.adapters.object_store.put_part(
+            reservation.object_key, str(reservation.multipart_upload_id), part.number, content
+        )
+    except ObjectNotFoundError:
+        # Harmless if the parts were assembled meanwhile. Otherwise this ends the session.
+        describe_session(context, actor, part.id)
 
 
 def complete_session(context: ServiceContext, actor: Actor, session_id: UUID) -> Node:
@@ -153,7 +158,18 @@ def _list_unassembled_parts(
     object_store = context.adapters.object_store
     if object_store.get_object_size(reservation.object_key) == reservation.size_bytes:
         return None
-    return object_store.list_parts(reservation.object_key, str(reservation.multipart_upload_id))
+    try:
+        return object_store.list_parts(reservation.object_key, str(reservation.multipart_upload_id))
+    except ObjectNotFoundError:
+        _end_session_without_parts(context, reservation)
+
+
+def _end_session_without_parts(context: ServiceContext, reservation: QuotaReservation) -> NoReturn:
+    """The store lost the parts, as after restoring a backup. A 404 makes the client start over."""
+    message = f"parts of reservation_id={reservation.id} no longer exist"
+    release_reservation(context, reservation.id)
+    context.commit()
+    raise NotFoundError(message)
 
 
 def _assemble_parts(context: ServiceContext, reservation: QuotaReservation) -> None:

@@ -4,7 +4,8 @@ import pytest
 
 from dev.fake_virus_scanner import EICAR
 from ranzen.adapters.virus_scanner import VirusScannerError
-from ranzen.scanning.tasks import purge_scan_records, requeue_due_scans
+from ranzen.audit.tasks import purge_audit_entries
+from ranzen.scanning.tasks import purge_blocked_versions, requeue_due_scans
 from tests.support.archives import create_encrypted_zip
 from tests.support.clock import advance_clock
 from tests.support.files import (
@@ -58,6 +59,16 @@ def test_audit_lists_blocked_files_and_no_clean_ones(student, admin, school):
     )
 
 
+def test_audit_entries_are_kept_for_a_year(student, admin, school, run_job):
+    for age_days in (366, 364):
+        with advance_clock(days=-age_days):
+            upload_file(student, f"{age_days}.zip", EICAR)
+
+    run_job(purge_audit_entries)
+
+    assert [event["fileName"] for event in list_scan_events(admin, school)] == ["364.zip"]
+
+
 def test_clean_version_stays_readable_throughout_an_infected_replacement(teacher, run_jobs):
     original = upload_file(teacher, content=b"clean")
 
@@ -82,7 +93,7 @@ def test_blocked_replacement_is_forgotten_after_a_week(teacher, run_job):
         upload_file(teacher)
         node = upload_file(teacher, content=EICAR)
 
-    run_job(purge_scan_records)
+    run_job(purge_blocked_versions)
 
     assert get_node(teacher, node["id"])["scanState"] == "clean"
 

@@ -1,7 +1,9 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 
+from ranzen.drives.models import QuotaReservation
 from ranzen.uploads.tasks import release_abandoned_uploads
 from tests.support.archives import create_random_bytes
 from tests.support.clock import advance_clock
@@ -140,6 +142,18 @@ def test_abandoned_session_releases_its_quota(people, run_job):
 
     assert user.client.get(upload.path).status_code == 404
     assert post_upload(user, content=bytes(70)).status_code == 201
+
+
+def test_session_whose_parts_the_store_lost_can_start_over(context, teacher, object_store):
+    upload = ResumableUpload(teacher, b"12345")
+    reservation = context.session.scalars(select(QuotaReservation)).one()
+    object_store.abort_multipart_upload(reservation.object_key, reservation.multipart_upload_id)
+    assert teacher.client.put(f"{upload.path}/parts/1", data=b"12345").status_code == 404
+
+    upload.create_session()
+    upload.put_parts(1)
+
+    assert upload.complete_session().status_code == 200
 
 
 def test_session_is_private(teacher, student):
