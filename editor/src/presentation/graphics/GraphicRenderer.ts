@@ -9,6 +9,7 @@ import {
 import { memoize } from 'es-toolkit';
 
 import type { Appearance, Design, Frame, Graphic } from '../model/design';
+import { loadImage } from './loadImage';
 import {
   collectRelatedParts,
   createPackageFiles,
@@ -17,7 +18,6 @@ import {
 } from './packageFiles';
 import { buildBackdropXml, buildShapeXml } from './slideMarkup';
 
-const UNSUPPORTED_CHART = /<(\w+:)?(surface|surface3D|ofPie)Chart>/;
 
 /** The slide on which a graphic is drawn. */
 export interface Surface {
@@ -87,7 +87,7 @@ export class GraphicRenderer {
       masterToTheme,
       slideToLayout: new Map([[0, layoutId]]),
       media: this.media,
-      mediaResolver: { resolve: this.loadImage },
+      mediaResolver: { resolve: this.resolveImage },
     };
     const [slide] = model.slides;
     if (!slide) throw new Error(`pptx-renderer built no slide for layoutId=${layoutId}`);
@@ -111,26 +111,21 @@ export class GraphicRenderer {
     buildPresentation(createPackageFiles(collectRelatedParts(this.design.parts, layoutId))),
   );
 
-  private readonly loadImage = memoize(async (target: string) => {
+  private readonly resolveImage = memoize(async (target: string) => {
     const mediaPath = target.slice(1);
-    const resourceId = mediaPath.slice(MEDIA_DIRECTORY.length, mediaPath.lastIndexOf('.'));
-    const response = await fetch(this.getResourceUrl(resourceId)).catch(() => null);
-    if (!response?.ok) {
+    const resourceId = mediaPath.slice(MEDIA_DIRECTORY.length, mediaPath.indexOf('.'));
+    const data = await loadImage(this.getResourceUrl(resourceId), mediaPath);
+    if (!data) {
       this.forgetImage(target);
       return undefined;
     }
-    const data = new Uint8Array(await response.arrayBuffer());
     this.media.set(mediaPath, data);
     return { mediaPath, data };
   });
 
   /** The next rendering requests the image again. */
   private forgetImage(target: string): void {
-    this.loadImage.cache.delete(target);
+    this.resolveImage.cache.delete(target);
   }
 }
 
-/** pptx-renderer draws an English error text in place of these charts. */
-export function hasUnsupportedChart({ parts }: Graphic): boolean {
-  return Object.values(parts).some(({ xml }) => UNSUPPORTED_CHART.test(xml));
-}

@@ -1,7 +1,8 @@
 import { useContext, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 
 import type { Appearance, Frame, Graphic, ShapeDefinition, ShapeTemplate } from '../model/design';
-import { hasUnsupportedChart, type Surface } from './GraphicRenderer';
+import { isUnsupportedChart } from './chartMarkup';
+import type { Surface } from './GraphicRenderer';
 import styles from './graphics.module.css';
 import { LockedPlaceholder } from './LockedPlaceholder';
 import { RendererContext } from './rendererContext';
@@ -31,7 +32,8 @@ export function ShapeGraphic({ layoutId, backdrop, shape, frame }: ShapeGraphicP
     const rendering = renderer.renderShape({ layoutId, backdrop }, drawing);
     containerRef.current?.replaceChildren(rendering.element);
     void rendering.isDrawn.then((hasOutput) => {
-      if (rendering.element.isConnected) setIsDrawn(hasOutput && !hasUnsupportedChart(graphic));
+      const isSupported = !Object.values(graphic.parts).some(({ xml }) => isUnsupportedChart(xml));
+      if (rendering.element.isConnected) setIsDrawn(hasOutput && isSupported);
     });
     return rendering.dispose;
   }, [

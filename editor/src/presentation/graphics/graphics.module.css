@@ -16,7 +16,7 @@
   overflow: hidden;
   border: 3px dashed #8a8f98;
   border-radius: 12px;
-  background: #f0f0f0;
+  background: rgb(240 240 240 / 80%);
   color: #555;
   font-family: Outfit, sans-serif;
   text-align: center;

@@ -3,6 +3,8 @@ import type { PptxFiles } from '@aiden0z/pptx-renderer';
 import { escape } from 'es-toolkit';
 
 import type { RelatedParts, XmlPart } from '../model/design';
+import { narrowValueAxis } from './chartMarkup';
+import { METAFILE_NAME } from './loadImage';
 
 export const MEDIA_DIRECTORY = 'ppt/media/';
 export const SLIDE_PART = 'ppt/slides/slide1.xml';
@@ -27,7 +29,7 @@ export function createPackageFiles(parts: RelatedParts): PptxFiles {
     slideMasters: selectParts('slideMaster'),
     themes: selectParts('theme'),
     themeOverrides: selectParts('themeOverride'),
-    charts: selectParts('chart'),
+    charts: new Map([...selectParts('chart')].map(([name, xml]) => [name, narrowValueAxis(xml)])),
     chartStyles: selectParts('chartStyle'),
     chartColors: selectParts('chartColorStyle'),
     diagramDrawings: selectParts('diagramDrawing'),
@@ -54,7 +56,7 @@ export function collectRelatedParts(parts: RelatedParts, partName: string): Rela
 
 function serializeRelationships(relationships: XmlPart['relationships']): string {
   const elements = relationships.map(({ id, kind, target }) => {
-    const path = kind === 'image' ? MEDIA_DIRECTORY + target : target;
+    const path = kind === 'image' ? MEDIA_DIRECTORY + target.replace(METAFILE_NAME, '$&.svg') : target;
     const type = `${RELATIONSHIP_TYPES}/${kind}`;
     return `<Relationship Id="${escape(id)}" Type="${escape(type)}" Target="/${escape(path)}"/>`;
   });

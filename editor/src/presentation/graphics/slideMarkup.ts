@@ -1,5 +1,6 @@
 /** Builds the slide XML that pptx-renderer draws. It matches elements by local name only. */
 import { NO_FILL, type Appearance } from '../model/design';
+import { ensureChild, parseXml, serializeXml } from './xml';
 
 const FILL_SELECTOR = ':scope > :is(noFill, solidFill, gradFill, blipFill, pattFill, grpFill)';
 const EMU_PER_POINT = 12700;
@@ -42,15 +43,3 @@ function setFill(parent: Element, color: string): void {
   else ensureChild(ensureChild(parent, 'solidFill'), 'srgbClr').setAttribute('val', color.slice(1));
 }
 
-function ensureChild(parent: Element, localName: string): Element {
-  const child = [...parent.children].find((element) => element.localName === localName);
-  return child ?? parent.appendChild(parent.ownerDocument.createElement(localName));
-}
-
-function parseXml(xml: string): Element {
-  return new DOMParser().parseFromString(xml, 'application/xml').documentElement;
-}
-
-function serializeXml(element: Element): string {
-  return new XMLSerializer().serializeToString(element);
-}

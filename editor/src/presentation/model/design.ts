@@ -40,7 +40,6 @@ export interface LevelFormat extends Partial<TextFormat & ParagraphFormat> {
   spaceBefore?: Spacing;
   spaceAfter?: Spacing;
   bulletCharacter?: string;
-  bulletFont?: string;
   bulletColor?: string;
   bulletScale?: number;
   numberFormat?: string;

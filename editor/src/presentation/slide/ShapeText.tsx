@@ -5,6 +5,7 @@ import type { TextStyle } from '../model/design';
 import type { Shape } from '../model/snapshots';
 import { TextBody } from '../text/TextBody';
 import { useAutofit } from '../text/useAutofit';
+import { useOverflowScale } from '../text/useOverflowScale';
 import { texts } from '../texts';
 import type { TextTarget } from '../viewStore';
 import styles from './slide.module.css';
@@ -32,6 +33,8 @@ export function ShapeText(props: ShapeTextProps): ReactNode {
   const { preset, placeholderType = '', source } = shape.definition;
   const contentRef = useRef<HTMLDivElement>(null);
   useAutofit(isEditable ? shape : undefined, textStyle, contentRef);
+  const shrinks = textStyle.autofit === 'shrinkText';
+  const fontScale = useOverflowScale(contentRef, shape.fontScale ?? 1, shrinks);
   const prompt = source === 'textBox' ? texts.prompts.text : PROMPTS[placeholderType];
   const isUpsideDown = shape.frame.flipY !== (textStyle.direction === 'up');
 
@@ -46,7 +49,7 @@ export function ShapeText(props: ShapeTextProps): ReactNode {
       <TextBody
         text={text}
         textStyle={textStyle}
-        fontScale={shape.fontScale}
+        fontScale={fontScale}
         prompt={isEditable ? prompt : undefined}
         textTarget={textTarget}
         contentRef={contentRef}

@@ -6,14 +6,14 @@ import { isListItem, type TextFormat } from '@/richText/format';
 import { formatPoints, getTextDeclarations, serializeDeclarations } from '@/richText/textStyle';
 
 import type { LevelFormat, Spacing, TextStyle } from '../model/design';
-import { formatListNumber, getBulletCharacter } from './listMarkers';
+import { formatListNumber } from './listNumbers';
 
 /** The server's text writer indents new lists by the same amount. */
 const LIST_INDENT_PIXELS = 36;
 const SINGLE_LINE_HEIGHT = 1.2;
 export const DEFAULT_FONT_SIZE = 18;
 
-const MARKER_FIELDS = ['bulletCharacter', 'bulletFont', 'numberFormat', 'numberStart'] as const;
+const MARKER_FIELDS = ['bulletCharacter', 'numberFormat', 'numberStart'] as const;
 
 /** Returns the format of `paragraph` without the attributes that the user can change. */
 export function getInheritedFormat(paragraph: Node, textStyle: TextStyle): LevelFormat {
@@ -70,7 +70,7 @@ function resolveFormat(paragraph: Node, textStyle: TextStyle): LevelFormat {
 }
 
 function getMarker(format: LevelFormat, precedingCount: number): string {
-  if (format.listType === 'bullet') return getBulletCharacter(format);
+  if (format.listType === 'bullet') return format.bulletCharacter ?? '•';
   return formatListNumber((format.numberStart ?? 1) + precedingCount, format.numberFormat);
 }
 
@@ -108,6 +108,7 @@ function serializeStyle(paragraph: Node, format: LevelFormat, textStyle: TextSty
     'text-indent': `${indent}px`,
     '--space-before': formatSpacing(format.spaceBefore),
     '--space-after': formatSpacing(format.spaceAfter),
+    '--marker-font': format.listType === 'bullet' && 'Arial, sans-serif',
     '--marker-width': `${Math.max(-indent, 0)}px`,
     '--marker-size': formatPoints((runSizes[0] ?? inheritedSize) * bulletScale),
     '--marker-color': getTextDeclarations({ color: format.bulletColor ?? runs[0]?.color }).color,

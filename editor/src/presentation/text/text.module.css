@@ -46,7 +46,8 @@
   display: inline-block;
   min-width: var(--marker-width);
   padding-inline-end: 0.2em;
-  color: var(--marker-color, inherit);
+  color: var(--marker-color);
+  font-family: var(--marker-font);
   font-size: var(--marker-size);
   line-height: 1;
   text-align: start;

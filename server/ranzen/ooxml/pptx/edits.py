@@ -28,7 +28,7 @@ Fill = Annotated[str, Field(pattern="^(#[0-9A-Fa-f]{6}|none)$")]
 class Entry(BaseModel):
     """A malformed field takes its default, which leaves the file's value unchanged."""
 
-    model_config = ConfigDict(alias_generator=to_camel, allow_inf_nan=False)
+    model_config = ConfigDict(alias_generator=to_camel, allow_inf_nan=False, defer_build=True)
 
     @field_validator("*", mode="wrap")
     @classmethod
@@ -80,13 +80,12 @@ class SlideEdit(OrderedEntry):
     notes: InstanceOf[SharedText] | None = None
 
 
-SLIDES_ADAPTER = TypeAdapter(dict[str, OnErrorOmit[SlideEdit]])
-
 EntryType = TypeVar("EntryType", bound=OrderedEntry)
 
 
 def read_slide_edits(document: Doc[Any]) -> dict[str, SlideEdit]:
-    return sort_entries(SLIDES_ADAPTER.validate_python(read_map(document.get("slides", type=Map))))
+    adapter = TypeAdapter(dict[str, OnErrorOmit[SlideEdit]])
+    return sort_entries(adapter.validate_python(read_map(document.get("slides", type=Map))))
 
 
 def sort_entries(entries: Mapping[str, EntryType]) -> dict[str, EntryType]:

@@ -21,7 +21,7 @@ DRAWN_PART_KINDS = (
     *("chart", "chartStyle", "chartColorStyle", "diagramDrawing"),
 )
 # The page decodes these itself. They are served as plain bytes, because SVG can hold scripts.
-VECTOR_EXTENSIONS = ("svg", "emf")
+VECTOR_EXTENSIONS = ("svg", "emf", "wmf")
 
 
 class GraphicReader:

@@ -107,7 +107,7 @@ class _Importer:
         """Return the graphic of the slide without its shapes."""
         root = deepcopy(slide.root)
         remove_children(root, "transition", "timing", "AlternateContent", "extLst")
-        remove_children(get_shape_tree(root), *SHAPE_NAMES)
+        get_shape_tree(root).clear()
         return self.graphics.read_graphic(root, slide.relationships)
 
 

@@ -9,9 +9,10 @@ from ranzen.ooxml.pptx.colors import NO_FILL
 from ranzen.ooxml.pptx.deck import Deck, Page
 from ranzen.ooxml.pptx.frames import Frame, read_frame
 from ranzen.ooxml.pptx.graphics import GraphicReader, Json
-from ranzen.ooxml.pptx.markup import find_element, get_attribute, get_flag, get_fraction
+from ranzen.ooxml.pptx.markup import find_element, find_elements, get_attribute, get_flag, get_fraction
 from ranzen.ooxml.pptx.placeholders import find_inheritance_chain, get_placeholder_type
 from ranzen.ooxml.pptx.shape_kinds import (
+    MEDIA_NAMES,
     find_table,
     find_variants,
     get_preset,
@@ -57,7 +58,7 @@ class ShapeReader:
             definition["textStyleIndex"] = self._get_text_style_index(chain, page)
             definition["graphic"] = self._read_graphic(_copy_without_text(element, page), page)
         else:
-            definition["graphic"] = self._read_graphic(variant, page)
+            definition["graphic"] = self._read_graphic(_copy_without_media(variant), page)
         shape["definition"] = omit_none(definition)
         return shape
 
@@ -99,6 +100,14 @@ def _copy_without_text(element: Element, page: Page) -> Element:
     # The page's renderer ignores useBgFill and would paint the theme's accent colour instead.
     if get_flag(element, "useBgFill"):
         write_fill(copy, _read_background_color(page))
+    return copy
+
+
+def _copy_without_media(element: Element) -> Element:
+    """What remains of a video or sound is drawn as its poster picture."""
+    copy = deepcopy(element)
+    for properties in find_elements(copy, ".//nvPicPr/nvPr"):
+        remove_children(properties, *MEDIA_NAMES, "extLst")
     return copy
 
 

@@ -17,6 +17,7 @@ from ranzen.ooxml.pptx.markup import (
 )
 from ranzen.ooxml.pptx.placeholders import get_master_type
 from ranzen.ooxml.rich_text import MAX_FONT_SIZE, MIN_FONT_SIZE, Marks, omit_none
+from ranzen.ooxml.docx.symbols import convert_symbols
 
 Format = dict[str, Any]
 
@@ -60,18 +61,19 @@ def read_paragraph_format(properties: Element | None, palette: Palette) -> Forma
         return {}
     children = {get_local_name(child): child for child in properties}
     attributes = properties.attrib
+    bullet = get_attribute(children.get("buChar"), "char")
+    bullet_font = get_attribute(children.get("buFont"), "typeface")
     return omit_none(
         {
             "textAlign": ALIGNMENTS.get(properties.get("algn", "")),
             "marginLeft": get_pixels(properties, "marL") if "marL" in attributes else None,
             "indent": get_pixels(properties, "indent") if "indent" in attributes else None,
-            "isRightToLeft": get_flag(properties, "rtl") or None,
+            "isRightToLeft": get_flag(properties, "rtl") if "rtl" in attributes else None,
             "lineSpacing": _read_spacing(children.get("lnSpc")),
             "spaceBefore": _read_spacing(children.get("spcBef")),
             "spaceAfter": _read_spacing(children.get("spcAft")),
             "listType": next((LIST_TYPES[name] for name in children if name in LIST_TYPES), None),
-            "bulletCharacter": get_attribute(children.get("buChar"), "char") or None,
-            "bulletFont": _read_font(children.get("buFont"), palette),
+            "bulletCharacter": convert_symbols(bullet, bullet_font) or None,
             "bulletColor": palette.read_color(children.get("buClr")),
             "bulletScale": get_fraction(children.get("buSzPct"), "val", 0) or None,
             "numberFormat": get_attribute(children.get("buAutoNum"), "type") or None,
@@ -128,9 +130,9 @@ def read_list_levels(inheritance_chain: list[Element], page: Page) -> list[Forma
 
 
 def _find_base_style(shape: Element, page: Page) -> Element | None:
-    master_type = get_master_type(shape)
-    if master_type in ("title", "body"):
-        return find_element(page.ancestors[-1].root, f"txStyles/{master_type}Style")
+    style_type = "other" if get_local_name(shape) == "tbl" else get_master_type(shape)
+    if style_type in ("title", "body", "other"):
+        return find_element(page.ancestors[-1].root, f"txStyles/{style_type}Style")
     return page.default_text_style
 
 

@@ -1,5 +1,7 @@
 """Conversion of a text body to rich text nodes."""
 
+import re
+
 from ranzen.ooxml.elements import get_local_name
 from ranzen.ooxml.package import Element
 from ranzen.ooxml.pptx.colors import Palette
@@ -13,7 +15,9 @@ from ranzen.ooxml.pptx.markup import (
 )
 from ranzen.ooxml.pptx.text_formats import LEVEL_COUNT, read_paragraph_format, read_run_format
 from ranzen.ooxml.rich_text import Marks, Node, Text, omit_none
+from ranzen.ooxml.docx.symbols import convert_symbols
 
+SYMBOL_CHARACTERS = re.compile("[\uf000-\uf0ff]+")
 RUN_TAGS = ("{*}r", "{*}fld", "{*}br")
 DEFAULT_MARK_NAMES = ("fontSize", "fontFamily", "color")
 SLIDE_JUMP_PREFIX = "ppaction://hlinkshowjump?jump="
@@ -80,7 +84,7 @@ def read_link(parent: Element | None, page: Page) -> str | None:
 def _read_run(run: Element, run_index: int, page: Page) -> Node | Text:
     properties = find_element(run, "rPr")
     marks = read_run_format(properties, page.palette)
-    text = run.findtext("{*}t") or ""
+    text = read_run_text(run)
     match get_local_name(run):
         case "br":
             return Node("hardBreak")
@@ -90,3 +94,10 @@ def _read_run(run: Element, run_index: int, page: Page) -> Node | Text:
         case _:
             link = read_link(properties, page)
             return Text(text, marks | omit_none({"runSource": run_index, "link": link}))
+
+
+def read_run_text(run: Element) -> str:
+    """PowerPoint stores a typed `-->` or `:)` as a character of a symbol font."""
+    font = get_attribute(find_element(run, "rPr/sym"), "typeface", "Wingdings")
+    text = run.findtext("{*}t") or ""
+    return SYMBOL_CHARACTERS.sub(lambda match: convert_symbols(match[0], font), text)

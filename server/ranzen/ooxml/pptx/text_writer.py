@@ -35,6 +35,7 @@ from ranzen.ooxml.pptx.text_reader import (
     read_default_marks,
     read_link,
     read_paragraphs,
+    read_run_text,
 )
 from ranzen.ooxml.rich_text import Marks, Node, Text, omit_none
 
@@ -134,7 +135,7 @@ class TextWriter:
                 marks = default_marks | child.marks
                 run = append_element(paragraph, "a:r")
                 run.append(self._build_run_properties(marks))
-                append_element(run, "a:t").text = child.text
+                append_element(run, "a:t").text = self._restore_symbols(child)
             elif child.type == "hardBreak":
                 append_element(paragraph, "a:br").append(self._build_run_properties(marks))
             elif (field := self._find_field(child)) is not None:
@@ -143,6 +144,13 @@ class TextWriter:
             self._write_marks(append_element(paragraph, "a:endParaRPr"), {}, default_marks)
         elif end_properties is not None:
             paragraph.append(end_properties)
+
+    def _restore_symbols(self, text: Text) -> str:
+        """An unedited run keeps the symbol font characters that import replaced."""
+        source = self._runs.get(text.marks.get("runSource", -1))
+        if source is None or read_run_text(source) != text.text:
+            return text.text
+        return source.findtext("{*}t") or ""
 
     def _find_field(self, node: Node) -> Element | None:
         index = node.get_integer("source")

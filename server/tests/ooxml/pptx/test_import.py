@@ -75,6 +75,12 @@ def test_size_of_all_runs_becomes_the_default_of_their_paragraph():
     assert EditedFile(presentation).get_paragraph().attributes["importedFormat"] == {"fontSize": 12}
 
 
+def test_symbol_font_arrow_becomes_its_unicode_character():
+    [run] = read_nodes(EditedFile(create_presentation("Magma \uf0e0 Lava")).get_paragraph())
+
+    assert run.text == "Magma → Lava"
+
+
 def test_text_with_an_equation_is_not_editable():
     presentation = create_presentation()
     [paragraph] = presentation.slides[0].shapes.title.element.xpath(".//a:p")

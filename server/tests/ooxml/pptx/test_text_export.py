@@ -168,3 +168,11 @@ def test_existing_speaker_notes_are_patched():
 
     notes = edited.export_presentation().slides[0].notes_slide
     assert notes.notes_text_frame.text == "Laut sprechen"
+
+
+def test_symbol_font_arrow_is_kept_when_its_run_is_formatted():
+    edited = EditedFile(create_presentation("Magma \uf0e0 Lava"))
+
+    format_title(edited, "bold", True)
+
+    assert edited.export_shapes()[0].text == "Magma \uf0e0 Lava"

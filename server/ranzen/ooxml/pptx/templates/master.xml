@@ -94,7 +94,7 @@
       </a:lvl5pPr>
     </p:bodyStyle>
     <p:otherStyle>
-      <a:lvl1pPr><a:defRPr sz="1800"><a:solidFill><a:schemeClr val="tx1"/></a:solidFill><a:latin typeface="+mn-lt"/></a:defRPr></a:lvl1pPr>
+      <a:lvl1pPr><a:defRPr sz="2400"><a:solidFill><a:schemeClr val="tx1"/></a:solidFill><a:latin typeface="+mn-lt"/></a:defRPr></a:lvl1pPr>
     </p:otherStyle>
   </p:txStyles>
 </p:sldMaster>

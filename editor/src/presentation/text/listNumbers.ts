@@ -1,28 +1,5 @@
-import type { LevelFormat } from '../model/design';
-
-const DEFAULT_BULLET = '•';
-const SYMBOL_FONT = /^(wingdings|webdings|symbol)/i;
-const PRIVATE_USE_START = 0xe000;
-const PRIVATE_USE_END = 0xf8ff;
 const LETTER_COUNT = 26;
 const MAX_LIST_NUMBER = 32767;
-
-/** Phones have no symbol fonts. These are the bullets that PowerPoint offers, by character code. */
-const SYMBOL_BULLETS: Record<number, string> = {
-  0x2d: '–',
-  0x6c: '●',
-  0x6e: '■',
-  0x6f: '□',
-  0x71: '❑',
-  0x75: '◆',
-  0x76: '❖',
-  0xa7: '▪',
-  0xd8: '➢',
-  0xe0: '→',
-  0xe8: '➔',
-  0xf0: '⇨',
-  0xfc: '✓',
-};
 
 const ROMAN_NUMERALS = Object.entries({
   m: 1000,
@@ -39,15 +16,6 @@ const ROMAN_NUMERALS = Object.entries({
   iv: 4,
   i: 1,
 });
-
-export function getBulletCharacter(format: LevelFormat): string {
-  const { bulletCharacter = DEFAULT_BULLET, bulletFont = '' } = format;
-  const code = bulletCharacter.charCodeAt(0);
-  const isPrivateUse = code >= PRIVATE_USE_START && code <= PRIVATE_USE_END;
-  if (!isPrivateUse && !(SYMBOL_FONT.test(bulletFont) && code <= 0xff)) return bulletCharacter;
-  // Wingdings 3 consists of arrows.
-  return bulletFont === 'Wingdings 3' ? '►' : (SYMBOL_BULLETS[code & 0xff] ?? DEFAULT_BULLET);
-}
 
 /** `numberFormat` is a DrawingML scheme such as `alphaLcParenR`. */
 export function formatListNumber(number: number, numberFormat = 'arabicPeriod'): string {
