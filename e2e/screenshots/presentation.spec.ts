@@ -92,3 +92,13 @@ test('viewing and presenting', async ({ openDeck, openEditor, viewport }) => {
   await page.keyboard.press('ArrowRight');
   await captureScreenshot(page, 'presentation-show-end');
 });
+
+test('a public link', async ({ openDeck, openDevice }) => {
+  const { owner, nodeId, editor } = await openDeck('sample');
+  const linkOptions = { granteeType: 'link', permission: 'view' };
+  const link = await owner.request('POST', `/nodes/${nodeId}/shares`, linkOptions);
+  const page = await openDevice();
+  await page.goto(link.url);
+  await page.frameLocator('iframe').getByRole('button', { name: editor.texts.nextSlide }).tap();
+  await captureScreenshot(page, 'presentation-public');
+});

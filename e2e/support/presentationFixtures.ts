@@ -18,6 +18,8 @@ export const test = baseTest.extend<{ openDeck: DeckOpener }>({
   openDeck: ({ createAccount, openEditor, language }, provide) =>
     provide(async (content, options) => {
       const owner = await createAccount('teacher');
+      // A new file's layouts are named in the account's language.
+      await owner.request('PATCH', '/me', { language });
       const { id: nodeId } = await (content === 'new'
         ? owner.createDocument('presentation', 'Referat')
         : uploadSampleDeck(owner));

@@ -6,6 +6,7 @@
   padding: 0;
   overflow: hidden;
   border: 0;
+  outline: 0;
 }
 
 /* The show is dark in both colour schemes. */
@@ -26,7 +27,6 @@
 .screen {
   position: relative;
   flex: 1;
-  outline: 0;
   touch-action: none;
 }
 

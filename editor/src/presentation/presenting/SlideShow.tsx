@@ -73,7 +73,7 @@ export function SlideShow({ slide, onClose }: SlideShowProps): ReactNode {
   return (
     <dialog ref={dialogRef} aria-label={texts.present} className={styles.dialog} onCancel={onClose}>
       <div className={styles.show}>
-        <div tabIndex={-1} className={styles.screen} {...gestureHandlers}>
+        <div className={styles.screen} {...gestureHandlers}>
           {/* The next slide is drawn in advance, so that its pictures are loaded when it shows. */}
           {slides.slice(index, index + 2).map((entry) => (
             <div key={entry.id} className={styles.page} inert={hasEnded || entry.id !== slide.id}>

@@ -9,6 +9,8 @@ export function useFullScreen(dialogRef: RefObject<HTMLDialogElement | null>): v
   useLayoutEffect(() => {
     const dialog = dialogRef.current;
     dialog?.showModal();
+    // With the focus on the first button, Space would end the show.
+    dialog?.focus();
     setPresenting(true);
     // A public link has no app around it. If the browser refuses, the show fills the page.
     if (!window.ReactNativeWebView && document.fullscreenEnabled) {

@@ -63,7 +63,7 @@ export function useAutofit(
   }, [record, presentation]);
 }
 
-function findFittingFontScale(content: HTMLElement, availableHeight: number): number {
+export function findFittingFontScale(content: HTMLElement, availableHeight: number): number {
   const renderedPoint = content.style.getPropertyValue('--point');
   const fontScale = FONT_SCALES.find((candidate) => {
     content.style.setProperty('--point', `${candidate}pt`);
