@@ -18,7 +18,6 @@ import {
 } from './packageFiles';
 import { buildBackdropXml, buildShapeXml } from './slideMarkup';
 
-
 /** The slide on which a graphic is drawn. */
 export interface Surface {
   layoutId: string;
@@ -128,4 +127,3 @@ export class GraphicRenderer {
     this.resolveImage.cache.delete(target);
   }
 }
-

@@ -56,7 +56,8 @@ export function collectRelatedParts(parts: RelatedParts, partName: string): Rela
 
 function serializeRelationships(relationships: XmlPart['relationships']): string {
   const elements = relationships.map(({ id, kind, target }) => {
-    const path = kind === 'image' ? MEDIA_DIRECTORY + target.replace(METAFILE_NAME, '$&.svg') : target;
+    const path =
+      kind === 'image' ? MEDIA_DIRECTORY + target.replace(METAFILE_NAME, '$&.svg') : target;
     const type = `${RELATIONSHIP_TYPES}/${kind}`;
     return `<Relationship Id="${escape(id)}" Type="${escape(type)}" Target="/${escape(path)}"/>`;
   });

@@ -42,4 +42,3 @@ function setFill(parent: Element, color: string): void {
   if (color === NO_FILL) ensureChild(parent, 'noFill');
   else ensureChild(ensureChild(parent, 'solidFill'), 'srgbClr').setAttribute('val', color.slice(1));
 }
-

@@ -9,7 +9,13 @@ from ranzen.ooxml.pptx.colors import NO_FILL
 from ranzen.ooxml.pptx.deck import Deck, Page
 from ranzen.ooxml.pptx.frames import Frame, read_frame
 from ranzen.ooxml.pptx.graphics import GraphicReader, Json
-from ranzen.ooxml.pptx.markup import find_element, find_elements, get_attribute, get_flag, get_fraction
+from ranzen.ooxml.pptx.markup import (
+    find_element,
+    find_elements,
+    get_attribute,
+    get_flag,
+    get_fraction,
+)
 from ranzen.ooxml.pptx.placeholders import find_inheritance_chain, get_placeholder_type
 from ranzen.ooxml.pptx.shape_kinds import (
     MEDIA_NAMES,

@@ -17,7 +17,7 @@ from ranzen.ooxml.pptx.markup import (
 )
 from ranzen.ooxml.pptx.placeholders import get_master_type
 from ranzen.ooxml.rich_text import MAX_FONT_SIZE, MIN_FONT_SIZE, Marks, omit_none
-from ranzen.ooxml.docx.symbols import convert_symbols
+from ranzen.ooxml.symbols import convert_symbols
 
 Format = dict[str, Any]
 

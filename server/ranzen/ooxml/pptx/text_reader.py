@@ -15,7 +15,7 @@ from ranzen.ooxml.pptx.markup import (
 )
 from ranzen.ooxml.pptx.text_formats import LEVEL_COUNT, read_paragraph_format, read_run_format
 from ranzen.ooxml.rich_text import Marks, Node, Text, omit_none
-from ranzen.ooxml.docx.symbols import convert_symbols
+from ranzen.ooxml.symbols import convert_symbols
 
 SYMBOL_CHARACTERS = re.compile("[\uf000-\uf0ff]+")
 RUN_TAGS = ("{*}r", "{*}fld", "{*}br")
