@@ -83,6 +83,10 @@ def list_visible_ancestor_ids(
 
 def _compute_node_capabilities(actor: Actor, grants: _Grants, node: NodeLocation) -> Capabilities:
     is_folder = node.kind is NodeKind.FOLDER
+    if node.drive_id == actor.drive_id:
+        parent_level = AccessLevel.MANAGE if node.ancestor_ids else AccessLevel.NONE
+        return build_capabilities(AccessLevel.MANAGE, parent_level, is_folder=is_folder)
+
     parent_level = max(map(grants.get_level, node.ancestor_ids), default=AccessLevel.NONE)
     level = max(parent_level, grants.get_level(node.id))
     if submission := grants.submissions_by_root_id.get(_get_root_id(node)):

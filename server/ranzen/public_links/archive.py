@@ -1,43 +1,27 @@
-"""Streams a folder of a link as a zip file."""
+from uuid import UUID
 
-from collections.abc import Iterator
-
-from flask import Response
 from sqlalchemy import select
-from zipstream import ZipStream
 
-from ranzen.adapters.object_store import ObjectStore
 from ranzen.context import ServiceContext
 from ranzen.nodes.models import Node, build_availability_filter, build_subtree_filter
 from ranzen.versions.models import Version
-from ranzen.web.downloads import CHUNK_SIZE_BYTES, build_content_disposition
+from ranzen.zip_archive import ZipArchive
 
 
-def build_folder_response(context: ServiceContext, folder: Node) -> Response:
+def build_folder_archive(context: ServiceContext, folder: Node) -> ZipArchive:
     rows = context.session.execute(
-        select(Node.id, Node.name, Node.ancestor_ids, Version.object_key, Version.size_bytes)
+        select(Node.id, Node.parent_id, Node.name, Version.object_key, Version.size_bytes)
         .outerjoin(Version, Version.id == Node.current_version_id)
         .where(build_subtree_filter(folder.id), build_availability_filter(None))
-    ).all()
-    # Windows would read a backslash in a name as a path separator.
-    names = {row.id: row.name.replace("\\", "_") for row in rows}
-    archive = ZipStream(sized=True)
+        # A folder sorts before its children.
+        .order_by(Node.ancestor_ids, Node.name)
+    )
+    archive = ZipArchive(context.adapters.object_store)
+    paths_by_folder_id: dict[UUID | None, list[str]] = {folder.parent_id: []}
     for row in rows:
-        path_ids = [*row.ancestor_ids, row.id][len(folder.ancestor_ids) :]
-        path = "/".join(names[node_id] for node_id in path_ids)
+        names = [*paths_by_folder_id[row.parent_id], row.name]
         if row.object_key is None:
-            archive.mkdir(path)
+            paths_by_folder_id[row.id] = archive.add_folder(names)
         else:
-            chunks = _read_chunks(context.adapters.object_store, row.object_key)
-            archive.add(chunks, path, size=row.size_bytes)
-
-    response = Response(archive, mimetype="application/zip", direct_passthrough=True)
-    response.content_length = len(archive)
-    response.headers["Content-Disposition"] = build_content_disposition(f"{folder.name}.zip")
-    return response
-
-
-def _read_chunks(object_store: ObjectStore, object_key: str) -> Iterator[bytes]:
-    with object_store.open_object(object_key) as stream:
-        while chunk := stream.read(CHUNK_SIZE_BYTES):
-            yield chunk
+            archive.add_object(names, row.object_key, row.size_bytes)
+    return archive

@@ -6,12 +6,13 @@ from ranzen.context import ServiceContext
 from ranzen.errors import NotFoundError, PermissionDeniedError
 from ranzen.nodes.models import Node
 from ranzen.previews.responses import build_thumbnail_response
-from ranzen.public_links.archive import build_folder_response
+from ranzen.public_links.archive import build_folder_archive
 from ranzen.public_links.content import get_preview_type
 from ranzen.public_links.schemas import PublicPreviewType
 from ranzen.sharing.models import Share, SharePermission
 from ranzen.versions.history import require_current_version, require_download_version
 from ranzen.versions.responses import build_content_response
+from ranzen.web.zip_response import build_zip_response
 
 BROWSER_IMAGE_MIMES = frozenset(
     f"image/{subtype}" for subtype in ("avif", "bmp", "gif", "jpeg", "png", "svg+xml", "webp")
@@ -23,7 +24,7 @@ def build_link_download(context: ServiceContext, link: Share, node: Node) -> Res
     if link.permission is not SharePermission.DOWNLOAD:
         raise PermissionDeniedError(f"the link has permission={link.permission}")
     if not node.is_file:
-        return build_folder_response(context, node)
+        return build_zip_response(build_folder_archive(context, node), f"{node.name}.zip")
     return build_content_response(require_download_version(context, node), node.name, node.mime)
 
 
