@@ -5,11 +5,11 @@ import { randomUUID } from 'expo-crypto';
 import * as Device from 'expo-device';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { openURL } from 'expo-linking';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { openBrowserAsync } from 'expo-web-browser';
 import { io } from 'socket.io-client';
 
 import type { AppServices, DocumentPickerOptions, PickedFile } from '../services';
@@ -50,7 +50,7 @@ export function createNativeServices(apiUrl: string): AppServices {
     pickDocuments,
     shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
     openUrl: async (url) => {
-      await openBrowserAsync(url);
+      await openURL(url);
     },
     copyText: async (text) => {
       await Clipboard.setStringAsync(text);

@@ -6,6 +6,7 @@ import { RefusedEditBanner } from '@/features/editor/presentation/components/Ref
 import { isPending, needsAttention } from '@/features/uploads/data/ScanTracker';
 import { useTrackedUploads } from '@/features/uploads/data/useTrackedUploads';
 import { useIsOnline } from '@/infrastructure/api/connectivity';
+import { useErrorMessage } from '@/infrastructure/localization';
 
 import { useOperations } from '../../data/queueHooks';
 import { useSyncTranslation } from '../useSyncTranslation';
@@ -32,14 +33,16 @@ export function SyncBanner(): ReactElement {
 
 function QueueBanner(): ReactElement | null {
   const t = useSyncTranslation();
+  const getErrorMessage = useErrorMessage();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const operations = useOperations();
   const uploads = useTrackedUploads();
 
+  const refusedOperations = operations.filter((operation) => operation.refusal);
   const unseenProblems = uploads.filter(needsAttention);
   const counts = {
-    refused: operations.filter((operation) => operation.refusal).length,
+    refused: refusedOperations.length,
     blocked: unseenProblems.filter((upload) => upload.node.scanState === 'blocked').length,
     attention: unseenProblems.length,
     queued: isOnline ? 0 : operations.length,
@@ -49,7 +52,10 @@ function QueueBanner(): ReactElement | null {
   const notice = NOTICES.find(({ key }) => counts[key] > 0);
   if (!notice) return <OfflineBanner />;
 
-  const message = t(`banner.${notice.key}`, { count: counts[notice.key] });
+  const onlyRefused = refusedOperations.length === 1 ? refusedOperations[0] : undefined;
+  const message = onlyRefused
+    ? `${onlyRefused.name}: ${getErrorMessage(onlyRefused.refusal)}`
+    : t(`banner.${notice.key}`, { count: counts[notice.key] });
   return (
     <Banner
       tone={notice.tone}
