@@ -1,5 +1,5 @@
-import { useDialog, useSnackbar } from '@/components';
-import { useQueueActions } from '@/features/sync/data/queueHooks';
+import { type SheetAction, useDialog, useSnackbar } from '@/components';
+import { useOperations, useQueueActions } from '@/features/sync/data/queueHooks';
 import { useSyncRuntime } from '@/features/sync/data/syncContext';
 import type { Operation } from '@/features/sync/domain/operation';
 import { findDiscardedOperations } from '@/features/sync/domain/queueTransitions';
@@ -24,5 +24,19 @@ export function useDiscardOperation(): (operation: Operation) => Promise<void> {
       isDestructive: true,
     });
     if (isConfirmed) await discardOperation(operation).catch(showError);
+  };
+}
+
+/** Returns the menu action that discards a node's first queued operation, if it has one. */
+export function useDiscardAction(nodeId: string): SheetAction | null {
+  const t = useUploadsTranslation();
+  const discardOperation = useDiscardOperation();
+  const operation = useOperations().find((queued) => queued.nodeId === nodeId);
+  if (!operation) return null;
+  return {
+    icon: 'cancel',
+    label: t('actions.discardChange'),
+    isDestructive: true,
+    onPress: () => discardOperation(operation),
   };
 }

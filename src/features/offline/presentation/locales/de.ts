@@ -4,7 +4,7 @@ export const de = {
   pinned: '„%{name}“ wird auf diesem Gerät gespeichert.',
   pinnedWhileOffline: '„%{name}“ wird geladen, sobald du online bist.',
   unpinned: '„%{name}“ ist nicht mehr offline verfügbar.',
-  totalSize: '%{size} auf diesem Gerät',
+  totalSize: 'Insgesamt %{size}',
   sharedDevice: 'Beim Abmelden werden diese Dateien vom Gerät entfernt.',
   fileCount: { one: '%{count} Datei', other: '%{count} Dateien' },
   progress: '%{received} von %{total}',

@@ -6,7 +6,7 @@ export const en: typeof de = {
   pinned: '“%{name}” will be kept on this device.',
   pinnedWhileOffline: '“%{name}” will be downloaded once you are online.',
   unpinned: '“%{name}” is no longer available offline.',
-  totalSize: '%{size} on this device',
+  totalSize: '%{size} in total',
   sharedDevice: 'Signing out removes these files from the device.',
   fileCount: { one: '%{count} file', other: '%{count} files' },
   progress: '%{received} of %{total}',

@@ -25,6 +25,7 @@ export const de = {
     redirect: 'Anderen Ort wählen',
     redirectConfirm: 'Hier speichern',
     discard: 'Verwerfen',
+    discardChange: 'Nicht senden',
   },
   discard: {
     title: '„%{name}“ verwerfen?',

@@ -27,6 +27,7 @@ export const en: typeof de = {
     redirect: 'Choose another location',
     redirectConfirm: 'Save here',
     discard: 'Discard',
+    discardChange: 'Do not send',
   },
   discard: {
     title: 'Discard “%{name}”?',

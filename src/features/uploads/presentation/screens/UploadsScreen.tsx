@@ -49,7 +49,7 @@ export function UploadsScreen(): ReactElement {
         actions={
           finishedCount > 0 && (
             <IconButton
-              icon="clear-all"
+              icon="playlist-remove"
               label={t('clearFinished')}
               onPress={() => scanTracker.removeFinishedUploads()}
             />
