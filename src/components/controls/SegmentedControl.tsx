@@ -3,47 +3,26 @@ import { View } from 'react-native';
 import { BAR_MAX_FONT_SCALE, createStyleHook, radii, spacing } from '@/infrastructure/theme';
 
 import { Text } from '../content/Text';
-import { Touchable } from './Touchable';
+import { TabList, type TabsProps } from './TabList';
 
-export interface TabsProps<Value extends string> {
-  options: readonly { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: NoInfer<Value>) => void;
-}
-
-export function SegmentedControl<Value extends string>({
-  options,
-  value,
-  onChange,
-}: TabsProps<Value>) {
+export function SegmentedControl<Value extends string>(props: TabsProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
+    <TabList {...props} style={styles.track} tabStyle={styles.target}>
+      {(label, isSelected) => (
+        <View style={[styles.segment, isSelected && styles.selected]}>
+          <Text
+            variant="label"
+            weight={isSelected ? 'semibold' : 'medium'}
+            color={isSelected ? 'text' : 'secondaryText'}
+            align="center"
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text
-                variant="label"
-                weight={isSelected ? 'semibold' : 'medium'}
-                color={isSelected ? 'text' : 'secondaryText'}
-                align="center"
-                maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+            {label}
+          </Text>
+        </View>
+      )}
+    </TabList>
   );
 }
 

@@ -21,7 +21,7 @@ interface HeaderProps {
   /** Replaces the back button. */
   leading?: ReactNode;
   actions?: ReactNode;
-  /** `UnderlinedTabs`, flush with the bottom border. */
+  /** `UnderlinedTabs` or breadcrumbs, flush with the bottom border. */
   tabs?: ReactNode;
   /** Controls below the title, such as a segmented control or a search bar. */
   children?: ReactNode;

@@ -15,6 +15,7 @@ import {
   useActionRunner,
 } from '@/components';
 import { FileIcon } from '@/features/files/presentation/components/FileIcon';
+import { useSpacesQuery } from '@/features/spaces/data/spaceQueries';
 import type { TrashEntry } from '@/infrastructure/api/generated/schema';
 import { useFormatters } from '@/infrastructure/localization';
 
@@ -26,6 +27,7 @@ export function TrashScreen({ route }: StaticScreenProps<{ spaceId?: string }>) 
   const { spaceId } = route.params;
   const t = useTrashTranslation();
   const query = useTrashQuery(spaceId);
+  const space = useSpacesQuery().data?.find(({ id }) => id === spaceId);
   const runAction = useActionRunner();
   const { emptyTrash } = useTrashWrites();
   const [selectedEntry, setSelectedEntry] = useState<TrashEntry | null>(null);
@@ -48,6 +50,7 @@ export function TrashScreen({ route }: StaticScreenProps<{ spaceId?: string }>) 
     <Screen>
       <Header
         title={t('title')}
+        subtitle={space?.name}
         actions={
           canEmpty && (
             <Button
