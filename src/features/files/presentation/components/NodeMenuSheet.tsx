@@ -4,6 +4,7 @@ import { ActionSheet, useOfflineReason, type SheetAction } from '@/components';
 import { useOfflineAction } from '@/features/offline/presentation/useOfflineAction';
 import { useOpenIn } from '@/features/offline/presentation/useOpenIn';
 import { useIsUnsentNode } from '@/features/sync/data/queueHooks';
+import { useDiscardAction } from '@/features/uploads/presentation/useDiscardOperation';
 
 import { useOpenNodeSheet, type NodeMenuOptions } from '../nodeSheets';
 import { useFilesTranslation } from '../useFilesTranslation';
@@ -21,6 +22,7 @@ export function NodeMenuSheet({
   const navigation = useNavigation();
   const openSheet = useOpenNodeSheet();
   const offlineAction = useOfflineAction(node);
+  const discardAction = useDiscardAction(node.id);
   const { openNode } = useOpenIn();
   const { trashNodes } = useNodeCommands();
   const { getSummary } = useNodeLabels();
@@ -89,6 +91,7 @@ export function NodeMenuSheet({
         void trashNodes([node]);
       },
     }),
+    discardAction,
   ];
 
   return (
