@@ -14,7 +14,7 @@ import {
 } from 'react';
 
 import { BottomSheet } from '@/components/BottomSheet';
-import { serializeDeclarations } from '@/richText/textStyle';
+import { formatPoints, serializeDeclarations } from '@/richText/textStyle';
 import { useEditorSession } from '@/session/sessionContext';
 
 import { focusDocumentEnd } from '../editing/insertion';
@@ -35,6 +35,7 @@ function getPageStyle({ page, defaultFormat }: Definitions): string {
   return serializeDeclarations({
     ...getInheritedDeclarations(defaultFormat),
     ...Object.fromEntries(lengths),
+    '--default-font-size': formatPoints(defaultFormat.fontSize),
   });
 }
 

@@ -1,3 +1,5 @@
+import type { Command } from '@tiptap/core';
+import { Selection } from '@tiptap/pm/state';
 import { useEditor, type Editor } from '@tiptap/react';
 import { useEffect, useState } from 'react';
 
@@ -13,6 +15,11 @@ import { texts } from '../texts';
 const EDITOR_PROPS = {
   attributes: { role: 'textbox', 'aria-multiline': 'true', 'aria-label': texts.document },
   scrollMargin: 32,
+};
+
+const selectFirstText: Command = ({ tr }) => {
+  tr.setSelection(Selection.findFrom(tr.doc.resolve(0), 1, true) ?? tr.selection);
+  return true;
 };
 
 export interface TextEditorProps {
@@ -39,5 +46,7 @@ export function useTextEditor(
   );
   const editor = useEditor({ extensions, editable: isEditable, editorProps: EDITOR_PROPS });
   useEffect(() => editor.setEditable(isEditable, false), [editor, isEditable]);
+  // The initial position 1 lies outside of any paragraph if the document starts with a table.
+  useEffect(() => void editor.commands.command(selectFirstText), [editor]);
   return { editor, renderer };
 }

@@ -36,6 +36,8 @@ interface Layout extends Record<`border${Side}`, Border>, Record<`padding${Side}
   lineSpacing: LineSpacing;
   /** Removes the space between paragraphs of the same style. */
   hasContextualSpacing: boolean;
+  /** Removes the space between items of the same list. */
+  hasAutomaticSpacing: boolean;
   isRightToLeft: boolean;
   shading: string;
   tabStops: TabStop[];

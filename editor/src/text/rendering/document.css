@@ -92,29 +92,25 @@
 }
 
 .text-document [data-node='table'] {
+  --min-indent: 0px;
+
   clear: both;
+  width: min(100%, var(--width-ratio) * var(--page-text-width) * var(--point));
   overflow: auto hidden;
 }
 
-.text-document table {
-  --min-indent: 0px;
-
-  width: calc(100% * min(1, var(--width-ratio)));
-  border-collapse: collapse;
-  table-layout: var(--table-layout);
-}
-
-/* The ratio of a nested table refers to the page, not to its cell. */
-.text-document td table {
-  width: 100%;
-}
-
-.text-document table[data-alignment='center'] {
+.text-document [data-node='table'][data-alignment='center'] {
   margin-inline: auto;
 }
 
-.text-document table[data-alignment='right'] {
+.text-document [data-node='table'][data-alignment='right'] {
   margin-left: auto;
+}
+
+.text-document table {
+  width: 100%;
+  border-collapse: collapse;
+  table-layout: var(--table-layout);
 }
 
 .text-document tr {

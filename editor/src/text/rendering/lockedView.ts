@@ -7,14 +7,14 @@ import { renderMath } from './math';
 
 /** These show a reference in the text, and their content in a sheet. */
 export const NOTE_KINDS = ['footnote', 'endnote', 'comment'];
-const DRAWING_KINDS = ['chart', 'diagram', 'object', 'picture', 'shape', 'textBox'];
+const FRAMED_KINDS = ['chart', 'diagram', 'picture', 'shape', 'textBox'];
 
 type Appearance = 'note' | 'separator' | 'frame' | 'content' | 'chip';
 
 function chooseAppearance({ attrs: { kind, preview, math } }: Node): Appearance {
   if (NOTE_KINDS.includes(kind)) return 'note';
   if (kind === 'sectionBreak') return 'separator';
-  if (DRAWING_KINDS.includes(kind) && (preview || kind === 'chart')) return 'frame';
+  if (FRAMED_KINDS.includes(kind) && (preview || kind === 'chart')) return 'frame';
   return preview || math ? 'content' : 'chip';
 }
 

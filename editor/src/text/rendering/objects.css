@@ -33,6 +33,10 @@
   transform-origin: top left;
 }
 
+.text-document [data-node='image'] img:not([src]) {
+  visibility: hidden;
+}
+
 .text-document [data-placement='left'] {
   float: left;
   max-width: 50%;
@@ -105,8 +109,26 @@
   border: 1px solid var(--color-border);
   border-radius: 8px;
   background: var(--color-background);
+  color: var(--color-text);
+  font-size: var(--default-font-size);
+  font-style: normal;
   font-weight: 400;
   text-align: start;
+  text-transform: none;
+}
+
+/* A frame lacks the fill of its shape, on which white text was readable. */
+.text-document [data-locked='frame'] [data-mark='color'][data-value='"#FFFFFF"'] {
+  color: inherit !important;
+}
+
+@media (max-width: 699px) {
+  .text-document [data-locked='frame'][data-placement] {
+    display: block;
+    float: none;
+    max-width: 100%;
+    margin: var(--space-xs) 0;
+  }
 }
 
 .text-document [data-locked='frame'][data-kind='chart'] {

@@ -24,10 +24,9 @@ export function createParagraphDecorations(
     const attributes: Record<string, string> = {};
     const list = findList(definitions, format);
     if (list) attributes['data-marker'] = counter.getNextMarker(list, format.listLevel ?? 0);
-    if (format.hasContextualSpacing) {
-      if (hasSameStyle(node, parent.maybeChild(index - 1))) attributes['data-joins-previous'] = '';
-      if (hasSameStyle(node, parent.maybeChild(index + 1))) attributes['data-joins-next'] = '';
-    }
+    if (isJoined(node, format, parent.maybeChild(index - 1)))
+      attributes['data-joins-previous'] = '';
+    if (isJoined(node, format, parent.maybeChild(index + 1))) attributes['data-joins-next'] = '';
     if (list || format.hasContextualSpacing) {
       decorations.push(Decoration.node(position, position + node.nodeSize, attributes));
     }
@@ -37,6 +36,10 @@ export function createParagraphDecorations(
   return DecorationSet.create(document, decorations);
 }
 
-function hasSameStyle(paragraph: Node, sibling: Node | null): boolean {
-  return sibling?.attrs.styleId === paragraph.attrs.styleId;
+/** Whether Word leaves no space between a paragraph and its `sibling`. */
+function isJoined({ attrs }: Node, format: BlockFormat, sibling: Node | null): boolean {
+  if (format.hasContextualSpacing) return sibling?.attrs.styleId === attrs.styleId;
+  return (
+    Boolean(format.hasAutomaticSpacing && attrs.listId) && sibling?.attrs.listId === attrs.listId
+  );
 }

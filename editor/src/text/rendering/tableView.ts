@@ -27,17 +27,13 @@ export function createTableView(table: Node): NodeView {
   );
   const contentDOM = createElement('tbody', {});
   const attributes = {
+    'data-node': 'table',
     style: `--width-ratio: ${Number(table.attrs.widthRatio) || 1}`,
     'data-alignment': table.attrs.alignment ?? 'left',
   };
-  const element = createElement(
-    'table',
-    attributes,
-    createElement('colgroup', {}, ...columns),
-    contentDOM,
-  );
+  const element = createElement('table', {}, createElement('colgroup', {}, ...columns), contentDOM);
   return {
-    dom: createElement('div', { 'data-node': 'table' }, element),
+    dom: createElement('div', attributes, element),
     contentDOM,
     update: (node) => node.sameMarkup(table) && isEqual(getColumnPercentages(node), percentages),
   };

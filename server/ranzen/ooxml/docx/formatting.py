@@ -178,6 +178,7 @@ def _read_spacing(spacing: Element | None) -> Format:
         else get_points(spacing, side)
         for key, side in (("spaceBefore", "before"), ("spaceAfter", "after"))
     }
+    values["hasAutomaticSpacing"] = get_flag(spacing, "afterAutospacing")
     if line := get_points(spacing, "line"):
         rule = get_value(spacing, "lineRule") or "auto"
         value = round(line / SINGLE_LINE_POINTS, 2) if rule == "auto" else line

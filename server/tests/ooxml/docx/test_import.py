@@ -137,6 +137,13 @@ def test_locked_content_shows_its_text(content, kind, text):
     assert text in str(node.attributes["preview"])
 
 
+def test_binomial_coefficient_has_no_fraction_bar():
+    properties = '<m:f><m:fPr><m:type m:val="noBar"/></m:fPr>'
+    binomial = xml.build_fraction("n", "k").replace("<m:f>", properties)
+    [equation] = open_document(xml.build_paragraph(binomial)).inlines
+    assert equation.attributes["math"][1][0] == "mtable"
+
+
 def test_field_over_several_paragraphs_is_one_locked_block():
     document = open_document(
         xml.build_paragraph(xml.build_field_start("TOC"), "Kapitel 1"),

@@ -5,7 +5,7 @@ from typing import Any
 from ranzen.ooxml.docx.exporting.context import ExportContext
 from ranzen.ooxml.docx.formatting import HIGHLIGHT_COLORS
 from ranzen.ooxml.docx.importing.run_marks import read_character_style, read_run_format
-from ranzen.ooxml.docx.markup import ensure_properties, set_property
+from ranzen.ooxml.docx.markup import ensure_properties, find_child, set_property
 from ranzen.ooxml.elements import remove_children
 from ranzen.ooxml.package import Element
 from ranzen.ooxml.rich_text import Marks
@@ -34,6 +34,7 @@ HIGHLIGHT_NAMES = {color: name for name, color in HIGHLIGHT_COLORS.items()}
 
 
 def write_run_marks(context: ExportContext, run: Element, marks: Marks, *, was_link: bool) -> None:
+    had_properties = find_child(run, "rPr") is not None
     properties = ensure_properties(run)
     is_link = "link" in marks
     style_format = read_character_style(context.source, properties, is_link=was_link)
@@ -49,7 +50,7 @@ def write_run_marks(context: ExportContext, run: Element, marks: Marks, *, was_l
     for mark_name in PROPERTY_NAMES_BY_MARK:
         if marks.get(mark_name) != current_format.get(mark_name):
             _write_mark(properties, mark_name, marks.get(mark_name))
-    if len(properties) == 0:
+    if len(properties) == 0 and not had_properties:
         run.remove(properties)
 
 

@@ -51,11 +51,14 @@ def read_drawing(context: ImportContext, element: Element) -> Node | Text:
     if kind == "picture" and len(pictures) == 1:
         return context.create_node("image", element, label=label, **(pictures[0] | geometry))
     if kind == "object":
-        pictures = [picture | geometry | {"placement": None} for picture in pictures]
+        # Older equations are embedded objects, so their picture stays in the line.
+        images = [Node("image", picture | geometry) for picture in pictures]
+        return context.create_locked_inline(element, kind, images)
     preview = [Node("paragraph", {}, [Node("image", picture)]) for picture in pictures]
     for text_box in find_outermost(drawing, ("txbxContent",)):
         preview += context.read_blocks(context.enter_preview(), text_box)
-    preview += _read_graphic_text(context, drawing)
+    lines = filter(None, _read_graphic_lines(context, drawing))
+    preview += [Node("paragraph", {"textAlign": "center"}, [Text(line)]) for line in lines]
     return context.create_locked_inline(element, kind, preview, label=label, **geometry)
 
 
@@ -104,18 +107,17 @@ def _read_crop(rectangle: Element | None) -> list[float] | None:
     return crop if any(crop) else None
 
 
-def _read_graphic_text(context: ImportContext, drawing: Element) -> list[Node]:
-    """Read the titles of a chart, or the texts of a SmartArt diagram."""
+def _read_graphic_lines(context: ImportContext, drawing: Element) -> list[str]:
+    """Read the titles of a chart, or the texts of a SmartArt diagram or of legacy WordArt."""
     reference = _find_own(drawing, "chart", "relIds")
     if reference is None:
-        return []
+        return [path.get("string", "") for path in drawing.iter("{*}textpath")]
     attribute = "id" if get_local_name(reference) == "chart" else "dm"
     relationship = context.source.find_relationship(context.part_name, reference, attribute)
     if relationship is None or not context.source.package.has_part(relationship.target):
         return []
     paragraphs = context.source.package.read_xml(relationship.target).iter("{*}p")
-    lines = ("".join(paragraph.itertext("{*}t", with_tail=False)) for paragraph in paragraphs)
-    return [Node("paragraph", {"textAlign": "center"}, [Text(line)]) for line in lines if line]
+    return ["".join(paragraph.itertext("{*}t", with_tail=False)) for paragraph in paragraphs]
 
 
 def _read_size(extent: Element | None) -> Format:

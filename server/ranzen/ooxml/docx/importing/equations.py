@@ -13,9 +13,9 @@ MathNode = list[Any]
 
 MAX_EQUATION_DEPTH = 60
 TOKEN = re.compile(r"(?P<mn>\d+(?:[.,]\d+)*)|(?P<mi>[^\W\d]+)|(?P<mtext>\s+)|(?P<mo>.)")
+INVISIBLE_BRACKET = re.compile("[〖〗]")
 # The MathML tag of each Office Math element, and the children that become its arguments.
 LAYOUTS = {
-    "f": ("mfrac", "num", "den"),
     "sSup": ("msup", "e", "sup"),
     "sSub": ("msub", "e", "sub"),
     "sSubSup": ("msubsup", "e", "sub", "sup"),
@@ -58,8 +58,16 @@ def _read_operator(element: Element, name: str, default: str) -> MathNode:
     return ["mo", default if value is None else SPACING_ACCENTS.get(value, value)]
 
 
+def _convert_fraction(element: Element) -> MathNode:
+    arguments = _convert_arguments(element, "num", "den")
+    if get_value(find_child(element, "fPr", "type")) == "noBar":
+        return ["mtable", *(["mtr", ["mtd", argument]] for argument in arguments)]
+    return ["mfrac", *arguments]
+
+
 def _convert_text(element: Element) -> MathNode:
-    return ["mrow", *([token.lastgroup, token[0]] for token in TOKEN.finditer(element.text or ""))]
+    text = INVISIBLE_BRACKET.sub("", element.text or "")
+    return ["mrow", *([token.lastgroup, token[0]] for token in TOKEN.finditer(text))]
 
 
 def _convert_delimiters(element: Element) -> MathNode:
@@ -102,6 +110,7 @@ def _convert_equation_array(element: Element) -> MathNode:
 
 CONVERTERS: dict[str, Callable[[Element], MathNode]] = {
     "t": _convert_text,
+    "f": _convert_fraction,
     "d": _convert_delimiters,
     "nary": _convert_large_operator,
     "sPre": _convert_prescripts,
