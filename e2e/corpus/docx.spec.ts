@@ -1,7 +1,11 @@
 import { TextEditor } from '../support/TextEditor';
 import { defineCorpusTests } from './support';
 
-const EDIT = { leadingText: 'Präfix7', boldListItemText: 'Neuer Punkt für 8b' };
+const EDIT = {
+  leadingText: 'Präfix7',
+  trailingText: 'Suffix7',
+  boldListItemText: 'Neuer Punkt für 8b',
+};
 
 defineCorpusTests('docx', async (session) => {
   const editor = new TextEditor(session);
@@ -9,7 +13,7 @@ defineCorpusTests('docx', async (session) => {
   await editor.typeText(EDIT.leadingText);
 
   await editor.page.getByTestId('document-end').tap();
-  await editor.page.keyboard.press('Enter');
+  await editor.typeText(`${EDIT.trailingText}\n`);
   const paragraph = editor.body.locator('> :last-child');
   if ((await paragraph.getAttribute('data-marker')) === null) {
     await editor.tapButtons('List', 'Bulleted list');

@@ -61,7 +61,7 @@ test('a new document', async ({ createTextDocument, language }) => {
   }
 });
 
-test('a Word file', async ({ createTextDocument, language }) => {
+test('a Word file', async ({ createTextDocument, openDevice, language }) => {
   const { common, texts } = TEXTS[language];
   const document = await createTextDocument('worksheet');
   const editor = await document.open();
@@ -89,4 +89,11 @@ test('a Word file', async ({ createTextDocument, language }) => {
   const preview = await document.open({ mode: 'preview' });
   await preview.page.setViewportSize({ width: 358, height: 270 });
   await captureScreenshot(preview.page, 'text-preview');
+
+  const link = { granteeType: 'link', permission: 'view' };
+  const { url } = await document.owner.request('POST', `/nodes/${document.nodeId}/shares`, link);
+  const visitor = await openDevice();
+  await visitor.goto(url);
+  await expect(visitor.frameLocator('iframe').getByText('Das Fadenpendel')).toBeVisible();
+  await captureScreenshot(visitor, 'text-public');
 });

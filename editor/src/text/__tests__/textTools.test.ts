@@ -2,6 +2,8 @@
 import { findNext } from 'prosemirror-search';
 import { describe, expect, it } from 'vitest';
 
+import { formatNumber } from '@/richText/numberFormats';
+
 import {
   getSearchProgress,
   replaceAllMatches,
@@ -11,7 +13,6 @@ import {
 import { normalizeAddress } from '../model/address';
 import type { ListDefinition } from '../model/definitions';
 import { ListCounter } from '../model/lists';
-import { formatNumber } from '../model/numberFormats';
 import { computeStatistics } from '../model/statistics';
 import { createEditor, readMarks } from './createEditor';
 

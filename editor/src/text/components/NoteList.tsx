@@ -3,7 +3,8 @@ import type { Node } from '@tiptap/pm/model';
 import { useEditorState } from '@tiptap/react';
 import type { ReactNode } from 'react';
 
-import { formatNumber } from '../model/numberFormats';
+import { formatNumber } from '@/richText/numberFormats';
+
 import { isLocked } from '../schema/atoms';
 import { texts } from '../texts';
 import styles from './DocumentPage.module.css';

@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 
 import { MAX_LIST_LEVEL, type ListType } from '@/richText/format';
+import { formatNumber } from '@/richText/numberFormats';
 
 import type { BlockFormat, Definitions, ListDefinition, ListLevel } from './definitions';
-import { formatNumber } from './numberFormats';
 
 // The server's export defines the lists that were started in the editor with the same values.
 const BULLETS = ['•', '◦', '▪'];

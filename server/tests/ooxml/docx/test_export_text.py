@@ -108,6 +108,12 @@ def test_edited_link_text_keeps_its_hyperlink():
     assert document.save().query("//w:hyperlink[@w:tooltip]//w:t/text()") == ["dort"]
 
 
+def test_new_link_encloses_a_tracked_insertion():
+    document = open_document(xml.build_paragraph(xml.build_tracked_insertion("hier")))
+    document.inlines[0].marks["link"] = xml.LINK_ADDRESS
+    assert document.save().query("//w:hyperlink/w:ins//w:t/text()") == ["hier"]
+
+
 def test_removed_link_leaves_no_address_in_the_file():
     link = f'<w:hyperlink r:id="hyperlink">{xml.build_run("hier")}</w:hyperlink>'
     document = open_document(xml.build_paragraph(link))

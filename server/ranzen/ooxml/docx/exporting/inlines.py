@@ -1,12 +1,13 @@
 """The content of an edited paragraph."""
 
+import itertools
 import re
 
 from ranzen.ooxml.docx.exporting.checkboxes import write_checkbox_state
 from ranzen.ooxml.docx.exporting.context import ExportContext
 from ranzen.ooxml.docx.exporting.images import build_image
 from ranzen.ooxml.docx.exporting.run_properties import write_run_marks
-from ranzen.ooxml.docx.exporting.wrappers import Item, NewLink, Wrapper, create_item
+from ranzen.ooxml.docx.exporting.wrappers import Item, NewLink, create_item
 from ranzen.ooxml.docx.importing.inlines import CHARACTERS_BY_ELEMENT
 from ranzen.ooxml.docx.importing.run_marks import read_link_address
 from ranzen.ooxml.docx.markup import append_element, create_element, find_child, qualify_name
@@ -42,15 +43,21 @@ def _build_text(context: ExportContext, text: Text) -> Item:
     write_run_marks(context, run, text.marks, was_link=any(addresses.values()))
     _append_text(run, text.text)
 
-    wrappers: list[Wrapper] = [
+    wrappers = [
         wrapper
         for wrapper in source_wrappers
         if _is_wrapper_kept(wrapper, addresses[wrapper], text.marks)
     ]
     address = text.marks.get("link", "")
     if address not in addresses.values() and ALLOWED_NEW_LINK.match(address):
-        wrappers.append(NewLink(address))
-    return Item(run, wrappers)
+        # The schema allows no link inside a tracked insertion.
+        outer_wrappers = list(itertools.takewhile(lambda item: not _is_insertion(item), wrappers))
+        return Item(run, [*outer_wrappers, NewLink(address), *wrappers[len(outer_wrappers) :]])
+    return Item(run, list(wrappers))
+
+
+def _is_insertion(wrapper: Element) -> bool:
+    return get_local_name(wrapper) in INSERTION_NAMES
 
 
 def _find_source_run(context: ExportContext, marks: Marks) -> Element | None:
@@ -61,7 +68,7 @@ def _find_source_run(context: ExportContext, marks: Marks) -> Element | None:
 
 
 def _is_wrapper_kept(wrapper: Element, address: str, marks: Marks) -> bool:
-    if get_local_name(wrapper) in INSERTION_NAMES:
+    if _is_insertion(wrapper):
         return "trackedInsertion" in marks
     return not address or address == marks.get("link")
 
