@@ -63,7 +63,15 @@ def submit_password(token: str, node_id: UUID | None = None) -> Response:
             raise
         # The page now shows the lock.
         return response
-    return _set_access_cookie(response, link)
+    response.set_cookie(
+        ACCESS_COOKIE,
+        access.issue_access_token(get_context(), link),
+        path=build_page_url("show_node"),
+        secure=request.is_secure,
+        httponly=True,
+        samesite="Lax",
+    )
+    return response
 
 
 @blueprint.get("/<uuid:node_id>/preview")
@@ -71,10 +79,11 @@ def submit_password(token: str, node_id: UUID | None = None) -> Response:
 def show_preview(token: str, node_id: UUID) -> Response:
     """The preview alone, for the page's frame and for the app's WebView."""
     link, node = _authorize_node(token, node_id)
+    access_token = access.issue_access_token(get_context(), link)
     if node.document_type is not None:
-        return _render_office_preview(link, node)
-    # A WebView sends the Authorization header only for the page, so its media need the cookie.
-    return _set_access_cookie(render_page("embedded", **_describe_node(link, node)), link)
+        return render_public_page(get_context(), node, access_token, get_visitor_appearance())
+    # A WebView sends its header only for the page, so the media address carries the token.
+    return render_page("embedded", access_token=access_token, **_describe_node(link, node))
 
 
 @blueprint.get("/<uuid:node_id>/media")
@@ -103,10 +112,14 @@ def show_refusal(error: ApiError) -> Response:
 
 
 def _authorize_node(token: str, node_id: UUID | None) -> tuple[Share, Node]:
-    context, authorization = get_context(), request.authorization
-    access_token = authorization.token if authorization else request.cookies.get(ACCESS_COOKIE)
-    link = access.authorize_link(context, token, access_token)
+    context = get_context()
+    link = access.authorize_link(context, token, _get_access_token())
     return link, access.require_link_node(context, link, node_id or link.node_id)
+
+
+def _get_access_token() -> str | None:
+    bearer_token = request.authorization.token if request.authorization else None
+    return bearer_token or request.args.get("accessToken") or request.cookies.get(ACCESS_COOKIE)
 
 
 def _describe_node(link: Share, node: Node) -> dict[str, Any]:
@@ -125,23 +138,3 @@ def _describe_node(link: Share, node: Node) -> dict[str, Any]:
             context, node, query
         )
     return variables
-
-
-def _render_office_preview(link: Share, node: Node) -> Response:
-    context = get_context()
-    access_token = access.issue_access_token(context, link)
-    return render_public_page(context, node, access_token, get_visitor_appearance())
-
-
-def _set_access_cookie(response: Response, link: Share) -> Response:
-    """Only a link with a password sets a cookie. It ends with the browser session."""
-    if link.password_hash is not None:
-        response.set_cookie(
-            ACCESS_COOKIE,
-            access.issue_access_token(get_context(), link),
-            path=build_page_url("show_node"),
-            secure=request.is_secure,
-            httponly=True,
-            samesite="Lax",
-        )
-    return response

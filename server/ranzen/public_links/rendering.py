@@ -37,10 +37,10 @@ def get_visitor_appearance() -> Appearance:
     )
 
 
-def build_page_url(view_name: str, node_id: UUID | None = None) -> str:
+def build_page_url(view_name: str, node_id: UUID | None = None, **query: Any) -> str:
     """Build the address of one of the page's views, for the link of the current request."""
     token = (request.view_args or {})["token"]
-    return url_for(f".{view_name}", token=token, node_id=node_id)
+    return url_for(f".{view_name}", token=token, node_id=node_id, **query)
 
 
 def render_page(template_name: str, status: int = 200, **variables: Any) -> Response:

@@ -106,6 +106,17 @@ def test_password_sets_a_cookie_for_this_link_only(browser, protected_link):
     assert browser.get_cookie("link_access", path=f"/s/{protected_link['token']}").http_only
 
 
+def test_preview_for_the_app_loads_its_media_without_a_cookie(browser, teacher):
+    link = create_link(teacher, upload_file(teacher, "Lied.mp3")["id"], password=PASSWORD)
+    opened_link = browser.post(f"/public/{link['token']}", json={"password": PASSWORD}).json
+    headers = {"Authorization": f"Bearer {opened_link['accessToken']}"}
+
+    response = browser.get(f"{link['url']}/{link['nodeId']}/preview", headers=headers)
+
+    [media_url] = select_values(response, "//audio/@src")
+    assert browser.get(media_url, buffered=True).status_code == 200
+
+
 def test_fifth_wrong_password_shows_the_lock(browser, protected_link):
     responses = [submit_password(browser, protected_link, "wrong") for _ in range(5)]
 

@@ -1,4 +1,4 @@
-{% set media_url = build_url("send_media", node.id) %}
+{% set media_url = build_url("send_media", node.id, accessToken=access_token or none) %}
 {% set label = texts.preview.format(name=node.name) %}
 <div class="preview">
   {% if preview_type == "image" %}

@@ -32,7 +32,9 @@ export function InternalShareForm({ nodeId, policy, ...selectionProps }: Interna
   const { control, handleSubmit } = useShareOptionsForm(getInitialOptions(policy));
   const mutation = useShareWithGranteesMutation(nodeId);
   const shares = useShareListQuery(nodeId).data ?? [];
-  const granteeIds = shares.flatMap((share) => share.granteeId ?? []);
+  const granteeIds = shares
+    .filter(({ isActive }) => isActive)
+    .flatMap((share) => share.granteeId ?? []);
   // Without a search text, the user's own classes come first.
   const suggestions = useGranteeSearchQuery('', true)
     .data?.filter(({ id, type }) => type !== 'user' && !granteeIds.includes(id))

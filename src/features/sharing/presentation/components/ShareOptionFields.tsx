@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useWatch, type Control } from 'react-hook-form';
 
 import { Banner, DateField, GroupedCard, SelectField, SwitchField, TextField } from '@/components';
-import type { LinkPolicy } from '@/infrastructure/api/generated/schema';
+import type { LinkPolicy, SharePermission } from '@/infrastructure/api/generated/schema';
 
 import {
   MAX_PASSWORD_LENGTH,
@@ -23,18 +23,13 @@ interface OptionFieldsProps {
 
 export function InternalOptionFields({ control, policy }: OptionFieldsProps) {
   const t = useSharingTranslation();
-  const [permission, hasExpiry] = useWatch({ control, name: ['permission', 'hasExpiry'] });
+  const hasExpiry = useWatch({ control, name: 'hasExpiry' });
   return (
     <GroupedCard>
-      <SelectField
+      <PermissionField
         control={control}
-        name="permission"
-        title={t('options.permission')}
-        icon={PERMISSION_ICONS[permission]}
         options={INTERNAL_PERMISSIONS.map((value) => ({
           value,
-          icon: PERMISSION_ICONS[value],
-          label: t(`permissions.${value}`),
           description: t(`permissionHints.${value}`),
         }))}
       />
@@ -62,15 +57,10 @@ export function LinkOptionFields({
   return (
     <>
       <GroupedCard>
-        <SelectField
+        <PermissionField
           control={control}
-          name="permission"
-          title={t('options.permission')}
-          icon={PERMISSION_ICONS[permission]}
           options={LINK_PERMISSIONS.map((value) => ({
             value,
-            icon: PERMISSION_ICONS[value],
-            label: t(`permissions.${value}`),
             description: t(`linkPermissionHints.${value}`),
           }))}
         />
@@ -109,5 +99,28 @@ export function LinkOptionFields({
         <Banner isInline tone="neutral" message={t('options.viewWarning')} />
       )}
     </>
+  );
+}
+
+interface PermissionFieldProps {
+  control: Control<ShareOptions>;
+  options: { value: SharePermission; description: string }[];
+}
+
+function PermissionField({ control, options }: PermissionFieldProps) {
+  const t = useSharingTranslation();
+  const permission = useWatch({ control, name: 'permission' });
+  return (
+    <SelectField
+      control={control}
+      name="permission"
+      title={t('options.permission')}
+      icon={PERMISSION_ICONS[permission]}
+      options={options.map((option) => ({
+        ...option,
+        icon: PERMISSION_ICONS[option.value],
+        label: t(`permissions.${option.value}`),
+      }))}
+    />
   );
 }
