@@ -193,6 +193,18 @@ test.describe('presenting', () => {
     await expect(progress).toHaveText('3/5');
   });
 
+  test('an animated chart appears only after a tap', async ({ openDeck }) => {
+    const { editor } = await openDeck('sample');
+    const chart = editor.slideShow.getByLabel('Chart', { exact: true });
+    await editor.showSlide(4);
+    await editor.tapButtons('Present');
+    await expect(chart).toHaveCSS('opacity', '0');
+
+    await editor.tapCenter(editor.slideShow);
+
+    await expect(chart).toBeVisible();
+  });
+
   test('the app is in landscape from the start of the show until Back', async ({ openDeck }) => {
     const { editor } = await openDeck('new');
     const { session } = editor;

@@ -50,17 +50,28 @@ const shapeSchema = z.object({
   text: z.optional(textSchema),
 });
 
+const effectSchema = z.object({
+  click: z.number(),
+  shapeId: z.string(),
+  isEntrance: z.boolean(),
+  paragraphRange: z.optional(z.tuple([z.number(), z.number()])),
+});
+
 const slideSchema = z.object({
   position: z.number(),
   layoutId: z.string(),
   backdrop: checkImported<Graphic>(z.object({ xml: z.string() })),
   background: z.optional(z.string()),
   isHidden: z.optional(z.boolean()),
+  effects: z.optional(z.array(effectSchema)),
   shapes: collectionSchema,
   notes: z.optional(textSchema),
 });
 
 type Snapshot<Schema> = z.infer<Schema> & { id: string; record: SharedRecord };
+
+/** An entrance or exit animation of the imported file. */
+export type Effect = z.infer<typeof effectSchema>;
 
 /** A table's row or column. */
 export type Track = Snapshot<typeof trackSchema>;

@@ -37,7 +37,12 @@
   display: grid;
 }
 
-.page[inert] {
+.page :is([data-shape-id], p):not([data-concealed]) {
+  transition: opacity 300ms;
+}
+
+.page[inert],
+.page [data-concealed] {
   visibility: hidden;
   opacity: 0;
 }

@@ -11,11 +11,12 @@ import { createSwipeGesture, useGestures } from '../canvas/useGestures';
 import type { Slide } from '../model/snapshots';
 import { Notes } from '../notes/Notes';
 import { useSlides } from '../presentationContext';
-import { ContainedSlide } from '../slide/ContainedSlide';
 import { useLinkHandler } from '../slide/useLinkHandler';
 import { texts } from '../texts';
 import { useKeyBindings } from '../useKeyBindings';
 import { selectSlide } from '../viewStore';
+import { listClicks } from './effects';
+import { ShowPage } from './ShowPage';
 import styles from './SlideShow.module.css';
 import { useFullScreen } from './useFullScreen';
 
@@ -33,18 +34,34 @@ export function SlideShow({ slide, onClose }: SlideShowProps): ReactNode {
   const slides = allSlides.filter((candidate) => !candidate.isHidden || candidate.id === slide.id);
   const index = slides.findIndex(({ id }) => id === slide.id);
   const [hasEnded, setHasEnded] = useState(false);
+  const [played, setPlayed] = useState({ slideId: slide.id, click: 0 });
+  const click = played.slideId === slide.id ? played.click : 0;
   const [showsNotes, setShowsNotes] = useState(false);
   const dialogRef = useRef<HTMLDialogElement>(null);
   const followLink = useLinkHandler(slide, selectSlide);
   useFullScreen(dialogRef);
   useBackHandler(onClose);
 
-  const showSlide = (slideIndex: number) => {
+  const showSlide = (slideIndex: number, targetClick = 0) => {
     setHasEnded(slideIndex >= slides.length);
-    if (slides[slideIndex]) selectSlide(slides[slideIndex].id);
+    const target = slides[slideIndex];
+    if (!target) return;
+    selectSlide(target.id);
+    setPlayed({ slideId: target.id, click: targetClick });
   };
-  const showNext = () => (hasEnded ? onClose() : showSlide(index + 1));
-  const showPrevious = () => showSlide(hasEnded ? index : index - 1);
+  const showNext = () => {
+    const nextClick = listClicks(slide).find((candidate) => candidate > click);
+    if (hasEnded) onClose();
+    else if (nextClick === undefined) showSlide(index + 1);
+    else showSlide(index, nextClick);
+  };
+  const showPrevious = () => {
+    const previousClick = listClicks(slide).findLast((candidate) => candidate < click);
+    const previousSlide = slides[index - 1];
+    if (hasEnded) setHasEnded(false);
+    else if (previousClick !== undefined) showSlide(index, previousClick);
+    else if (previousSlide) showSlide(index - 1, listClicks(previousSlide).at(-1));
+  };
 
   useKeyBindings((target) => ({
     ArrowRight: showNext,
@@ -76,9 +93,13 @@ export function SlideShow({ slide, onClose }: SlideShowProps): ReactNode {
         <div className={styles.screen} {...gestureHandlers}>
           {/* The next slide is drawn in advance, so that its pictures are loaded when it shows. */}
           {slides.slice(index, index + 2).map((entry) => (
-            <div key={entry.id} className={styles.page} inert={hasEnded || entry.id !== slide.id}>
-              <ContainedSlide slide={entry} slideIndex={allSlides.indexOf(entry)} />
-            </div>
+            <ShowPage
+              key={entry.id}
+              slide={entry}
+              slideIndex={allSlides.indexOf(entry)}
+              isCurrent={!hasEnded && entry.id === slide.id}
+              click={entry.id === slide.id ? click : 0}
+            />
           ))}
           {hasEnded && <p className={styles.end}>{texts.endOfShow}</p>}
         </div>

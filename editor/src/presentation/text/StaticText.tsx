@@ -46,6 +46,7 @@ function renderParagraphs(content: Node, textStyle: TextStyle): HTMLElement[] {
     const paragraph = content.child(index);
     const element = document.createElement('p');
     for (const [name, value] of Object.entries(attributes)) element.setAttribute(name, value);
+    element.dataset.source = paragraph.attrs.source;
     if (paragraph.childCount === 0) element.removeAttribute('data-marker');
     // The final <br> gives an empty last line its height, and adds no line after text.
     element.append(serializer.serializeFragment(paragraph.content), document.createElement('br'));

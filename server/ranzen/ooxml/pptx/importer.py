@@ -8,6 +8,7 @@ from pycrdt import Doc, Map
 from ranzen.ooxml.elements import remove_children, remove_element
 from ranzen.ooxml.office_format import ImportedDocument
 from ranzen.ooxml.package import Element, Package
+from ranzen.ooxml.pptx.animations import read_effects
 from ranzen.ooxml.pptx.deck import SHAPE_NAMES, Deck, Page, get_shape_tree
 from ranzen.ooxml.pptx.graphics import GraphicReader, Json
 from ranzen.ooxml.pptx.markup import find_element, find_elements, get_number, get_pixels
@@ -81,6 +82,7 @@ class _Importer:
             layoutId=slide.ancestors[0].part,
             backdrop=self._read_backdrop(slide),
             isHidden=slide.is_hidden,
+            effects=read_effects(slide) or None,
             shapes=shapes,
             notes=None if self._is_public else SharedText(read_notes(self._deck, slide)),
         )

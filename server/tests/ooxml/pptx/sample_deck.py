@@ -9,7 +9,7 @@ from PIL import Image, ImageDraw
 from pptx.util import Cm
 
 from ranzen.ooxml.pptx import create_package
-from tests.ooxml.pptx.support import add_chart, append_xml, save_presentation
+from tests.ooxml.pptx.support import add_animations, add_chart, append_xml, save_presentation
 
 CONTENT_BOUNDS = (Cm(2.2), Cm(4.6), Cm(29), Cm(12))
 EMBEDDED_OBJECT = (
@@ -55,7 +55,9 @@ def add_table_slide(presentation):
 
 
 def add_chart_slide(presentation):
-    chart = add_chart(add_titled_slide(presentation, "Höhen im Vergleich"))
+    slide = add_titled_slide(presentation, "Höhen im Vergleich")
+    chart = add_chart(slide)
+    add_animations(slide, f'<p:spTgt spid="{chart.shape_id}"/>')
     chart.left, chart.top, chart.width, chart.height = CONTENT_BOUNDS
 
 

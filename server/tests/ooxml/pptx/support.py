@@ -57,15 +57,16 @@ def append_xml(parent, xml):
 
 
 def add_animations(slide, *targets):
-    """Add one click effect for each `p:spTgt` in `targets`."""
+    """Add an entrance on click for each `p:spTgt` in `targets`."""
     effects = "".join(
-        f"<p:par><p:cTn><p:childTnLst><p:set><p:cBhvr><p:cTn/><p:tgtEl>{target}</p:tgtEl>"
+        '<p:par><p:cTn presetClass="entr" nodeType="clickEffect">'
+        f"<p:childTnLst><p:set><p:cBhvr><p:cTn/><p:tgtEl>{target}</p:tgtEl>"
         "</p:cBhvr></p:set></p:childTnLst></p:cTn></p:par>"
         for target in targets
     )
     append_xml(
         slide.element,
-        "<p:timing><p:tnLst><p:par><p:cTn><p:childTnLst><p:seq><p:cTn>"
+        '<p:timing><p:tnLst><p:par><p:cTn><p:childTnLst><p:seq><p:cTn nodeType="mainSeq">'
         f"<p:childTnLst>{effects}</p:childTnLst>"
         "</p:cTn></p:seq></p:childTnLst></p:cTn></p:par></p:tnLst></p:timing>",
     )

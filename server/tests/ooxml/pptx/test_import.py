@@ -12,6 +12,7 @@ from tests.ooxml.mutation import generate_mutations
 from tests.ooxml.pptx.support import (
     BOUNDS,
     EditedFile,
+    add_animations,
     add_chart,
     add_picture,
     append_xml,
@@ -89,6 +90,16 @@ def test_text_with_an_equation_is_not_editable():
     shape = EditedFile(presentation).get_shape(0)
 
     assert (shape["definition"]["kind"], "text" in shape) == ("equation", False)
+
+
+def test_entrances_are_numbered_by_click():
+    presentation = create_presentation()
+    add_animations(presentation.slides[0], '<p:spTgt spid="3"/>', '<p:spTgt spid="2"/>')
+
+    assert EditedFile(presentation).get_slide()["effects"] == [
+        {"click": 1, "shapeId": "ppt/slides/slide1.xml#1", "isEntrance": True},
+        {"click": 2, "shapeId": "ppt/slides/slide1.xml#0", "isEntrance": True},
+    ]
 
 
 def test_only_images_become_resources():
