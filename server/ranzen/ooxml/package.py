@@ -136,6 +136,14 @@ class Package:
                 content_type = entry.get("ContentType", content_type)
         return content_type
 
+    def validate_structure(self) -> None:
+        """Parse the parts that only export needs, so that a file that opens can also be saved."""
+        self.read_xml(CONTENT_TYPES_PART)
+        for part_name in self._parts:
+            self.get_relationships(part_name)
+        if properties_part := self.find_related_part(PACKAGE_ROOT, "extended-properties"):
+            self.read_xml(properties_part)
+
     def get_main_part(self) -> str:
         main_part = self.find_related_part(PACKAGE_ROOT, "officeDocument")
         if main_part is None:

@@ -25,7 +25,9 @@ DEFAULT_SLIDE_HEIGHT = 720
 
 def import_package(content: bytes, *, is_public: bool = False) -> ImportedDocument:
     """With `is_public`, speaker notes, hidden slides and hidden shapes are left out."""
-    importer = _Importer(Deck(Package(content)), is_public=is_public)
+    package = Package(content)
+    package.validate_structure()
+    importer = _Importer(Deck(package), is_public=is_public)
     document: Doc[Any] = Doc()
     slides, design = document.get("slides", type=Map), document.get("design", type=Map)
     # Reading the slides collects the text styles that the design lists.

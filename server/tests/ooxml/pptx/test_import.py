@@ -6,6 +6,7 @@ from pptx.util import Pt
 
 from ranzen.ooxml import docx
 from ranzen.ooxml.errors import UnsupportedPackageError
+from ranzen.ooxml.package import Package
 from ranzen.ooxml.pptx import import_package
 from ranzen.ooxml.rich_text import read_nodes
 from tests.ooxml.mutation import generate_mutations
@@ -162,6 +163,15 @@ def test_mutated_file_is_refused_or_can_be_saved():
             saved_count += edited.export_content().startswith(b"PK")
 
     assert saved_count > 0
+
+
+@pytest.mark.parametrize("part_name", ["[Content_Types].xml", "docProps/app.xml"])
+def test_file_that_could_not_be_saved_is_refused(part_name):
+    package = Package(save_presentation(create_presentation()))
+    package.write_part(part_name, b"<truncated")
+
+    with pytest.raises(UnsupportedPackageError, match="not well-formed"):
+        import_package(package.serialize())
 
 
 def test_file_of_another_format_is_refused():
