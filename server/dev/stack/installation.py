@@ -72,7 +72,7 @@ class Stack:
     @cached_property
     def settings(self) -> ProductionSettings:
         values: dict[str, Any] = {name.lower(): value for name, value in self.variables.items()}
-        return ProductionSettings(**values)
+        return ProductionSettings(**{**values, "log_level": "WARNING"})
 
     @cached_property
     def object_store(self) -> S3ObjectStore:

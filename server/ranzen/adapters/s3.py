@@ -37,8 +37,7 @@ class S3ObjectStore:
                 read_timeout=25,
                 retries={"mode": "standard", "total_max_attempts": 2},
                 max_pool_connections=100,
-                # boto3 sends a CRC32 with each body. Signing would hash the body a second time.
-                s3={"addressing_style": "path", "payload_signing_enabled": False},
+                s3={"addressing_style": "path"},
             ),
         )
         self._encryption: dict[str, Any] = (

@@ -18,6 +18,12 @@ _RESERVED_BYTES = select(func.sum(QuotaReservation.size_bytes)).where(
     QuotaReservation.drive_id == bindparam("drive_id"),
     QuotaReservation.expires_at > bindparam("current_time"),
 )
+_POP_RESERVATION = (
+    delete(QuotaReservation)
+    .where(QuotaReservation.id == bindparam("reservation_id"))
+    .returning(QuotaReservation)
+    .execution_options(synchronize_session=False)
+)
 
 
 class QuotaExceededError(ApiError):
@@ -65,8 +71,7 @@ def extend_reservation(context: ServiceContext, reservation_id: UUID, lifetime: 
 
 def pop_reservation(context: ServiceContext, reservation_id: UUID) -> QuotaReservation | None:
     """Delete and return the reservation. The one caller that gets it owns its object."""
-    statement = delete(QuotaReservation).where(QuotaReservation.id == reservation_id)
-    return context.session.scalar(statement.returning(QuotaReservation))
+    return context.session.scalar(_POP_RESERVATION, {"reservation_id": reservation_id})
 
 
 def release_reservation(context: ServiceContext, reservation_id: UUID) -> None:

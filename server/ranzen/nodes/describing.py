@@ -33,7 +33,7 @@ DISPLAY_NAME = case(
 ).label("name")
 IS_ROOT = Node.parent_id.is_(None).label("is_root")
 
-_VIEWER_ID = bindparam("viewer_id", type_=Uuid())
+VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 _NODE_LIST_ADAPTER = TypeAdapter(list[schemas.Node])
 
 
@@ -65,7 +65,7 @@ def describe_nodes(
 
 def select_node_rows(actor: Actor) -> AnySelect:
     """Select the rows for `describe_rows`. The caller adds its conditions on `Node`."""
-    return _build_node_row_statement().params(viewer_id=actor.user_id)
+    return build_node_row_statement().params(viewer_id=actor.user_id)
 
 
 def describe_rows(
@@ -101,11 +101,12 @@ def _locate_parents(locations: list[_Location]) -> list[_Location]:
 
 @cache
 def _build_single_row_statement() -> AnySelect:
-    return _build_node_row_statement().where(Node.id == bindparam("node_id"))
+    return build_node_row_statement().where(Node.id == bindparam("node_id"))
 
 
 @cache
-def _build_node_row_statement() -> AnySelect:
+def build_node_row_statement() -> AnySelect:
+    """Like `select_node_rows`, with `VIEWER_ID` left for the caller to bind."""
     current, owner = aliased(Version), aliased(User)
     own_upload = _select_newest_unscanned_uploads()
     is_newer_upload = (own_upload.c.node_id == Node.id) & (
@@ -139,7 +140,7 @@ def _build_node_row_statement() -> AnySelect:
 def _select_newest_unscanned_uploads() -> Subquery:
     return (
         select(Version.id, Version.node_id, Version.number, Version.scan_state, Version.scan_reason)
-        .where(Version.author_id == _VIEWER_ID, IS_NOT_CLEAN_VERSION)
+        .where(Version.author_id == VIEWER_ID, IS_NOT_CLEAN_VERSION)
         .ext(distinct_on(Version.node_id))
         .order_by(Version.node_id, Version.number.desc())
         .subquery()
@@ -149,6 +150,6 @@ def _select_newest_unscanned_uploads() -> Subquery:
 def _build_child_count() -> ColumnElement[int]:
     child = aliased(Node)
     child_count = select(func.count()).where(
-        child.parent_id == Node.id, build_availability_filter(_VIEWER_ID, child)
+        child.parent_id == Node.id, build_availability_filter(VIEWER_ID, child)
     )
     return case((Node.is_file, 0), else_=child_count.scalar_subquery())

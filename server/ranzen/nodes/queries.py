@@ -1,26 +1,28 @@
 """Reading nodes."""
 
 from collections.abc import Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import any_, bindparam, func, select
 
 from ranzen.accounts.actor import Actor
 from ranzen.comments.models import Comment
 from ranzen.context import ServiceContext
-from ranzen.database import build_id_filter
+from ranzen.database import ID_ARRAY, build_id_filter
 from ranzen.drives.models import Drive
 from ranzen.nodes import schemas
 from ranzen.nodes.access import require_node
 from ranzen.nodes.describing import (
     DISPLAY_NAME,
     IS_ROOT,
+    VIEWER_ID,
+    build_node_row_statement,
     describe_node,
     describe_rows,
-    select_node_rows,
 )
 from ranzen.nodes.models import Node, build_availability_filter
-from ranzen.pagination import Page, fetch_page
+from ranzen.pagination import Page, PagedStatement
 from ranzen.permissions import Capability, build_visibility_filter, list_visible_ancestor_ids
 
 SORT_COLUMNS = {
@@ -29,19 +31,21 @@ SORT_COLUMNS = {
     schemas.NodeSort.SIZE: (Node.size_bytes, Node.name),
 }
 
+_BREADCRUMBS = (
+    select(Node.id, DISPLAY_NAME, IS_ROOT)
+    .join_from(Node, Drive, Drive.id == Node.drive_id)
+    .where(Node.id == any_(bindparam("node_ids", type_=ID_ARRAY)))
+    .order_by(func.cardinality(Node.ancestor_ids))
+)
+_COMMENT_COUNT = select(func.count()).where(Comment.node_id == bindparam("node_id"))
+
 
 def list_children(
     context: ServiceContext, actor: Actor, query: schemas.NodeListQuery
 ) -> Page[schemas.Node]:
     parent = require_node(context, actor, query.parent_id or actor.root_node_id, Capability.VIEW)
-    statement = select_node_rows(actor).where(
-        Node.parent_id == parent.id, build_availability_filter(actor.user_id)
-    )
-    is_descending = query.order is schemas.SortOrder.DESCENDING
-    folders_first = ~Node.is_file if is_descending else Node.is_file
-    sort_keys = [folders_first, *SORT_COLUMNS[query.sort], Node.id]
-    rows, next_cursor = fetch_page(
-        context.session, statement, query, sort_keys, is_descending=is_descending
+    rows, next_cursor = _build_child_statement(query.sort, query.order).fetch_page(
+        context.session, query, parent_id=parent.id, viewer_id=actor.user_id
     )
     return Page[schemas.Node](items=describe_rows(context, actor, rows), next_cursor=next_cursor)
 
@@ -65,17 +69,23 @@ def filter_readable_node_ids(
     return list(context.session.scalars(statement))
 
 
+@cache
+def _build_child_statement(sort: schemas.NodeSort, order: schemas.SortOrder) -> PagedStatement:
+    statement = build_node_row_statement().where(
+        Node.parent_id == bindparam("parent_id"), build_availability_filter(VIEWER_ID)
+    )
+    is_descending = order is schemas.SortOrder.DESCENDING
+    folders_first = ~Node.is_file if is_descending else Node.is_file
+    sort_keys = [folders_first, *SORT_COLUMNS[sort], Node.id]
+    return PagedStatement(statement, sort_keys, is_descending=is_descending)
+
+
 def _list_breadcrumbs(
     context: ServiceContext, ancestor_ids: Sequence[UUID]
 ) -> list[schemas.Breadcrumb]:
-    rows = context.session.execute(
-        select(Node.id, DISPLAY_NAME, IS_ROOT)
-        .join_from(Node, Drive, Drive.id == Node.drive_id)
-        .where(build_id_filter(Node.id, ancestor_ids))
-        .order_by(func.cardinality(Node.ancestor_ids))
-    )
+    rows = context.session.execute(_BREADCRUMBS, {"node_ids": list(ancestor_ids)})
     return [schemas.Breadcrumb.model_validate(row) for row in rows]
 
 
 def _count_comments(context: ServiceContext, node: Node) -> int:
-    return context.session.scalars(select(func.count()).where(Comment.node_id == node.id)).one()
+    return context.session.scalars(_COMMENT_COUNT, {"node_id": node.id}).one()

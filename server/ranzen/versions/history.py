@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ranzen.accounts.actor import Actor
 from ranzen.accounts.models import User
@@ -10,7 +10,7 @@ from ranzen.context import ServiceContext
 from ranzen.errors import NotFoundError
 from ranzen.nodes.access import load_node, require_locked_node, require_node
 from ranzen.nodes.models import Node
-from ranzen.pagination import AnySelect, Page, PageQuery, fetch_page
+from ranzen.pagination import AnySelect, Page, PagedStatement, PageQuery
 from ranzen.permissions import Capability
 from ranzen.versions import schemas
 from ranzen.versions.models import IS_STORED_VERSION, ScanState, Version, VersionSource
@@ -30,18 +30,23 @@ _VERSION_ROWS: AnySelect = (
     .join_from(Version, User, User.id == Version.author_id)
     .join(Node, Node.id == Version.node_id)
 )
+_IS_OWN_UPLOAD = (Version.author_id == bindparam("viewer_id")) & IS_STORED_VERSION
+_LISTED_VERSIONS = PagedStatement(
+    _VERSION_ROWS.where(
+        Version.node_id == bindparam("node_id"),
+        (Version.scan_state == ScanState.CLEAN) | _IS_OWN_UPLOAD,
+    ),
+    [Version.number],
+    is_descending=True,
+)
 
 
 def list_versions(
     context: ServiceContext, actor: Actor, node_id: UUID, query: PageQuery
 ) -> Page[schemas.Version]:
     require_node(context, actor, node_id, Capability.EDIT)
-    is_own_upload = (Version.author_id == actor.user_id) & IS_STORED_VERSION
-    statement = _VERSION_ROWS.where(
-        Version.node_id == node_id, (Version.scan_state == ScanState.CLEAN) | is_own_upload
-    )
-    rows, next_cursor = fetch_page(
-        context.session, statement, query, [Version.number], is_descending=True
+    rows, next_cursor = _LISTED_VERSIONS.fetch_page(
+        context.session, query, node_id=node_id, viewer_id=actor.user_id
     )
     return Page(items=list(map(schemas.Version.model_validate, rows)), next_cursor=next_cursor)
 
