@@ -165,3 +165,15 @@ test('a deleted file is restored from the trash', async ({ createAccount, openAp
 
   await expect(page.getByText('Bitte nicht verlieren')).toBeVisible();
 });
+
+test('scrolling loads the rows after the first page', async ({ createAccount, openApp }) => {
+  const teacher = await createAccount('teacher');
+  for (let number = 1; number <= 105; number++) await teacher.createFolder(`Blatt ${number}`);
+  const page = await openApp(teacher);
+  await page.getByText('Blatt 2', { exact: true }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(page.getByText('Blatt 105')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+});

@@ -128,6 +128,7 @@ test('file detail', async ({ createAccount, openApp, language, page: blankPage }
   await teacher.uploadFile('Tafelbild.jpg', await createImage(blankPage));
   await teacher.uploadFile('Packliste.txt', 'Bitte mitbringen:\n\n- feste Schuhe\n- Regenjacke');
   await teacher.uploadFile('Elternbrief.odt', 'Brief');
+  await teacher.createDocument('spreadsheet', 'Messwerte');
   const page = await openApp(teacher);
   const renderedPage = page.locator('iframe:visible').contentFrame().locator('canvas').first();
 
@@ -158,6 +159,9 @@ test('file detail', async ({ createAccount, openApp, language, page: blankPage }
   await captureScreenshot(page, 'detail-text');
   await pressButtons(page, back, 'Elternbrief.odt');
   await captureScreenshot(page, 'detail-no-preview');
+  await pressButtons(page, back, 'Messwerte.xlsx');
+  await expect(page.frameLocator('iframe').getByText('B', { exact: true })).toBeVisible();
+  await captureScreenshot(page, 'detail-document');
   await pressButtons(page, back, 'Tafelbild.jpg');
   await expect(page.getByRole('img', { name: 'Tafelbild.jpg' })).toBeVisible();
   await captureScreenshot(page, 'detail-image');

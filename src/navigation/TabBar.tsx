@@ -111,7 +111,7 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  outline: { position: 'absolute', left: 0, bottom: 0 },
+  outline: { position: 'absolute', left: 0, bottom: 0, backgroundColor: colors.background },
   tabs: {
     flexDirection: 'row',
     width: '100%',

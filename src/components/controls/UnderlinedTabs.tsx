@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { BAR_MAX_FONT_SCALE, createStyleHook, sizes, spacing } from '@/infrastructure/theme';
 
 import { Text } from '../content/Text';
@@ -9,16 +11,18 @@ export function UnderlinedTabs<Value extends string>(props: TabsProps<Value>) {
   return (
     <TabList {...props} style={styles.tabs} tabStyle={styles.tab}>
       {(label, isSelected) => (
-        <Text
-          variant="label"
-          weight="semibold"
-          color={isSelected ? 'primary' : 'secondaryText'}
-          align="center"
-          numberOfLines={1}
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        >
-          {label}
-        </Text>
+        <View style={[styles.label, isSelected && styles.selected]}>
+          <Text
+            variant="label"
+            weight="semibold"
+            color={isSelected ? 'primary' : 'secondaryText'}
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          >
+            {label}
+          </Text>
+        </View>
       )}
     </TabList>
   );
@@ -26,9 +30,8 @@ export function UnderlinedTabs<Value extends string>(props: TabsProps<Value>) {
 
 const useStyles = createStyleHook((colors) => ({
   tabs: { flexDirection: 'row' },
-  tab: {
-    flexGrow: 1,
-    flexShrink: 1,
+  tab: { flexGrow: 1, flexShrink: 1 },
+  label: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
