@@ -5,7 +5,13 @@ import { API_PORT, API_URL, APP_PORT, APP_URL, REUSES_DEV_STACK } from './e2e/su
 
 const START_TIMEOUT_MS = 600_000;
 const APP_DIRECTORY = 'dev/dist';
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell opens a page several times faster than the full browser.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 const SCREENSHOT_VARIANTS = {
   phone: { locale: 'de-DE' },
