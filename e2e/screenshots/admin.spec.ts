@@ -59,6 +59,7 @@ test('school in use', async ({ createAccount, openApp, language }) => {
   await captureState(page, texts.settings.allowPublicLinks, 'settings');
   await page.getByLabel(texts.settings.blockedExtensions).fill('exe, *.*');
   await pressButtons(page, save);
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
   await captureState(page, texts.settings.invalid, 'settings-error');
 
   await pressButtons(page, back, texts.common.discard.confirm, texts.users.title);

@@ -58,7 +58,7 @@ def list_users(
     if query.group_id is not None:
         statement = statement.where(groups.where(Group.id == query.group_id).exists())
     if query.state is not None:
-        statement = statement.where(query.state.value == USER_STATE)
+        statement = statement.where(statement.selected_columns.state == query.state.value)
     sort_keys = (User.display_name.collate(NATURAL_COLLATION), User.id)
     return load_page(context, schemas.SchoolUser, statement, query, sort_keys)
 

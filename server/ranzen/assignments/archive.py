@@ -34,7 +34,7 @@ def build_archive(context: ServiceContext, actor: Actor, assignment_id: UUID) ->
     for (_, student_name), files in groupby(rows, lambda row: (row.id, row.display_name)):
         folder_names = archive.add_folder([student_name])
         for file in (row for row in files if row.Version is not None):
-            *names, file_name = [*folder_names, *file.relative_path.split("/")]
+            *names, file_name = [*folder_names, *str(file.relative_path).split("/")]
             version: Version = file.Version
             if version.is_clean:
                 archive.add_object([*names, file_name], version.object_key, version.size_bytes)

@@ -17,12 +17,10 @@ from ranzen.assignments.roster import (
     summarize_submission,
 )
 from ranzen.context import ServiceContext
-from ranzen.nodes.models import Node
 from ranzen.pagination import AnyRow, AnySelect, Page, PageQuery, fetch_page
 from ranzen.permissions import require_space_role
 from ranzen.permissions.memberships import select_space_ids
 from ranzen.spaces.models import Space, SpaceRole
-from ranzen.versions.models import Version
 
 
 def describe_assignment(
@@ -77,14 +75,11 @@ def _select_assignments(actor: Actor) -> AnySelect:
             Assignment,
             Submission,
             Space.name.label("space_name"),
-            Node.name.label("template_name"),
             Space.id.in_(select_space_ids(actor.user_id, SpaceRole.MANAGER)).label("is_manager"),
             func.array(submitter_ids.scalar_subquery()).label("submitter_ids"),
         )
         .join_from(Assignment, Space)
         .outerjoin(Submission, is_own)
-        .outerjoin(Version, Version.id == Assignment.template_version_id)
-        .outerjoin(Node, Node.id == Version.node_id)
     )
 
 
@@ -119,7 +114,7 @@ def _describe_row(
         title=assignment.title,
         instructions=assignment.instructions,
         due_at=assignment.due_at,
-        template_name=row.template_name,
+        template_name=assignment.template_name if assignment.template_version_id else None,
         created_at=assignment.created_at,
         closed_at=assignment.closed_at,
         progress=progress,

@@ -26,6 +26,7 @@ class Assignment(Base):
     template_version_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("versions.id", ondelete="SET NULL"), index=True
     )
+    template_name: Mapped[str] = mapped_column(default="")
     created_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[CreatedAt]
     closed_at: Mapped[datetime | None]

@@ -91,6 +91,9 @@ def _set_template(
     if version_id == assignment.template_version_id:
         return
     assignment.template_version_id = version_id
+    assignment.template_name = (
+        context.session.get_one(Node, template.node_id).name if template else ""
+    )
     replace_pins(context, assignment.id, [version_id] if version_id else [])
     # The copy is added beside a student's files. It never replaces their work.
     for submission in _list_submissions(context, assignment):

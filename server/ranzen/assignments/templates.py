@@ -33,6 +33,5 @@ def copy_template(context: ServiceContext, assignment: Assignment, submission: S
     if assignment.template_version_id is None:
         return
     version = context.session.get_one(Version, assignment.template_version_id)
-    name = context.session.get_one(Node, version.node_id).name
     root = context.session.get_one(Node, submission.root_node_id)
-    copy_version_to_folder(context, version, root, name, submission.student_id)
+    copy_version_to_folder(context, version, root, assignment.template_name, submission.student_id)

@@ -4,6 +4,7 @@ import re
 import unicodedata
 import zipfile
 from collections.abc import Callable, Iterator
+from datetime import date
 from pathlib import Path
 
 import pypdfium2
@@ -94,7 +95,10 @@ def _read_workbook(file_path: Path) -> Iterator[str]:
 
 
 def _format_cell_value(value: object) -> str:
-    return f"{value:.15g}" if isinstance(value, float) else str(value)
+    """Write numbers and dates as a German spreadsheet shows them."""
+    if isinstance(value, float):
+        return f"{value:.15g}".replace(".", ",")
+    return f"{value:%d.%m.%Y}" if isinstance(value, date) else str(value)
 
 
 def _read_ooxml(file_path: Path) -> Iterator[str]:

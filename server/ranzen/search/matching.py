@@ -21,7 +21,8 @@ MIN_STEM_INFIX_LENGTH = 5
 @dataclass(frozen=True)
 class TermMatcher:
     folded_text: str
-    stem: str
+    """What a name or tag must contain: the term, or its stem if that is long enough."""
+    inflections: Sequence[str]
     chunk_filter: ColumnElement[bool]
     """Tests a given chunk."""
     index_filter: ColumnElement[bool] | None
@@ -38,10 +39,10 @@ def build_term_matcher(context: ServiceContext, term: SearchTerm) -> TermMatcher
 def _build_word_matcher(context: ServiceContext, word: str) -> TermMatcher:
     """Match the inflections of `word`, and words that contain it or, if short, start with it."""
     stem = load_stem(context, word)
+    text = stem if len(stem) >= MIN_STEM_INFIX_LENGTH else word
     # As text, a tsvector lists its words in quotes. `word` holds only letters and digits.
     if len(word) >= MIN_INFIX_LENGTH:
-        infix = stem if len(stem) >= MIN_STEM_INFIX_LENGTH else word
-        like_pattern, substring = f"%{infix}%", infix
+        like_pattern, substring = f"%{text}%", text
     elif len(word) >= MIN_PREFIX_LENGTH:
         like_pattern, substring = f"{word}%", f"'{word}"
     else:
@@ -50,8 +51,8 @@ def _build_word_matcher(context: ServiceContext, word: str) -> TermMatcher:
     expansion = expand_word(context, stem, like_pattern)
     has_substring = func.strpos(cast(SearchChunk.words, Text), substring) > 0
     return TermMatcher(
-        word,
-        stem,
+        text,
+        expansion.inflections,
         chunk_filter=_build_word_filter(expansion.inflections) | has_substring,
         index_filter=None
         if expansion.all_words is None
@@ -62,7 +63,7 @@ def _build_word_matcher(context: ServiceContext, word: str) -> TermMatcher:
 def _build_literal_matcher(folded_text: str, word_matchers: Sequence[TermMatcher]) -> TermMatcher:
     """Match a phrase or a term with symbols. Without any word it matches no content."""
     if not word_matchers:
-        return TermMatcher(folded_text, folded_text, false(), false())
+        return TermMatcher(folded_text, [], false(), false())
     chunk_filter = and_(
         *(matcher.chunk_filter for matcher in word_matchers),
         SearchChunk.text.regexp_match(build_spelling_pattern(folded_text)),
@@ -72,7 +73,7 @@ def _build_literal_matcher(folded_text: str, word_matchers: Sequence[TermMatcher
         for matcher in word_matchers
         if matcher.index_filter is not None
     )
-    return TermMatcher(folded_text, folded_text, chunk_filter, next(index_filters, None))
+    return TermMatcher(folded_text, [], chunk_filter, next(index_filters, None))
 
 
 def _build_word_filter(words: Sequence[str]) -> ColumnElement[bool]:

@@ -1,6 +1,5 @@
 """Runs a search. Rights are a condition of the query, so they apply before the limit."""
 
-import re
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -10,17 +9,16 @@ from ranzen.accounts.actor import Actor
 from ranzen.context import ServiceContext
 from ranzen.database import build_id_filter
 from ranzen.errors import ValidationFailedError
-from ranzen.nodes import schemas as node_schemas
 from ranzen.nodes.describing import describe_nodes
 from ranzen.nodes.models import Node
 from ranzen.pagination import AnyRow, Page
 from ranzen.permissions.visibility import VisibleScope, load_visible_scope
 from ranzen.search.filters import build_query_filters, build_searchable_filter
 from ranzen.search.locations import load_locations
-from ranzen.search.matching import TermMatcher, build_term_matcher
+from ranzen.search.matching import MIN_INFIX_LENGTH, TermMatcher, build_term_matcher
 from ranzen.search.models import SearchChunk
 from ranzen.search.ranking import fetch_matches
-from ranzen.search.schemas import SearchLocation, SearchQuery, SearchResult, Snippet
+from ranzen.search.schemas import SearchQuery, SearchResult, Snippet
 from ranzen.search.snippets import compile_highlight_pattern, cut_snippet, find_highlights
 from ranzen.search.terms import parse_terms
 
@@ -64,43 +62,44 @@ def _describe_results(
         return []
     nodes = describe_nodes(context, scope.actor, [row.id for row in rows])
     locations = load_locations(context, scope, {row.id: row.ancestor_ids for row in rows})
-    passages = _load_matching_passages(context, list(nodes), matchers)
-    pattern = compile_highlight_pattern(
-        text for matcher in matchers for text in (matcher.folded_text, matcher.stem)
-    )
+    snippets = _load_snippets(context, list(nodes), matchers)
+    pattern = compile_highlight_pattern(matcher.folded_text for matcher in matchers)
     return [
-        _build_result(nodes[row.id], locations[row.id], passages.get(row.id), pattern)
+        SearchResult(
+            node=node,
+            location=locations[node.id],
+            name_highlights=find_highlights(node.name, pattern),
+            matched_tags=[tag for tag in node.tags if pattern.search(tag)],
+            snippet=snippets.get(node.id),
+        )
         for row in rows
-        if row.id in nodes
+        if (node := nodes.get(row.id))
     ]
 
 
-def _load_matching_passages(
+def _load_snippets(
     context: ServiceContext, node_ids: Sequence[UUID], matchers: Sequence[TermMatcher]
-) -> dict[UUID, str | None]:
-    """Return the text of each node's first chunk that matches a term."""
+) -> dict[UUID, Snippet]:
+    """Cut a snippet from each node's first chunk that matches a term."""
     if not matchers:
         return {}
-    chunk_filters = [matcher.chunk_filter for matcher in matchers]
-    best_chunk = (
+    # IS TRUE keeps PostgreSQL on the primary key instead of the index of all words.
+    is_match = or_(*(matcher.chunk_filter for matcher in matchers)).is_(True)
+    first_chunk = (
         select(SearchChunk.text)
-        .where(SearchChunk.version_id == Node.current_version_id, or_(*chunk_filters).is_(True))
+        .where(SearchChunk.version_id == Node.current_version_id, is_match)
         .order_by(SearchChunk.number)
         .limit(1)
     )
-    statement = select(Node.id, best_chunk.scalar_subquery())
-    rows = context.session.execute(statement.where(build_id_filter(Node.id, node_ids)))
-    return dict(rows.all())
-
-
-def _build_result(
-    node: node_schemas.Node, location: SearchLocation, passage: str | None, pattern: re.Pattern[str]
-) -> SearchResult:
-    text = passage and cut_snippet(passage, pattern)
-    return SearchResult(
-        node=node,
-        location=location,
-        name_highlights=find_highlights(node.name, pattern),
-        matched_tags=[tag for tag in node.tags if pattern.search(tag)],
-        snippet=Snippet(text=text, highlights=find_highlights(text, pattern)) if text else None,
+    rows = context.session.execute(
+        select(Node.id, first_chunk.scalar_subquery()).where(build_id_filter(Node.id, node_ids))
     )
+    words = (word for matcher in matchers for word in (matcher.folded_text, *matcher.inflections))
+    pattern = compile_highlight_pattern(words, MIN_INFIX_LENGTH)
+    texts = {
+        node_id: cut_snippet(chunk_text, pattern) for node_id, chunk_text in rows if chunk_text
+    }
+    return {
+        node_id: Snippet(text=text, highlights=find_highlights(text, pattern))
+        for node_id, text in texts.items()
+    }

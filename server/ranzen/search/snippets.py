@@ -9,6 +9,7 @@ from ranzen.search.folding import build_spelling_pattern
 LEADING_CONTEXT_LENGTH = 30
 TRAILING_CONTEXT_LENGTH = 110
 NEVER_MATCHING_PATTERN = "(?!)"
+WORD_START_PATTERN = r"(?<![^\W_])"
 
 
 @dataclass(frozen=True)
@@ -19,10 +20,20 @@ class TextRange:
     end: int
 
 
-def compile_highlight_pattern(folded_texts: Iterable[str]) -> re.Pattern[str]:
-    """Match each of `folded_texts` in any spelling, up to the end of the word."""
+def compile_highlight_pattern(
+    folded_texts: Iterable[str], min_infix_length: int = 0
+) -> re.Pattern[str]:
+    """Match each of `folded_texts` in any spelling, up to the end of the word.
+
+    A word shorter than `min_infix_length` matches only at the start of a word.
+    """
     longest_first = sorted(set(folded_texts), key=len, reverse=True)
-    alternatives = "|".join(map(build_spelling_pattern, longest_first)) or NEVER_MATCHING_PATTERN
+    patterns = (
+        (WORD_START_PATTERN if len(text) < min_infix_length and text.isalnum() else "")
+        + build_spelling_pattern(text)
+        for text in longest_first
+    )
+    alternatives = "|".join(patterns) or NEVER_MATCHING_PATTERN
     return re.compile(rf"(?:{alternatives})(?:(?<=[^\W\d_])[^\W\d_]*)?")
 
 

@@ -17,6 +17,7 @@ from tests.support.files import (
     get_used_bytes,
     list_nodes,
     run_concurrently,
+    update_node,
     upload_file,
 )
 
@@ -78,8 +79,9 @@ def test_opening_on_two_devices_at_once_creates_one_copy(student, worksheet_assi
     assert list(download_copies(student, worksheet_assignment)) == ["Blatt.txt"]
 
 
-def test_later_version_of_the_template_reaches_no_student(teacher, student, worksheet_assignment):
-    upload_file(teacher, "Blatt.txt", b"Musterloesung")
+def test_later_change_of_the_template_reaches_no_student(teacher, student, worksheet_assignment):
+    node = upload_file(teacher, "Blatt.txt", b"Musterloesung")
+    update_node(teacher, node["id"], name="Lösung.txt")
 
     assert download_copies(student, worksheet_assignment) == {"Blatt.txt": b"Aufgabe 1"}
 

@@ -2,7 +2,6 @@ from datetime import datetime
 
 import pytest
 from sqlalchemy import select
-from tests.support.clock import advance_clock
 
 from dev.fake_virus_scanner import EICAR
 from ranzen.clock import get_current_time
@@ -17,6 +16,7 @@ from tests.support.assignments import (
     submit_assignment,
     update_assignment,
 )
+from tests.support.clock import advance_clock
 from tests.support.files import (
     get_error,
     get_json,

@@ -1,6 +1,7 @@
 import io
 import unicodedata
 import zipfile
+from datetime import date
 
 import docx
 import openpyxl
@@ -132,10 +133,12 @@ def test_reads_docx_text_box_once(extract):
 def test_reads_xlsx_cells_and_sheet_names(extract):
     workbook = openpyxl.Workbook()
     workbook.active.title = "Noten"
-    workbook.active.append([SENTENCE, None, 4711, 2.5])
+    workbook.active.append([SENTENCE, None, 4711, 2.5, date(2027, 1, 5)])
     workbook.create_sheet("Leer")
 
-    assert extract("a.xlsx", serialize_document(workbook)) == f"{SENTENCE} 4711 2.5 Noten Leer"
+    text = extract("a.xlsx", serialize_document(workbook))
+
+    assert text == f"{SENTENCE} 4711 2,5 05.01.2027 Noten Leer"
 
 
 def test_reads_pptx_slides_in_numeric_order(extract):

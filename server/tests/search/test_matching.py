@@ -19,6 +19,7 @@ EQUIVALENT_SPELLINGS = [
 PARTIAL_WORDS = [
     ("AB_Pythagoras", "Pythag"),
     ("Bruchgleichungen", "Gleichung"),
+    ("Bruchgleichung", "Gleichungen"),
     ("Bioenergie", "Energie"),
     ("Satz des Pythagoras", "pythagoras satz"),
 ]
@@ -60,7 +61,6 @@ def test_finds_by_name(teacher, name, query):
         *EQUIVALENT_SPELLINGS,
         *PARTIAL_WORDS,
         ("das Haus", "Häuser"),
-        ("eine Bruchgleichung", "Gleichungen"),
         ("der Weg", "Weg"),
         ("Klasse 8b", "8b"),
     ],
@@ -139,6 +139,14 @@ def test_snippet_is_plain_text_with_offsets(teacher):
         "text": "<b>Eine</b> Übung",
         "highlights": [{"start": 12, "end": 17}],
     }
+
+
+def test_snippet_marks_a_short_term_only_at_the_start_of_a_word(teacher):
+    upload_file(teacher, content=b"Hund und")
+
+    [result] = search_nodes(teacher, "und")
+
+    assert result["snippet"]["highlights"] == [{"start": 5, "end": 8}]
 
 
 def test_result_marks_the_match_in_name_and_tags(teacher):

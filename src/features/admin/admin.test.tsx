@@ -226,6 +226,18 @@ describe('audit', () => {
     expect(screen.queryByText('setup.exe')).toBeNull();
   });
 
+  it('shows the new values of changed settings', async () => {
+    const settings = { allowPublicLinks: false, defaultUserQuotaBytes: 2_500_000_000 };
+    api.admin.addAuditEvent('settings_changed', { settings });
+    await renderAdminScreen('AdminAudit');
+
+    await pressControl('Admin actions', 'tab');
+
+    expect(
+      await screen.findByText('Allow public links: off · GB per student: 2.5'),
+    ).toBeOnTheScreen();
+  });
+
   it('lists admin actions with their details', async () => {
     await renderAdminScreen('AdminAudit');
 

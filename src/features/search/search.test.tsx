@@ -91,6 +91,17 @@ describe('results', () => {
     expect(await screen.findByRole('heading', { name: 'Größen.pdf' })).toBeOnTheScreen();
   });
 
+  it('shows a change made elsewhere on returning to the tab', async () => {
+    const { api } = await renderSearch();
+    await typeQuery('physik');
+    await pressControl('Account', 'tab');
+    api.addNode({ name: 'Physik.txt' });
+
+    await pressControl('Search', 'tab');
+
+    expect(await screen.findByText('2 results')).toBeOnTheScreen();
+  });
+
   it('retries after an error', async () => {
     const { api } = await renderSearch();
     api.failNext('get', '/search', new FakeApiError(422, 'validation_failed'));

@@ -1,5 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { addWeeks, isEqual, isFuture, setHours, startOfToday } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
+import { isEqual } from 'date-fns/isEqual';
+import { isFuture } from 'date-fns/isFuture';
+import { setHours } from 'date-fns/setHours';
+import { startOfToday } from 'date-fns/startOfToday';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 

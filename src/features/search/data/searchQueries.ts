@@ -3,6 +3,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { cursorPagination, unwrapResponse, useApi } from '@/infrastructure/api/client';
 import type { SearchType } from '@/infrastructure/api/generated/schema';
 
+export const SEARCH_QUERY_KEY = ['search'] as const;
 export const MAX_QUERY_LENGTH = 255;
 const PAGE_SIZE = 25;
 
@@ -16,7 +17,7 @@ export interface SearchFilters {
 export function useSearchQuery(text: string, filters: SearchFilters) {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: ['search', 'results', text, filters],
+    queryKey: [...SEARCH_QUERY_KEY, 'results', text, filters],
     queryFn: ({ pageParam, signal }) => {
       const query = { q: text, ...filters, cursor: pageParam, limit: PAGE_SIZE };
       return unwrapResponse(api.GET('/search', { params: { query }, signal }));
@@ -31,7 +32,7 @@ export function useSearchQuery(text: string, filters: SearchFilters) {
 export function useRecentFilesQuery() {
   const api = useApi();
   return useQuery({
-    queryKey: ['search', 'recentFiles'],
+    queryKey: [...SEARCH_QUERY_KEY, 'recentFiles'],
     queryFn: ({ signal }) => unwrapResponse(api.GET('/search/recent', { signal })),
   });
 }
@@ -39,7 +40,7 @@ export function useRecentFilesQuery() {
 export function useFilterOptionsQuery() {
   const api = useApi();
   return useQuery({
-    queryKey: ['search', 'filterOptions'],
+    queryKey: [...SEARCH_QUERY_KEY, 'filterOptions'],
     queryFn: ({ signal }) => unwrapResponse(api.GET('/search/filters', { signal })),
   });
 }
@@ -47,7 +48,7 @@ export function useFilterOptionsQuery() {
 export function useTagSuggestionsQuery(text: string) {
   const api = useApi();
   return useQuery({
-    queryKey: ['search', 'tags', text],
+    queryKey: [...SEARCH_QUERY_KEY, 'tags', text],
     queryFn: ({ signal }) =>
       unwrapResponse(api.GET('/search/tags', { params: { query: { q: text } }, signal })),
     select: (page) => page.items,

@@ -1,7 +1,8 @@
 import { CardRow, Text, type IconName } from '@/components';
 import type { AuditAction, AuditEvent, SchoolUpdate } from '@/infrastructure/api/generated/schema';
-import { useFormatters } from '@/infrastructure/localization';
+import { useFormatters, useLanguage } from '@/infrastructure/localization';
 
+import { formatGigabytes } from '../../domain/gigabytes';
 import { useAdminTranslation } from '../useAdminTranslation';
 
 const ACTION_ICONS: Record<AuditAction, IconName> = {
@@ -21,15 +22,26 @@ export const AUDIT_ACTIONS = Object.keys(ACTION_ICONS) as AuditAction[];
 
 export function AuditEventRow({ event }: { event: AuditEvent }) {
   const t = useAdminTranslation();
+  const language = useLanguage();
   const { formatByteCount, formatDateTime } = useFormatters();
   const { name, managerName, sizeBytes, userCount, settings } = event.details;
   const settingNames = Object.keys(settings ?? {}) as (keyof SchoolUpdate)[];
+
+  function formatSetting(settingName: keyof SchoolUpdate): string {
+    const value = settings?.[settingName];
+    if (typeof value === 'boolean') return t(value ? 'audit.on' : 'audit.off');
+    if (Array.isArray(value)) return value.join(', ') || t('audit.none');
+    return settingName.endsWith('Bytes') ? formatGigabytes(Number(value), language) : String(value);
+  }
+
   const details = [
     name,
     managerName,
     sizeBytes !== null && formatByteCount(sizeBytes),
     userCount !== null && t('users.count', { count: userCount }),
-    ...settingNames.map((settingName) => t(`settings.${settingName}`)),
+    ...settingNames.map(
+      (settingName) => `${t(`settings.${settingName}`)}: ${formatSetting(settingName)}`,
+    ),
   ];
 
   return (

@@ -147,6 +147,9 @@ export const de = {
     emptyFiles: 'Hier steht, was die Firewall oder die Virenprüfung abgewiesen hat.',
     emptyActions: 'Hier steht, was Admins an dieser Schule geändert haben.',
     operator: 'Betreiber',
+    on: 'an',
+    off: 'aus',
+    none: 'keine',
   },
   scanReasons: {
     virus: 'Virus gefunden',

@@ -145,6 +145,9 @@ export const en: typeof de = {
     emptyFiles: 'Files that the firewall or the virus scan refused appear here.',
     emptyActions: 'Changes that admins make at this school appear here.',
     operator: 'Operator',
+    on: 'on',
+    off: 'off',
+    none: 'none',
   },
   scanReasons: {
     virus: 'Virus found',

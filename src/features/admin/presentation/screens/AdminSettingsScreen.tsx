@@ -4,6 +4,7 @@ import { pickBy } from 'es-toolkit';
 import { useForm } from 'react-hook-form';
 
 import {
+  Banner,
   Button,
   Card,
   Footer,
@@ -78,22 +79,19 @@ function SettingsForm({ school }: { school: School }) {
     resolver: zodResolver(createSettingsSchema(t)),
     defaultValues: buildFormValues(school, language),
   });
-  const { isDirty, dirtyFields } = formState;
+  const { isDirty, dirtyFields, errors } = formState;
   useDiscardConfirmation(isDirty);
 
-  const saveSettings = handleSubmit(
-    (settings) => {
-      // Sending only the edited fields keeps what another admin changed meanwhile.
-      const changes = pickBy(settings, (_value, name) => name in dirtyFields);
-      mutation.mutate(changes, {
-        onSuccess(savedSchool) {
-          reset(buildFormValues(savedSchool, language));
-          showMessage(t('settings.saved'));
-        },
-      });
-    },
-    () => showMessage(t('settings.invalid')),
-  );
+  const saveSettings = handleSubmit((settings) => {
+    // Sending only the edited fields keeps what another admin changed meanwhile.
+    const changes = pickBy(settings, (_value, name) => name in dirtyFields);
+    mutation.mutate(changes, {
+      onSuccess(savedSchool) {
+        reset(buildFormValues(savedSchool, language));
+        showMessage(t('settings.saved'));
+      },
+    });
+  });
 
   return (
     <>
@@ -155,6 +153,9 @@ function SettingsForm({ school }: { school: School }) {
         </Card>
       </ScrollContent>
       <Footer>
+        {Object.keys(errors).length > 0 && (
+          <Banner isInline tone="error" icon="error-outline" message={t('settings.invalid')} />
+        )}
         <FormError error={mutation.error} />
         <Button
           label={tCommon('save')}

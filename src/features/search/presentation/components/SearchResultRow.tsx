@@ -1,7 +1,8 @@
 import { Badge, CardRow, Text } from '@/components';
-import { FileIcon } from '@/features/files/presentation/components/FileIcon';
+import { NodeTile } from '@/features/files/presentation/components/NodeTile';
 import { useOpenNode } from '@/features/files/presentation/useOpenNode';
 import type { SearchResult } from '@/infrastructure/api/generated/schema';
+import { useFormatters } from '@/infrastructure/localization';
 
 import { useSearchTranslation } from '../useSearchTranslation';
 import { HighlightedText } from './HighlightedText';
@@ -13,6 +14,7 @@ interface SearchResultRowProps {
 
 export function SearchResultRow({ result, onOpen }: SearchResultRowProps) {
   const t = useSearchTranslation();
+  const { formatRelativeTime } = useFormatters();
   const openNode = useOpenNode();
   const { node, location, snippet } = result;
   const locationNames =
@@ -28,12 +30,12 @@ export function SearchResultRow({ result, onOpen }: SearchResultRowProps) {
   return (
     <CardRow
       isFileName
-      leading={<FileIcon name={node.name} kind={node.kind} />}
+      leading={<NodeTile node={node} />}
       title={<HighlightedText text={node.name} highlights={result.nameHighlights} />}
       subtitle={
         <>
           <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
-            {locationNames.join(' › ')}
+            {`${locationNames.join(' › ')} · ${formatRelativeTime(node.updatedAt)}`}
           </Text>
           {result.matchedTags.map((tag) => (
             <Badge key={tag} label={tag} icon="sell" tone="primary" />
