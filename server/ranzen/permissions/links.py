@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, select
+from sqlalchemy import ColumnElement, Select, Uuid, and_, bindparam, func, select
 from sqlalchemy.orm import aliased
 
 from ranzen.accounts.actor import Actor
@@ -12,7 +12,7 @@ from ranzen.accounts.models import Role, School, SchoolMembership
 from ranzen.accounts.schools import select_drive_school_ids
 from ranzen.context import ServiceContext
 from ranzen.nodes.models import Node
-from ranzen.permissions.expressions import IdExpression, build_any_filter
+from ranzen.permissions.expressions import USER_ID_PARAMETER, IdExpression, build_any_filter
 from ranzen.permissions.shares import build_active_share_filter
 from ranzen.sharing.models import GranteeType, Share
 
@@ -30,7 +30,8 @@ class LinkRules:
 
 
 def load_link_rules(context: ServiceContext, actor: Actor, drive_id: UUID) -> LinkRules:
-    return LinkRules(*context.session.execute(_select_link_rules(actor.user_id, drive_id)).one())
+    parameters = {"user_id": actor.user_id, "drive_id": drive_id}
+    return LinkRules(*context.session.execute(_build_rules_query(), parameters).one())
 
 
 @cache
@@ -45,6 +46,11 @@ def build_active_link_filter() -> ColumnElement[bool]:
         build_active_share_filter(),
         rules.with_only_columns(is_allowed).scalar_subquery().is_(True),
     )
+
+
+@cache
+def _build_rules_query() -> Select[bool, bool, int, int]:
+    return _select_link_rules(USER_ID_PARAMETER, bindparam("drive_id", type_=Uuid()))
 
 
 def _select_link_rules(

@@ -10,7 +10,7 @@ from ranzen.clock import get_current_time
 from ranzen.context import ServiceContext
 from ranzen.errors import NotFoundError, ValidationFailedError
 from ranzen.live.events import Topic, publish_change
-from ranzen.nodes.access import require_locked_node, require_node
+from ranzen.nodes.access import lock_node_drives, require_node
 from ranzen.nodes.events import publish_node_change
 from ranzen.nodes.models import Node
 from ranzen.notifications.delivery import notify_users
@@ -32,7 +32,10 @@ def create_share(
     context: ServiceContext, actor: Actor, node_id: UUID, creation: ShareCreation
 ) -> Share:
     """Add a share. One with a user, group or space replaces that grantee's earlier share."""
-    node = require_locked_node(context, actor, node_id, Capability.SHARE)
+    if creation.grantee_id is not None:
+        # Concurrent shares with one grantee must replace each other in turn.
+        lock_node_drives(context, [node_id])
+    node = require_node(context, actor, node_id, Capability.SHARE)
     share = Share(node_id=node.id, grantee_type=creation.grantee_type, created_by_id=actor.user_id)
     if creation.grantee_id is None:
         # Hexadecimal, because messengers read "_" as emphasis and cut a trailing "-" off a link.
