@@ -1,5 +1,6 @@
 """Runs a parser of untrusted files in a child process with a time and a memory limit."""
 
+import gc
 import os
 import pickle
 import resource
@@ -51,6 +52,8 @@ def run_with_limits(
 
 
 def _run_child(memory_limit_bytes: int) -> None:
+    # Parsers allocate millions of acyclic objects, which the default threshold scans repeatedly.
+    gc.set_threshold(200_000)
     # macOS refuses a limit on the address space.
     if sys.platform == "linux":
         resource.setrlimit(resource.RLIMIT_AS, (memory_limit_bytes, memory_limit_bytes))

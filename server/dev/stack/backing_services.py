@@ -89,7 +89,7 @@ def configure_postgresql(directory: Path) -> ServiceProcess:
     )
     command = [
         *(find_program("postgres"), "-D", "data", "-h", LOOPBACK_HOST, "-p", str(port), "-k", ""),
-        # The values that docs/operations.md recommends for a small server on SSDs.
+        # Usual values for a small server on SSDs.
         *("--shared_buffers=1GB", "--max_wal_size=4GB", "--random_page_cost=1.1"),
         "--max_connections=200",
     ]
