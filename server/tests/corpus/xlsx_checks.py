@@ -5,6 +5,7 @@ import re
 import tempfile
 import warnings
 import zipfile
+from copy import copy
 from pathlib import Path
 
 import openpyxl
@@ -65,7 +66,8 @@ def describe_cell(cell):
         )
     return (
         value,
-        cell._style,
+        cell.number_format,
+        [copy(part) for part in (cell.font, cell.fill, cell.border, cell.alignment, cell.protection)],
         cell.comment and cell.comment.text,
         cell.hyperlink and cell.hyperlink.target,
     )
@@ -91,10 +93,11 @@ def assert_recalculation_agrees(original, saved, edited_sheet_name):
     differences = {}
     for (sheet_name, row, column), value in recalculated_values.items():
         original_key = sheet_name, row - (sheet_name == edited_sheet_name), column
-        is_disputed = original_key in original_values and not are_values_equal(
-            original_values[original_key], original_recalculated.get(original_key)
-        )
         saved_value = saved_values.get((sheet_name, row, column))
+        is_first_result = saved_value is not None and original_key not in original_values
+        is_disputed = not is_first_result and not are_values_equal(
+            original_values.get(original_key), original_recalculated.get(original_key)
+        )
         if not is_disputed and not are_values_equal(saved_value, value):
             differences[sheet_name, row, column] = saved_value, value
     assert not differences, f"saved and recalculated values differ: {differences}"

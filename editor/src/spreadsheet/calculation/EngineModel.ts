@@ -2,7 +2,7 @@ import { Model } from '@ironcalc/wasm';
 
 import { formatArea, spanSize, type Area, type Position } from '../model/areas';
 import type { CellValue } from '../model/schema';
-import { convertRule, readAppearance } from './conditionalFormats';
+import { convertRule, readAppearance, translateRule } from './conditionalFormats';
 import type { ConditionalAppearance, EngineWorkbook } from './protocol';
 import { RULES } from './rules';
 
@@ -24,7 +24,8 @@ export class EngineModel {
   private readonly model = new Model('workbook', 'en', RULES.timeZone, 'en');
 
   // IronCalc drops parentheses when a new sheet or name makes it parse the cells again.
-  constructor({ sheets, names }: EngineWorkbook) {
+  constructor(workbook: EngineWorkbook) {
+    const { sheets, names } = workbook;
     const { model } = this;
     model.pauseEvaluation();
     sheets.forEach(({ name }, sheet) => {
@@ -42,7 +43,13 @@ export class EngineModel {
       // The rule that is added last has the highest priority.
       for (const rule of [...conditionalFormats].reverse()) {
         const areas = rule.areas.map(formatArea).join(' ');
-        ignoreRefusal(() => model.addConditionalFormatting(sheet, areas, convertRule(rule)));
+        ignoreRefusal(() =>
+          model.addConditionalFormatting(
+            sheet,
+            areas,
+            convertRule(translateRule(rule, workbook, sheet)),
+          ),
+        );
       }
     });
   }

@@ -10,7 +10,8 @@ import type {
 import { pickBy } from 'es-toolkit';
 
 import type { CellStyle } from '../model/schema';
-import type { ConditionalAppearance, EngineConditionalFormat } from './protocol';
+import type { ConditionalAppearance, EngineConditionalFormat, EngineWorkbook } from './protocol';
+import { FormulaTranslator } from './translation';
 
 const OPERATORS: Record<string, ValueOperator> = {
   equal: 'Equal',
@@ -42,6 +43,22 @@ const ICON_SYMBOLS: Partial<Record<Icon, string>> = {
   Exclamation: '!',
   Check: '✓',
 };
+
+/** Rewrites the rule's formulas like those of cells. */
+export function translateRule(
+  rule: EngineConditionalFormat,
+  workbook: EngineWorkbook,
+  sheet: number,
+): EngineConditionalFormat {
+  const row = rule.areas[0]?.top ?? 1;
+  const translate = (formula: string): string =>
+    new FormulaTranslator(workbook, sheet, row, { formula }).translate() ?? formula;
+  return {
+    ...rule,
+    formulas: rule.formulas.map(translate),
+    thresholds: rule.thresholds.map((entry) => ({ ...entry, formula: translate(entry.formula) })),
+  };
+}
 
 export function convertRule(rule: EngineConditionalFormat): CfRuleInput {
   const [formula = 'FALSE', formula2 = null] = rule.formulas;

@@ -30,7 +30,7 @@ export const ChartView = memo(function ChartView({
   width,
   height,
 }: ChartViewProps): ReactNode {
-  const title = chart.title || (values.series.length === 1 ? values.series[0]?.name : '');
+  const title = chart.title ?? (values.series.length === 1 ? values.series[0]?.name : '');
   const entries = listLegendEntries(chart, values);
   const longestName = entries.reduce((length, { name }) => Math.max(length, name.length), 0);
   const entryWidth = Math.min(

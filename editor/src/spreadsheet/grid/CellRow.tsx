@@ -11,7 +11,8 @@ import {
 import type { Spreadsheet } from '../Spreadsheet';
 import { texts } from '../texts';
 import styles from './Cell.module.css';
-import { describeCell, MAX_OVERFLOW_COLUMNS, type CellView } from './cellView';
+import { describeCell, type CellView } from './cellView';
+import { MAX_OVERFLOW_COLUMNS } from './contentView';
 import type { GridLayout } from './GridLayout';
 
 interface CellRowProps {

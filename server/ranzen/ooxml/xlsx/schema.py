@@ -118,7 +118,7 @@ class Series(DocumentValue):
 
 class Chart(DocumentValue):
     type: Literal["bar", "line", "scatter", "pie"]
-    title: XmlText = ""
+    title: XmlText | None = None
     category_title: XmlText = ""
     value_title: XmlText = ""
     colors: list[Color] = []

@@ -3,7 +3,7 @@
 from ranzen.ooxml.elements import get_local_name
 from ranzen.ooxml.package import Element
 from ranzen.ooxml.xlsx.formulas import REFERENCE_DELIMITER, FormulaEncoder
-from ranzen.ooxml.xlsx.markup import JsonObject, get_attribute, omit_empty, parse_number
+from ranzen.ooxml.xlsx.markup import JsonObject, get_attribute, get_flag, omit_empty, parse_number
 from ranzen.ooxml.xlsx.reading.colors import ACCENT_NAMES, Palette
 
 CHART_TYPES = {
@@ -29,7 +29,7 @@ def read_chart(root: Element, palette: Palette, encoder: FormulaEncoder) -> Json
     return omit_empty(
         {
             "type": CHART_TYPES[get_local_name(plots[0])],
-            "title": _read_title(next(root.iterchildren("{*}chart"))),
+            "title": _read_chart_title(next(root.iterchildren("{*}chart"))),
             "categoryTitle": axis_titles.get(0),
             "valueTitle": axis_titles.get(1),
             "isHorizontal": get_attribute(plots[0].find("{*}barDir")) == "bar",
@@ -41,6 +41,13 @@ def read_chart(root: Element, palette: Palette, encoder: FormulaEncoder) -> Json
                 for series in plot.iterchildren("{*}ser")
             ],
         }
+    )
+
+
+def _read_chart_title(chart: Element) -> str | None:
+    """Return None if the name of a single series serves as the title, and "" for no title."""
+    return _read_title(chart) or (
+        "" if get_flag(chart.find("{*}autoTitleDeleted"), "val") else None
     )
 
 

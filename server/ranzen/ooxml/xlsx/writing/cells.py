@@ -85,9 +85,11 @@ class CellWriter:
     def _write_cell(
         self, element: Element, position: Position, sheet: SheetState, results: SheetResults
     ) -> None:
-        content = sheet.cells.get(position, results.values.get(position))
+        content = sheet.cells.get(position)
         if isinstance(content, Formula):
             self._write_formula(element, position, content, sheet, results)
+        elif content is None and position in results.values:
+            _write_spilled_value(element, results.values[position])
         elif not self._is_unchanged(element, content):
             element.clear()
             self._write_constant(element, content)
@@ -147,6 +149,16 @@ class CellWriter:
             add_child(add_child(element, "is"), "t", PRESERVE_SPACE).text = text
         elif content is not None:
             _write_value(element, content)
+
+
+def _write_spilled_value(element: Element, value: CellValue) -> None:
+    # Excel marks the cells of a volatile array with an empty formula.
+    markers = [
+        entry for entry in element.iterchildren("{*}f") if not entry.text and entry.keys() == ["ca"]
+    ]
+    element.clear()
+    element.extend(markers)
+    _write_value(element, value)
 
 
 def _write_value(element: Element, value: CellValue) -> None:

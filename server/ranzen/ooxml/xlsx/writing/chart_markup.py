@@ -32,7 +32,7 @@ class ChartBuilder:
             c.roundedCorners(val="0"),
             c.chart(
                 *self._build_title(chart.title),
-                c.autoTitleDeleted(val="0" if chart.title else "1"),
+                c.autoTitleDeleted(val="1" if chart.title == "" else "0"),
                 c.plotArea(c.layout(), self._build_plot(), *self._build_axes()),
                 *legend,
                 c.plotVisOnly(val="1"),
@@ -41,7 +41,7 @@ class ChartBuilder:
             c.spPr(a.solidFill(a.srgbClr(val="FFFFFF"))),
         )
 
-    def _build_title(self, text: str) -> list[Element]:
+    def _build_title(self, text: str | None) -> list[Element]:
         c, a = self._c, self._a
         rich_text = c.tx(c.rich(a.bodyPr(), a.p(a.r(a.t(text)))))
         return [c.title(rich_text, c.overlay(val="0"))] if text else []
