@@ -67,7 +67,10 @@ def describe_cell(cell):
     return (
         value,
         cell.number_format,
-        [copy(part) for part in (cell.font, cell.fill, cell.border, cell.alignment, cell.protection)],
+        [
+            copy(part)
+            for part in (cell.font, cell.fill, cell.border, cell.alignment, cell.protection)
+        ],
         cell.comment and cell.comment.text,
         cell.hyperlink and cell.hyperlink.target,
     )

@@ -36,7 +36,7 @@ export class EngineModel {
     const lambdas = Object.entries(RULES.lambdas).map(([name, formula]) => ({ name, formula }));
     // The engine accepts only ranges and lambdas. The translation inlines the other names.
     for (const { name, formula } of [...lambdas, ...globalNames]) {
-      ignoreRefusal(() => model.newDefinedName(name, null, `=${formula}`));
+      ignoreRefusal(() => model.newDefinedName(name, null, formula));
     }
     sheets.forEach(({ hiddenRows, conditionalFormats }, sheet) => {
       hiddenRows.forEach((row) => model.setRowsHidden(sheet, row, row, true));

@@ -136,6 +136,7 @@ export class FormulaTranslator {
     if (!isKnown || (this.workbook.isDate1904 && RULES.dateFunctions.includes(call.name))) {
       throw new UnsupportedFormulaError();
     }
+    if (hasUnequalRanges(call)) throw new UnsupportedFormulaError();
     if (RULES.arrayFunctions.includes(call.name)) requireSmallRanges(call.arguments.flat());
     const staysScalar = isScalar && (!call.name || RULES.scalarFunctions.includes(call.name));
     const texts = call.arguments.map((nodes, index) =>
@@ -191,6 +192,13 @@ function countReferencedCells(node: FormulaNode): number {
   if (isCall(node) || !isRange(node)) return 0;
   const area = node.value.includes(':') ? parseArea(node.value) : undefined;
   return area ? countCells(area) : 1;
+}
+
+/** Excel resizes the values of SUMIF to the shape of its range, and IronCalc does not. */
+function hasUnequalRanges({ name, arguments: [range = [], , values = []] }: Call): boolean {
+  if (name !== 'SUMIF' && name !== 'AVERAGEIF') return false;
+  const tokens = [...range, ...values].filter((node) => !isCall(node));
+  return new Set(tokens.map(countReferencedCells)).size > 1;
 }
 
 function requireSmallRanges(nodes: FormulaNode[]): void {

@@ -45,7 +45,9 @@ def test_saved_values_follow_an_edit_through_names_tables_and_sheets():
     assert [cell.value for cell in workbook["Übersicht"][1]] == [20, 53, 20]
 
 
-@pytest.mark.parametrize("formula", ["IFERROR(WEBSERVICE(C1),0)", "[1]Extern!A1", "A1+1"])
+@pytest.mark.parametrize(
+    "formula", ["IFERROR(WEBSERVICE(C1),0)", "[1]Extern!A1", "A1+1", "SUMIF(C1:C3,1,D1:D9)"]
+)
 def test_uncomputable_formula_keeps_its_stored_value(formula):
     cells = f"<c><f>{formula}</f><v>7</v></c>"
     edited = EditedWorkbook(create_package_with_sheet(f"<sheetData><row>{cells}</row></sheetData>"))

@@ -81,9 +81,9 @@ def _create_model(sheets: list[EngineSheet], names: dict[str, str]) -> ironcalc.
             model.new_sheet()
         model.rename_sheet(index, sheet.name)
     for name, formula in (names | RULES["lambdas"]).items():
-        # Only INDIRECT needs the workbook's names, and the engine accepts only plain ranges.
+        # The engine accepts only ranges and lambdas. The translation inlines the other names.
         with contextlib.suppress(ironcalc.WorkbookError):
-            model.new_defined_name(name, None, f"={formula}")
+            model.new_defined_name(name, None, formula)
     return model
 
 

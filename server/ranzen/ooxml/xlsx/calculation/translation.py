@@ -139,6 +139,8 @@ class FormulaTranslator:
         has_other_epoch = self.workbook.settings.is_date_1904
         if not is_known or (has_other_epoch and call.name in RULES["dateFunctions"]):
             raise UnsupportedFormulaError
+        if _has_unequal_ranges(call):
+            raise UnsupportedFormulaError
         if call.name in RULES["arrayFunctions"]:
             _require_small_ranges([node for nodes in call.arguments for node in nodes])
         is_scalar = is_scalar and (not call.name or call.name in RULES["scalarFunctions"])
@@ -179,6 +181,14 @@ class FormulaTranslator:
         language = self.formula.language or self.workbook.settings.language
         candidates = (f"{name}_{language.upper()}", name)
         return next((entry for entry in candidates if entry in RULES["lambdas"]), None)
+
+
+def _has_unequal_ranges(call: _Call) -> bool:
+    """Excel resizes the values of SUMIF to the shape of its range, and IronCalc does not."""
+    if call.name not in ("SUMIF", "AVERAGEIF"):
+        return False
+    tokens = [node for nodes in call.arguments[::2] for node in nodes if isinstance(node, Token)]
+    return len(set(map(count_referenced_cells, tokens))) > 1
 
 
 def _require_small_ranges(nodes: list[Token | _Call]) -> None:
