@@ -28,6 +28,7 @@ class SourceSheet:
 class SourceWorkbook:
     def __init__(self, content: bytes) -> None:
         self.package = Package(content)
+        self.package.validate_structure()
         self.part = self.package.get_main_part()
         self.root = self.package.read_xml(self.part)
         self.sheets = self._read_sheets()
