@@ -89,3 +89,14 @@ test('spreadsheet: imported files and modes', async ({ createWorkbook }) => {
   await expect(linked.status).toHaveText(linked.texts.uncomputed);
   await captureScreenshot(linked.page, 'spreadsheet-uncomputed');
 });
+
+test('spreadsheet: public link', async ({ createWorkbook, openDevice }) => {
+  const { teacher, nodeId } = await createWorkbook('grades');
+  const share = { granteeType: 'link', permission: 'view' };
+  const page = await openDevice();
+  await page.goto((await teacher.request('POST', `/nodes/${nodeId}/shares`, share)).url);
+  const frame = page.frameLocator('iframe');
+  await expect(frame.getByRole('grid')).toHaveAttribute('aria-busy', 'false');
+  await expect(frame.locator('#cell-B6')).toHaveText('42');
+  await captureScreenshot(page, 'spreadsheet-public');
+});

@@ -34,7 +34,7 @@ const READER_PANELS: PanelName[] = ['cells', 'view'];
 export function OpenPanel(): ReactNode {
   const spreadsheet = useSpreadsheet();
   const { panel } = spreadsheet.state;
-  if (!panel || spreadsheet.session.mode !== 'live') return null;
+  if (!panel) return null;
   if (!spreadsheet.isEditable && !READER_PANELS.includes(panel)) return null;
   const Panel = PANELS[panel];
   return <Panel onClose={() => spreadsheet.update({ panel: undefined })} />;

@@ -27,6 +27,7 @@ SHEET_MAP_NAMES = (
 
 def import_package(content: bytes, *, is_public: bool = False) -> ImportedDocument:
     source = SourceWorkbook(content)
+    source.validate_structure()
     reader = WorkbookReader(source, _create_chart_encoder(source, is_public))
     settings, sheets = reader.read_settings(), reader.read_sheets()
     if is_public:

@@ -10,6 +10,8 @@ from ranzen.ooxml.package import PACKAGE_ROOT, Element, Package
 from ranzen.ooxml.xlsx.formulas import FormulaEncoder
 from ranzen.ooxml.xlsx.markup import get_flag, get_relationship_id, unescape_text
 
+SHIFTED_PART_KINDS = ("pivotCacheDefinition", "chart", "chartEx", "threadedComment", "ctrlProp")
+
 
 @dataclass(frozen=True)
 class SourceSheet:
@@ -28,7 +30,6 @@ class SourceSheet:
 class SourceWorkbook:
     def __init__(self, content: bytes) -> None:
         self.package = Package(content)
-        self.package.validate_structure()
         self.part = self.package.get_main_part()
         self.root = self.package.read_xml(self.part)
         self.sheets = self._read_sheets()
@@ -36,6 +37,13 @@ class SourceWorkbook:
             raise UnsupportedPackageError("damaged", f"part={self.part!r} lists no sheets")
         self.encoder = FormulaEncoder({sheet.name.lower(): sheet.id for sheet in self.sheets})
         self.is_date_1904 = get_flag(self.root.find("{*}workbookPr"), "date1904")
+
+    def validate_structure(self) -> None:
+        """Parse the parts that only export needs, so that a file that opens can also be saved."""
+        self.package.validate_structure()
+        for source_part in self.package.part_names:
+            for part in self.list_related_parts(source_part, *SHIFTED_PART_KINDS):
+                self.package.read_xml(part)
 
     def read_related_xml(self, source_part: str, kind: str) -> Element | None:
         part = self.package.find_related_part(source_part, kind)
