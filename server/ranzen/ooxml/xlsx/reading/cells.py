@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
+from functools import lru_cache
 from typing import Any
 
 from ranzen.ooxml.errors import UnsupportedPackageError
@@ -65,6 +66,19 @@ def read_plain_text(container: Element) -> str:
     return unescape_text("".join(text.text or "" for run in children for text in run.iter("{*}t")))
 
 
+@lru_cache(maxsize=1024)
+def _parse_style_index(text: str | None) -> int:
+    return int(text) if text and re.fullmatch("[0-9]{1,9}", text) else 0
+
+
+def _find_child(cell: Element, tag_suffix: str | tuple[str, ...]) -> Element | None:
+    """Runs for every cell, where it is several times faster than lxml's wildcard search."""
+    for child in cell[:]:
+        if str(child.tag).endswith(tag_suffix):
+            return child
+    return None
+
+
 class CellReader:
     def __init__(self, source: SourceWorkbook, styles: StyleReader) -> None:
         self._encoder = source.encoder
@@ -81,13 +95,12 @@ class CellReader:
         shared_formulas: dict[str | None, tuple[str, Position]] = {}
         array_positions: set[Position] = set()
         for row, column, element in iterate_cells(worksheet):
-            cells.style_indexes[row, column] = get_integer(element, "s")
+            cells.style_indexes[row, column] = _parse_style_index(element.get("s"))
             if len(element) == 0:
                 continue
             key = f"{row},{column}"
-            formula = next(element.iterchildren("{*}f"), None)
             content = None
-            if formula is not None:
+            if (formula := _find_child(element, "}f")) is not None:
                 content = self._read_formula(formula, (row, column), shared_formulas)
                 area = parse_area(formula.get("ref")) or Area(row, column, row, column)
                 if formula.get("t") == "dataTable":
@@ -108,7 +121,7 @@ class CellReader:
     def read_value(self, cell: Element) -> Any:
         """Return a number, a string, a boolean, `{error}`, `{text, runs}` or None."""
         cell_type = cell.get("t", "n")
-        child = next(cell.iterchildren("{*}v", "{*}is"), None)
+        child = _find_child(cell, ("}v", "}is"))
         if child is None:
             return None
         if len(child) > 0:

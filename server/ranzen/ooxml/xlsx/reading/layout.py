@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from ranzen.ooxml.package import Element
-from ranzen.ooxml.xlsx.areas import MAX_COLUMN
+from ranzen.ooxml.xlsx.areas import MAX_COLUMN, Position
 from ranzen.ooxml.xlsx.markup import (
     JsonObject,
     get_attribute,
@@ -33,9 +33,18 @@ class SheetLayout:
             return self.trailing_columns
         return self.columns.get(str(column), {})
 
-    def get_inherited_style(self, row: int, column: int) -> int:
-        row_style = self.rows.get(str(row), {}).get("style")
-        return int(self.get_column(column).get("style", 0) if row_style is None else row_style)
+    def omit_inherited_styles(self, style_indexes: dict[Position, int]) -> dict[str, int]:
+        """Return, by cell key, the styles that differ from those of their row or column."""
+        row_styles = {
+            int(row): entry["style"] for row, entry in self.rows.items() if "style" in entry
+        }
+        columns = {column for _, column in style_indexes}
+        column_styles = {column: self.get_column(column).get("style", 0) for column in columns}
+        return {
+            f"{row},{column}": style_index
+            for (row, column), style_index in style_indexes.items()
+            if style_index != row_styles.get(row, column_styles[column])
+        }
 
     def is_hidden(self, cell_key: str) -> bool:
         row, column = cell_key.split(",")

@@ -73,11 +73,7 @@ class WorkbookReader:
         root = self._source.package.read_xml(sheet.part)
         cells = self._cells.read_cells(root)
         layout = read_layout(root)
-        styles = {
-            f"{row},{column}": style_index
-            for (row, column), style_index in cells.style_indexes.items()
-            if style_index != layout.get_inherited_style(row, column)
-        }
+        styles = layout.omit_inherited_styles(cells.style_indexes)
         self._filled_count += cells.filled_count
         self._formatted_count += len(styles)
         require_cell_count(self._filled_count)
