@@ -10,6 +10,7 @@ import type { RunEngine } from './calculation/EngineWorker';
 import type { CopiedBlock } from './edits/clipboard';
 import { EditRefusedError } from './edits/restrictions';
 import { LayoutCache } from './grid/LayoutCache';
+import { RowRevisions } from './grid/RowRevisions';
 import { containsPosition, getTopLeft, type Area, type Position } from './model/areas';
 import { includeMerges } from './model/regions';
 import type { Sheet } from './model/Sheet';
@@ -79,6 +80,7 @@ export class Spreadsheet {
   readonly workbook: Workbook;
   readonly calculator: Calculator;
   readonly layouts: LayoutCache;
+  readonly rowRevisions: RowRevisions;
   readonly store = createStore<ViewState>(() => ({
     revision: 0,
     activeKey: '1,1',
@@ -96,8 +98,12 @@ export class Spreadsheet {
   ) {
     this.workbook = new Workbook(session.document);
     this.layouts = new LayoutCache(this.workbook);
+    this.rowRevisions = new RowRevisions(this.workbook);
     this.calculator = new Calculator(this.workbook, runEngine, {
-      onResults: () => this.scheduleRefresh(),
+      onResults: (changedKeys) => {
+        this.rowRevisions.invalidate(changedKeys);
+        this.refresh();
+      },
       isEditable: () => this.isEditable,
     });
     this.workbook.subscribe(({ isLocal, affectsSheets }) =>

@@ -21,6 +21,12 @@ const MAX_EXCLUDED_PATTERNS = 8;
 /** Hidden rows count, because SUBTOTAL skips them. */
 const RELOADING_MAP_NAMES: MapName[] = [...AXIS_MAP_NAMES, 'rowProperties'];
 
+interface CalculatorCallbacks {
+  /** `changedKeys` is undefined if any result may have changed. */
+  onResults: (changedKeys?: string[]) => void;
+  isEditable: () => boolean;
+}
+
 /** Keeps the results of a workbook's formulas and conditional formats up to date. */
 export class Calculator {
   /** By sheet id and cell key, so that they stay in place while a new layout is calculated. */
@@ -36,7 +42,7 @@ export class Calculator {
   constructor(
     private readonly workbook: Workbook,
     private readonly runEngine: RunEngine,
-    private readonly callbacks: { onResults: () => void; isEditable: () => boolean },
+    private readonly callbacks: CalculatorCallbacks,
   ) {
     workbook.subscribe((change) => this.handleChange(change));
     this.scheduleWork();
@@ -137,14 +143,13 @@ export class Calculator {
     const response = await this.runEngine(request, this.timeoutMs);
     if (!response) return false;
     if (request.workbook) this.results = new Map(layouts.map(({ sheet }) => [sheet.id, new Map()]));
-    layouts.forEach(({ sheet, axes }, sheetIndex) => {
+    const changedKeys = layouts.flatMap(({ sheet, axes }, sheetIndex) => {
       const entries = response.filter((entry) => entry.sheet === sheetIndex);
-      this.storeResults(
-        sheet.id,
-        new Map(entries.map((entry) => [sheet.getKey(entry, axes), entry.result])),
-      );
+      const results = new Map(entries.map((entry) => [sheet.getKey(entry, axes), entry.result]));
+      this.storeResults(sheet.id, results);
+      return [...results.keys()];
     });
-    this.callbacks.onResults();
+    this.callbacks.onResults(request.workbook ? undefined : changedKeys);
     return true;
   }
 

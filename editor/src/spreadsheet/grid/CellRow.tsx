@@ -1,4 +1,4 @@
-import { isEqual, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 
 import {
@@ -11,7 +11,7 @@ import {
 import type { Spreadsheet } from '../Spreadsheet';
 import { texts } from '../texts';
 import styles from './Cell.module.css';
-import { describeCell, type CellView } from './cellView';
+import { describeCell } from './cellView';
 import { MAX_OVERFLOW_COLUMNS } from './contentView';
 import type { GridLayout } from './GridLayout';
 
@@ -26,15 +26,16 @@ interface CellRowProps {
 }
 
 export const CellRow = memo(function CellRow(props: CellRowProps): ReactNode {
-  const { spreadsheet, layout, row } = props;
+  const { spreadsheet, layout, revision, row } = props;
   return (
     <div role="row" aria-rowindex={row}>
       {listCellAreas(props).map((area) => (
         <Cell
           key={area.left}
-          row={row}
-          column={area.left}
-          view={describeCell(spreadsheet, layout, area)}
+          spreadsheet={spreadsheet}
+          layout={layout}
+          revision={revision}
+          {...area}
         />
       ))}
     </div>
@@ -59,13 +60,17 @@ function listCellAreas({ spreadsheet: { sheet }, layout, row, left, right }: Cel
   return [...cells.map((cell) => spanPositions(cell)), ...merges.filter(({ top }) => top === row)];
 }
 
-interface CellProps {
-  row: number;
-  column: number;
-  view: CellView;
-}
+type CellProps = Pick<CellRowProps, 'spreadsheet' | 'layout' | 'revision'> & Area;
 
-const Cell = memo(function Cell({ row, column, view }: CellProps): ReactNode {
+const Cell = memo(function Cell({
+  spreadsheet,
+  layout,
+  top: row,
+  left: column,
+  bottom,
+  right,
+}: CellProps): ReactNode {
+  const view = describeCell(spreadsheet, layout, { top: row, left: column, bottom, right });
   const { content, appearance: { bar, icon } = {} } = view;
   return (
     <div
@@ -111,4 +116,4 @@ const Cell = memo(function Cell({ row, column, view }: CellProps): ReactNode {
       )}
     </div>
   );
-}, isEqual);
+});

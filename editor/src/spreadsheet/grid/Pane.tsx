@@ -21,7 +21,7 @@ interface PaneProps {
 /** A window onto the sheet. Its children use the coordinates of the whole sheet. */
 export function Pane({ isFixed, viewport, renderedArea, coEditors }: PaneProps): ReactNode {
   const spreadsheet = useSpreadsheet();
-  const { sheet, state, session } = spreadsheet;
+  const { sheet, rowRevisions, session } = spreadsheet;
   const { layout, frozenCount, frozenSize, headerSize } = viewport;
   const area = {
     ...renderedArea,
@@ -55,7 +55,7 @@ export function Pane({ isFixed, viewport, renderedArea, coEditors }: PaneProps):
                 key={row}
                 spreadsheet={spreadsheet}
                 layout={layout}
-                revision={state.revision}
+                revision={rowRevisions.getRevision(sheet.axes.row.getId(row))}
                 row={row}
                 left={area.left}
                 right={area.right}
