@@ -124,6 +124,8 @@ export class Engine {
     if (cell.usesStoredValues || cell.content.storedValues[0] === undefined) return false;
     const error = typeof value === 'object' ? value.error : '';
     if (RULES.unsupportedErrors.includes(error)) return true;
+    // The engine's INDIRECT resolves no names.
+    if (error === '#REF!' && cell.translation?.includes('INDIRECT(')) return true;
     // A formula from before dynamic arrays never spills in Excel.
     return (
       !cell.content.mode &&

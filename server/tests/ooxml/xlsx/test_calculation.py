@@ -46,7 +46,14 @@ def test_saved_values_follow_an_edit_through_names_tables_and_sheets():
 
 
 @pytest.mark.parametrize(
-    "formula", ["IFERROR(WEBSERVICE(C1),0)", "[1]Extern!A1", "A1+1", "SUMIF(C1:C3,1,D1:D9)"]
+    "formula",
+    [
+        "IFERROR(WEBSERVICE(C1),0)",
+        "[1]Extern!A1",
+        "A1+1",
+        'INDIRECT("Faktor")',
+        "SUMIF(C1:C3,1,D1:D9)",
+    ],
 )
 def test_uncomputable_formula_keeps_its_stored_value(formula):
     cells = f"<c><f>{formula}</f><v>7</v></c>"

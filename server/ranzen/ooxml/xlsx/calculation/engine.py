@@ -133,6 +133,9 @@ def _has_failed(
     model: ironcalc.UserModel, index: int, position: Position, formula: EngineFormula
 ) -> bool:
     value = model.get_cell_value(index, *position)
+    # The engine's INDIRECT resolves no names.
+    if value == "#REF!" and "INDIRECT(" in (formula.text or ""):
+        return True
     spills = value == "#SPILL!" or _get_result_size(model, index, position) != (1, 1)
     # A formula from before dynamic arrays never spills in Excel.
     return value in RULES["unsupportedErrors"] or (spills and formula.mode is None)
