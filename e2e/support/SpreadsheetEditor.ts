@@ -57,6 +57,11 @@ export class SpreadsheetEditor {
 
   /** Taps by coordinates, because a selection handle may lie above the cell. */
   async tapCell(reference: string) {
+    await this.getCell(reference).evaluate((cell) => {
+      const { left, right } = cell.getBoundingClientRect();
+      if (left < 0 || right > window.innerWidth)
+        cell.scrollIntoView({ block: 'nearest', inline: 'end' });
+    });
     const { x, y } = await getCenter(this.getCell(reference));
     await this.page.touchscreen.tap(x, y);
   }
