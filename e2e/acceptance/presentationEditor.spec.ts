@@ -138,6 +138,17 @@ test.describe('objects', () => {
     await expect(editor.selectedShape).toHaveCSS('height', /^12\d/);
   });
 
+  test('a one-line text box can be dragged between its handles', async ({ openDeck }) => {
+    const { editor } = await openDeck('new');
+    const { selectedShape } = editor;
+    await editor.tapButtons('Insert text box', 'Done');
+    const { x } = await getCenter(selectedShape);
+
+    await editor.touchscreen.dragElement(selectedShape, { x: 60, y: 0 });
+
+    await expect.poll(async () => (await getCenter(selectedShape)).x).toBeGreaterThan(x + 50);
+  });
+
   test('an object that cannot be drawn is a labelled placeholder', async ({ openDeck }) => {
     const { editor } = await openDeck('sample');
 

@@ -55,7 +55,9 @@ export function Canvas({ slide, slideIndex, selectedShape }: CanvasProps): React
   };
 
   const startGesture = (positions: Point[], event: PointerEvent): Gesture | null => {
-    const handle = pressedHandle.current;
+    // Browsers redirect a touch to a nearby handle, even from the centre of a small shape.
+    const touchedElement = document.elementFromPoint(event.clientX, event.clientY);
+    const handle = touchedElement === event.target ? pressedHandle.current : null;
     pressedHandle.current = null;
     const isMouse = event.pointerType === 'mouse';
     if (isMouse && isInsideTextEditor(event)) return null;

@@ -9,7 +9,7 @@ import type { Point } from './geometry';
 import type { Handle } from './snapping';
 import { useVisibleFrame } from './useVisibleFrame';
 
-/** A side that is shorter than this on the screen has no room for a handle between its corners. */
+/** On a shape smaller than this on the screen, side handles would leave no area to drag it by. */
 const MIN_SIDE_LENGTH = 44;
 const AXIS_VALUES = [-1, 0, 1];
 /** PowerPoint ignores the rotation of tables, charts, SmartArt and embedded objects. */
@@ -62,11 +62,9 @@ function listHandles(kind: ShapeKind, frame: Frame, scale: number): HandlePlacem
       { handle: { type: 'lineEnd' }, direction: { x, y } },
     ];
   }
-  const hasRoom = ({ x, y }: Point) =>
-    (x !== 0 || frame.width * scale > MIN_SIDE_LENGTH) &&
-    (y !== 0 || frame.height * scale > MIN_SIDE_LENGTH);
+  const hasSideHandles = Math.min(frame.width, frame.height) * scale > MIN_SIDE_LENGTH;
   const placements = AXIS_VALUES.flatMap((y) => AXIS_VALUES.map((x) => ({ x, y })))
-    .filter((direction) => (direction.x !== 0 || direction.y !== 0) && hasRoom(direction))
+    .filter(({ x, y }) => (hasSideHandles ? x !== 0 || y !== 0 : x !== 0 && y !== 0))
     .map((direction): HandlePlacement => {
       const isCorner = direction.x !== 0 && direction.y !== 0;
       const keepsAspectRatio = isCorner && PROPORTIONAL_KINDS.includes(kind);

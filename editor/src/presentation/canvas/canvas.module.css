@@ -49,7 +49,7 @@
 }
 
 .handle {
-  --target-shift: calc(14 * var(--pixel));
+  --target-shift: calc(17 * var(--pixel));
 
   position: absolute;
   top: calc(50% + 50% * var(--y));

@@ -29,6 +29,10 @@
   padding-block-end: var(--space-after, 0);
 }
 
+.text p[data-alignment='left'] {
+  text-align: left;
+}
+
 .text p[data-alignment='center'] {
   text-align: center;
 }

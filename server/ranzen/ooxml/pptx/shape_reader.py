@@ -10,6 +10,7 @@ from ranzen.ooxml.pptx.deck import Deck, Page
 from ranzen.ooxml.pptx.frames import Frame, read_frame
 from ranzen.ooxml.pptx.graphics import GraphicReader, Json
 from ranzen.ooxml.pptx.markup import (
+    create_element,
     find_element,
     find_elements,
     get_attribute,
@@ -30,6 +31,8 @@ from ranzen.ooxml.pptx.table_reader import read_column_widths, read_row_heights,
 from ranzen.ooxml.pptx.text_formats import find_autofit, read_text_style
 from ranzen.ooxml.pptx.text_reader import read_link, read_paragraphs
 from ranzen.ooxml.rich_text import omit_none
+
+GEOMETRY_TAGS = ("{*}prstGeom", "{*}custGeom")
 
 
 class ShapeReader:
@@ -62,7 +65,7 @@ class ShapeReader:
             shape["text"] = SharedText(read_paragraphs(find_element(element, "txBody"), page))
             shape["fontScale"] = read_font_scale(element)
             definition["textStyleIndex"] = self._get_text_style_index(chain, page)
-            definition["graphic"] = self._read_graphic(_copy_without_text(element, page), page)
+            definition["graphic"] = self._read_graphic(_copy_without_text(chain, page), page)
         else:
             definition["graphic"] = self._read_graphic(_copy_without_media(variant), page)
         shape["definition"] = omit_none(definition)
@@ -99,14 +102,24 @@ def read_shape_frame(element: Element, page: Page) -> Frame:
     return frame
 
 
-def _copy_without_text(element: Element, page: Page) -> Element:
+def _copy_without_text(inheritance_chain: list[Element], page: Page) -> Element:
     """Editable text is stored only as rich text, so that deleting it leaves no copy behind."""
-    copy = deepcopy(element)
+    copy = deepcopy(inheritance_chain[0])
     remove_children(copy, "txBody")
+    _add_inherited_geometry(copy, inheritance_chain)
     # The page's renderer ignores useBgFill and would paint the theme's accent colour instead.
-    if get_flag(element, "useBgFill"):
+    if get_flag(copy, "useBgFill"):
         write_fill(copy, _read_background_color(page))
     return copy
+
+
+def _add_inherited_geometry(shape: Element, inheritance_chain: list[Element]) -> None:
+    """The page's renderer draws no outline for a placeholder without a geometry of its own."""
+    geometries = (entry for owner in inheritance_chain for entry in owner.iter(*GEOMETRY_TAGS))
+    geometry = next(geometries, create_element(shape, "a:prstGeom", prst="rect"))
+    for properties in find_elements(shape, "spPr"):
+        remove_children(properties, "prstGeom", "custGeom")
+        properties.append(deepcopy(geometry))
 
 
 def _copy_without_media(element: Element) -> Element:

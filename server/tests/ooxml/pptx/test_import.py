@@ -51,6 +51,12 @@ def test_placeholder_inherits_its_frame_from_the_master():
     assert (frame["x"], frame["width"]) == (48, 864)
 
 
+def test_placeholder_is_drawn_with_the_geometry_of_the_master():
+    graphic = EditedFile(create_presentation()).get_shape(0)["definition"]["graphic"]
+
+    assert '<a:prstGeom prst="rect"' in graphic["xml"]
+
+
 def test_placeholder_inherits_each_list_level_from_the_master():
     levels = EditedFile(create_presentation()).get_text_style(1)["levels"]
 
