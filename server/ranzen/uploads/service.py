@@ -28,7 +28,7 @@ from ranzen.uploads.destination import (
     resolve_destination,
 )
 from ranzen.uploads.schemas import UploadTarget
-from ranzen.versions.models import Version
+from ranzen.versions.models import ScanState, Version, VersionSource
 from ranzen.versions.service import add_version, save_live_edits
 
 MAX_FILE_BYTES = 1_000_000_000
@@ -106,6 +106,8 @@ def complete_upload(
         object_key=reservation.object_key,
         size_bytes=reservation.size_bytes,
         author_id=actor.user_id,
+        source=VersionSource.UPLOAD,
+        scan_state=ScanState.PENDING,
     )
     if pop_reservation(context, reservation.id) is None:
         raise UploadInterruptedError(f"reservation_id={reservation.id} has expired")
