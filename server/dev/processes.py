@@ -40,12 +40,21 @@ def stop_process_trees(
     """Signal the processes. After the timeout, kill whatever is left of them and their children."""
     running_processes = [process for process in processes if process.poll() is None]
     roots = [psutil.Process(process.pid) for process in running_processes]
-    members = [*roots, *(child for root in roots for child in root.children(recursive=True))]
+    members = _list_tree_members(roots)
     for process in running_processes:
         process.send_signal(stop_signal)
-    psutil.wait_procs(roots, STOP_TIMEOUT_SECONDS)
-    for member in members:
+    _, remaining_roots = psutil.wait_procs(roots, STOP_TIMEOUT_SECONDS)
+    # A process that was still starting may have spawned more children meanwhile.
+    for member in [*_list_tree_members(remaining_roots), *members]:
         with suppress(psutil.NoSuchProcess):
             member.kill()
     for process in running_processes:
         process.wait()
+
+
+def _list_tree_members(roots: list[psutil.Process]) -> list[psutil.Process]:
+    members = list(roots)
+    for root in roots:
+        with suppress(psutil.NoSuchProcess):
+            members += root.children(recursive=True)
+    return members

@@ -2,7 +2,6 @@
 
 import os
 import secrets
-import subprocess
 import sys
 from collections.abc import Iterator, Mapping
 from contextlib import AbstractContextManager, ExitStack, contextmanager, suppress
@@ -89,13 +88,6 @@ class Stack:
     def sign_in(self, role: str = "teacher") -> ApiClient:
         """Sign in as a new account of the sample school."""
         return ApiClient(self.api_url, f"test-{role}-{secrets.token_hex(6)}")
-
-    def run_command(self, *arguments: str) -> subprocess.CompletedProcess[str]:
-        """Run an operator's command."""
-        command = [sys.executable, "-m", "flask", "--app", "ranzen.wsgi", *arguments]
-        return subprocess.run(
-            command, env=self.environment, cwd=self.api.directory, capture_output=True, text=True
-        )
 
     def start_services(self) -> None:
         """Start whatever does not run, and wait until the installation works."""
