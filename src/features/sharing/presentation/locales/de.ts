@@ -32,7 +32,7 @@ export const de = {
     download: 'Ansehen und als Datei speichern',
   },
   options: {
-    permission: 'Berechtigung',
+    permission: 'Zugriff',
     hasExpiry: 'Zeitlich begrenzen',
     expiryDate: 'Gültig bis',
     maxDays: { one: 'Höchstens 1 Tag', other: 'Höchstens %{count} Tage' },
