@@ -25,7 +25,7 @@ test("a class gets a new space's files, and loses them when it is deleted", asyn
   await teacherPage.getByRole('textbox').fill('Mathematik');
   await pressButtons(teacherPage, 'Delete space');
   await expect(teacherPage.getByText('No spaces yet')).toBeVisible();
-  await expect(studentPage.getByRole('heading', { name: 'No longer available' })).toBeVisible();
+  await expect(studentPage.getByRole('heading', { name: 'No access' })).toBeVisible();
 });
 
 test("a comment appears live for the file's owner, who can delete it", async ({
