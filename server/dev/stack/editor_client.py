@@ -88,7 +88,7 @@ class SocketEditor:
         return packet.Packet(encoded_packet=frame[1:]) if frame[0] == ENGINE_MESSAGE else None
 
     def close(self) -> None:
-        self.socket.shutdown()
+        self.socket.shutdown()  # type: ignore[no-untyped-call]
 
     def _deliver_update(self, update: str) -> bool:
         try:
@@ -102,7 +102,7 @@ class SocketEditor:
 
     def _connect(self) -> None:
         url = f"ws://{urlsplit(self._api.api_url).netloc}/socket.io/?EIO=4&transport=websocket"
-        self.socket.connect(url, timeout=TIMEOUT_SECONDS)
+        self.socket.connect(url, timeout=TIMEOUT_SECONDS)  # type: ignore[no-untyped-call]
         credentials = {"token": self._token, "schemaVersion": SCHEMA_VERSION}
         self._send_packet(packet.Packet(packet.CONNECT, credentials, NAMESPACE))
         self._wait_for_packet(packet.CONNECT)

@@ -85,8 +85,9 @@ def _export_generation(context: ServiceContext, generation: Generation) -> tuple
     resources = load_all_resources(context, generation.id)
     context.commit()
     try:
-        document_type = generation.document_type.value
-        return export_file(document_type, base_content, state.snapshot, resources), state.sequence
+        content = export_file(
+            generation.document_type.value, base_content, state.snapshot, resources
+        )
     except Exception:
         context.session.execute(
             update(Generation)
@@ -95,6 +96,7 @@ def _export_generation(context: ServiceContext, generation: Generation) -> tuple
         )
         context.commit()
         raise
+    return content, state.sequence
 
 
 def _store_content(context: ServiceContext, generation: Generation, content: bytes) -> None:
