@@ -68,7 +68,7 @@ describe('results', () => {
     await typeQuery('pythagoras');
 
     expect(await screen.findByText('Satz des Pythagoras')).toBeOnTheScreen();
-    expect(screen.getByText('My Files › Geometrie')).toBeOnTheScreen();
+    expect(screen.getByText('My Files › Geometrie · just now')).toBeOnTheScreen();
   });
 
   it('sends one request for text that is typed without a pause', async () => {
