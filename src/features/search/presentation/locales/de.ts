@@ -1,6 +1,6 @@
 export const de = {
   title: 'Suche',
-  placeholder: 'Name, Schlagwort oder Inhalt',
+  placeholder: 'Name, Schlagwort, Inhalt',
   resultCount: { one: '1 Treffer', other: '%{count} Treffer' },
   partialResultCount: 'Mehr als %{count} Treffer',
   recentSearches: 'Zuletzt gesucht',
