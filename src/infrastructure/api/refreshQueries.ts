@@ -1,6 +1,13 @@
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import { delay } from 'es-toolkit';
 
 const scheduledQueries = new WeakSet<Query>();
+const refreshDelays = new WeakMap<QueryClient, number>();
+
+/** Makes `refreshQueries` collect its calls for `delayMs` before it refetches. */
+export function setRefreshDelay(queryClient: QueryClient, delayMs: number): void {
+  refreshDelays.set(queryClient, delayMs);
+}
 
 /**
  * Refetches the active queries under `queryKey`. Unlike `invalidateQueries`, it lets a running
@@ -15,6 +22,8 @@ export function refreshQueries(queryClient: QueryClient, queryKey: QueryKey = []
 
 async function refetchWhenIdle(queryClient: QueryClient, query: Query): Promise<void> {
   scheduledQueries.add(query);
+  const delayMs = refreshDelays.get(queryClient);
+  if (delayMs) await delay(delayMs);
   await Promise.allSettled([query.promise]);
   scheduledQueries.delete(query);
   await queryClient.refetchQueries({ queryKey: query.queryKey, exact: true, type: 'active' });

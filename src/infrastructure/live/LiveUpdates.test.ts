@@ -2,6 +2,7 @@ import { QueryObserver } from '@tanstack/react-query';
 import { EventEmitter } from 'node:events';
 
 import { createQueryClient } from '../api/queryClient';
+import { setRefreshDelay } from '../api/refreshQueries';
 import { LiveUpdates } from './LiveUpdates';
 
 const FOLDER = { topic: 'node', id: 'folder' };
@@ -24,7 +25,7 @@ async function showFolder() {
   const closeScreen = new QueryObserver(queryClient, options).subscribe(() => {});
   await jest.advanceTimersByTimeAsync(0);
   fetchList.mockClear();
-  return { server, socket, controller, fetchList, closeScreen };
+  return { server, socket, queryClient, controller, fetchList, closeScreen };
 }
 
 it('is subscribed to a node only while one of its queries is on screen', async () => {
@@ -63,6 +64,18 @@ it('refetches once more for all events that arrive during a request', async () =
   await jest.advanceTimersByTimeAsync(5000);
 
   expect(fetchList).toHaveBeenCalledTimes(2);
+});
+
+it('collects the events within the refresh delay into one request', async () => {
+  const { server, queryClient, fetchList } = await showFolder();
+  setRefreshDelay(queryClient, 1000);
+
+  server.emit('changed', FOLDER);
+  await jest.advanceTimersByTimeAsync(500);
+  server.emit('changed', FOLDER);
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(fetchList).toHaveBeenCalledTimes(1);
 });
 
 it('subscribes again and catches up after a reconnect', async () => {

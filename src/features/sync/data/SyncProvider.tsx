@@ -3,17 +3,23 @@ import { type PropsWithChildren, type ReactElement, useCallback } from 'react';
 import { Downloads } from '@/features/offline/data/Downloads';
 import { OfflineNodes } from '@/features/offline/data/OfflineNodes';
 import { ScanTracker } from '@/features/uploads/data/ScanTracker';
+import { setRefreshDelay } from '@/infrastructure/api/refreshQueries';
 import { type Session, useSession } from '@/infrastructure/api/session';
 import { type AppServices, useServices } from '@/infrastructure/device/services';
 import { LiveUpdates } from '@/infrastructure/live/LiveUpdates';
 import { useAsyncResource } from '@/infrastructure/react/useAsyncResource';
 
+import { findStalledOperations } from '../domain/queueTransitions';
 import { NodeCache } from './NodeCache';
 import { openQueue } from './openQueue';
 import { OperationSender } from './OperationSender';
 import { SyncContext, type SyncRuntime } from './syncContext';
 import { UploadFiles } from './UploadFiles';
 import { watchAccess } from './watchAccess';
+
+/** With more operations to send than this, refetching after each would slow the replay down. */
+const BACKLOG_OPERATION_COUNT = 5;
+const BACKLOG_REFRESH_DELAY_MS = 1000;
 
 export function SyncProvider({ children }: PropsWithChildren): ReactElement | null {
   const services = useServices();
@@ -46,6 +52,11 @@ async function startSync(services: AppServices, session: Session): Promise<SyncR
     }
   });
   const queue = await openQueue(session, sender, uploadFiles);
+  queue.store.subscribe(({ operations }) => {
+    const sendableCount = operations.length - findStalledOperations(operations).size;
+    const hasBacklog = sendableCount > BACKLOG_OPERATION_COUNT;
+    setRefreshDelay(queryClient, hasBacklog ? BACKLOG_REFRESH_DELAY_MS : 0);
+  });
 
   const runtime = {
     queue,

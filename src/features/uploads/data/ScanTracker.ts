@@ -9,6 +9,9 @@ import type { Session } from '@/infrastructure/api/session';
 import type { LiveUpdates } from '@/infrastructure/live/LiveUpdates';
 import { RecordStore } from '@/infrastructure/storage/RecordStore';
 
+/** The server scans in order, so after this many pending uploads the later ones are too. */
+const MAX_PENDING_COUNT_PER_POLL = 3;
+
 /** An upload that the server has accepted. */
 export interface TrackedUpload {
   node: Node;
@@ -70,13 +73,17 @@ export class ScanTracker {
     const openUploads = this.records
       .getAll()
       .filter((upload) => isPending(upload) || upload.node.scanState === 'error');
-    for (const upload of openUploads) await this.pollScan(upload);
+    let pendingCount = 0;
+    for (const upload of openUploads) {
+      const node = await fetchReadableNode(this.session, upload.node.id);
+      await this.storeScanState(upload, node);
+      if (node?.scanState === 'pending' && ++pendingCount >= MAX_PENDING_COUNT_PER_POLL) break;
+    }
     if (this.records.getAll().some(isPending)) return 'unfinished';
   }
 
-  private async pollScan(upload: TrackedUpload): Promise<void> {
+  private async storeScanState(upload: TrackedUpload, node: Node | null): Promise<void> {
     const nodeId = upload.node.id;
-    const node = await fetchReadableNode(this.session, nodeId);
     const isSuperseded = this.records.get(nodeId) !== upload;
     if (isSuperseded || node?.scanState === upload.node.scanState) return;
     if (!node) return this.records.delete(nodeId);
