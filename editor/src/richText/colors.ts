@@ -67,7 +67,7 @@ function mixDarkVariant(color: string, darkVariant: string): string {
 }
 
 export function getTextCssColor(color: string): string {
-  const whitePercent = isNearlyBlack(color) ? 92 : 55;
+  const whitePercent = Math.max(...getChannels(color)) < DARK_CHANNEL ? 92 : 55;
   return mixDarkVariant(color, `color-mix(in srgb, ${color}, white ${whitePercent}%)`);
 }
 

@@ -2,7 +2,6 @@ import '../rendering/document.css';
 import '../rendering/objects.css';
 
 import type { Node } from '@tiptap/pm/model';
-import { EditorContent } from '@tiptap/react';
 import { kebabCase } from 'es-toolkit';
 import {
   useEffect,
@@ -46,12 +45,16 @@ export function DocumentPage(props: TextEditorProps): ReactNode {
   const { mode, openLink } = useEditorSession();
   const viewportRef = useRef<HTMLDivElement>(null);
   const pageRef = useRef<HTMLElement>(null);
+  const bodyRef = useRef<HTMLDivElement>(null);
   const [note, setNote] = useState<Node | null>(null);
 
   useLayoutEffect(
     () => pageRef.current?.setAttribute('style', getPageStyle(definitions)),
     [definitions],
   );
+
+  // Tiptap's EditorContent registers a plugin, which would convert the whole document again.
+  useLayoutEffect(() => bodyRef.current?.replaceChildren(editor.view.dom), [editor]);
 
   // The keyboard and the bars above it shrink the viewport, which can hide the caret.
   useEffect(() => {
@@ -81,7 +84,7 @@ export function DocumentPage(props: TextEditorProps): ReactNode {
             <Preview {...props} content={definitions.header} />
           </section>
         )}
-        <EditorContent editor={editor} className="text-document" />
+        <div ref={bodyRef} className="text-document" />
         <div
           className={styles.remainder}
           data-testid="document-end"

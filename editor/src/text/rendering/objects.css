@@ -91,6 +91,11 @@
   text-transform: none;
 }
 
+/* Tiptap's style sheet would collapse the tabs and spaces of a preview. */
+.text-document .ProseMirror [data-locked] {
+  white-space: pre-wrap;
+}
+
 .text-document [data-locked='chip'] {
   display: inline-flex;
   margin: 1px;
@@ -140,7 +145,7 @@
   display: none;
 }
 
-.text-document [contenteditable='true'] [data-kind='field']:not([data-locked] *) {
+.text-document [contenteditable='true'] span[data-kind='field']:not([data-locked] *) {
   border-radius: 3px;
   background: color-mix(in srgb, var(--color-secondary-text) 12%, transparent);
 }

@@ -25,6 +25,7 @@ MIN_TEXT_WIDTH_POINTS = 72
 class SourceDocument:
     def __init__(self, content: bytes) -> None:
         self.package = Package(content)
+        self.package.validate_structure()
         self.main_part = self.package.get_main_part()
         self.body = _find_body(self.package.read_xml(self.main_part))
         self.is_strict = self.body.tag == f"{{{STRICT_NAMESPACE}}}body"
