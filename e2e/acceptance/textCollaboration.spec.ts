@@ -33,7 +33,7 @@ test('a composed character survives a co-editor typing in the same paragraph', a
   await teacher.typeText('Voici ch fort');
   await teacher.selectText('ch', 'end');
   await keyboard.send('Input.imeSetComposition', { text: '^', selectionStart: 1, selectionEnd: 1 });
-  await expect(student.body).toContainText('fort');
+  await expect(student.body).toHaveText('Voici ch^ fort');
 
   await student.selectText('ch', 'start');
   await student.typeText('le ');

@@ -6,6 +6,7 @@ import type { Awareness } from 'y-protocols/awareness';
 import * as Y from 'yjs';
 
 import styles from './carets.module.css';
+import { CompositionProtection } from './composition';
 
 interface CollaborationOptions {
   fragment: Y.XmlFragment;
@@ -85,5 +86,6 @@ export function createCollaborationExtensions(options: CollaborationOptions): Ex
       : Collaboration.configure({ fragment, yUndoOptions: { protectedNodes: PROTECTED_NODES } }),
     createCaretExtension(awareness),
     StoredMarkRetention,
+    CompositionProtection,
   ];
 }
