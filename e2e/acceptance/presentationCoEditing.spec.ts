@@ -5,15 +5,15 @@ test('two people type into one text box at once', async ({ openDeck }) => {
   const coEditor = await invitePerson('edit');
   await editor.editText(editor.shapes.first());
   await coEditor.editText(coEditor.shapes.first());
-  await coEditor.page.keyboard.press('Home');
-  await coEditor.typeText('D');
-  await expect(editor.textEditor).toHaveText('DVulkane');
+  await coEditor.typeText('\nE');
+  await expect(editor.textEditor.locator('p')).toHaveText(['Vulkane', 'E']);
 
-  await Promise.all([editor.typeText(' Europas'), coEditor.typeText('ie ')]);
+  await Promise.all([editor.typeText(' Europas'), coEditor.typeText('in Referat')]);
 
-  await expect(editor.textEditor).toHaveText('Die Vulkane Europas');
-  await expect(coEditor.textEditor).toHaveText('Die Vulkane Europas');
-  expect((await downloadSlides())[0].shapes[0].text).toBe('Die Vulkane Europas');
+  const expectedLines = ['Vulkane Europas', 'Ein Referat'];
+  await expect(editor.textEditor.locator('p')).toHaveText(expectedLines);
+  await expect(coEditor.textEditor.locator('p')).toHaveText(expectedLines);
+  expect((await downloadSlides())[0].shapes[0].text).toBe(expectedLines.join('\n'));
 });
 
 test('the strip shows who is on which slide', async ({ openDeck }) => {

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 
 import { expect, test, type Locator, type Page } from '@playwright/test';
+import { memoize } from 'es-toolkit';
 
 import { de as commonDe } from '../../editor/src/localization/locales/de';
 import { en as commonEn } from '../../editor/src/localization/locales/en';
@@ -21,10 +22,13 @@ export interface SavedSlide {
   >)[];
 }
 
+const buildSampleDeck = memoize((slideCount: number) =>
+  runPythonModule('tests.ooxml.pptx.sample_deck', String(slideCount)),
+);
+
 /** After the title slide, the deck repeats a picture, a table, a chart and an unknown object. */
 export async function uploadSampleDeck(account: Account, slideCount = 5) {
-  const content = await runPythonModule('tests.ooxml.pptx.sample_deck', String(slideCount));
-  return account.uploadFile('Referat Vulkane.pptx', content);
+  return account.uploadFile('Referat Vulkane.pptx', await buildSampleDeck(slideCount));
 }
 
 export class PresentationEditor {
