@@ -71,3 +71,15 @@
     flex-direction: column;
   }
 }
+
+/* On a 16:9 screen they cover a corner of the slide. */
+.controls:not(:hover, :focus-within) {
+  animation: fade-controls 400ms 3s forwards;
+}
+
+@keyframes fade-controls {
+  to {
+    background: transparent;
+    opacity: 0.5;
+  }
+}
