@@ -4,6 +4,8 @@ import { z } from 'zod';
 export const pageMessageSchema = z.discriminatedUnion('type', [
   // The page has rendered the document or an error, and now handles Back.
   z.object({ type: z.literal('ready') }),
+  // The immediate answer to `back`, which shows that the page is responsive.
+  z.object({ type: z.literal('backReceived') }),
   z.object({ type: z.literal('close') }),
   // The page needs a new edit session.
   z.object({ type: z.literal('reload') }),
