@@ -15,6 +15,7 @@ from ranzen.drives.models import Drive
 from ranzen.drives.service import create_drive
 from ranzen.signals import access_changed
 from ranzen.user_directory.accounts import DirectoryAccount, DirectoryMembership, get_group_kind
+from ranzen.user_directory.departures import end_school_grants
 
 ModelT = TypeVar("ModelT", bound=Base)
 SchoolsByDirectoryId = Mapping[str, School]
@@ -133,9 +134,11 @@ def _update_school_memberships(
         for membership in account.memberships
     }
     statement = select(SchoolMembership).where(build_id_filter(SchoolMembership.user_id, accounts))
+    departures = []
     for stored in context.session.scalars(statement):
         role = listed_roles.pop((stored.user_id, stored.school_id), None)
         if role is None:
+            departures.append((stored.user_id, stored.school_id))
             context.session.delete(stored)
         else:
             stored.role = Role.ADMIN if stored.is_appointed_admin and role is Role.TEACHER else role
@@ -143,6 +146,8 @@ def _update_school_memberships(
         SchoolMembership(user_id=user_id, school_id=school_id, role=role)
         for (user_id, school_id), role in listed_roles.items()
     )
+    for user_id, school_id in departures:
+        end_school_grants(context, user_id, school_id)
 
 
 def _update_group_memberships(
