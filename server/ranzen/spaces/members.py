@@ -91,15 +91,17 @@ def remove_group(context: ServiceContext, actor: Actor, space_id: UUID, group_id
 @contextmanager
 def _change_members(context: ServiceContext, actor: Actor, space_id: UUID) -> Iterator[None]:
     # Rights are checked under this lock, so two managers cannot demote each other.
-    is_space = Space.id == space_id
-    context.session.execute(select(Space.id).where(is_space).with_for_update(key_share=True))
+    context.session.execute(select(Space.id).filter_by(id=space_id).with_for_update(key_share=True))
+    had_manager = _has_manager(context, space_id)
     previous_user_ids = list_space_user_ids(context, space_id)
 
     yield
 
-    if not context.session.scalar(select(Space.id).where(is_space, build_has_manager_filter())):
+    # A space without a manager keeps its schools, so that their admins can still assign one.
+    if _has_manager(context, space_id):
+        _update_space_schools(context, space_id)
+    elif had_manager:
         raise LastManagerError(f"space_id={space_id} would have no active manager")
-    _update_space_schools(context, space_id)
     user_ids = list_space_user_ids(context, space_id)
     notify_users(
         context,
@@ -112,6 +114,11 @@ def _change_members(context: ServiceContext, actor: Actor, space_id: UUID) -> It
     for user_id in user_ids | previous_user_ids:
         publish_change(context, Topic.USER, user_id)
     announce_lost_access(context, space_id)
+
+
+def _has_manager(context: ServiceContext, space_id: UUID) -> bool:
+    statement = select(Space.id).where(Space.id == space_id, build_has_manager_filter())
+    return context.session.scalar(statement) is not None
 
 
 def _find_member(

@@ -105,6 +105,13 @@ def test_inactive_manager_does_not_count_as_a_manager(people, teacher, admin, sp
     assert set_role(teacher, space, teacher, "editor").json["code"] == "last_manager"
 
 
+def test_member_can_leave_a_space_without_a_manager(people, teacher, student, space):
+    people.add_to_space(student, space, "viewer")
+    people.deactivate_user(teacher)
+
+    assert remove_member(student, space, student).status_code == 204
+
+
 def test_one_manager_stays_when_two_demote_each_other(people, teacher, admin, space):
     people.add_to_space(admin, space, "manager")
 
