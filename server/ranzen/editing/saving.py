@@ -38,7 +38,7 @@ def save_document(context: ServiceContext, generation_id: UUID, required_sequenc
 
 
 def save_and_wait(context: ServiceContext, generation: Generation) -> bool:
-    """Wait until the file's current version holds the updates so far. Commits.
+    """Wait until a version holds the updates so far and its scan has ended. Commits.
 
     Return False at once if they cannot be saved now. They stay stored and are saved later.
     """
@@ -46,7 +46,7 @@ def save_and_wait(context: ServiceContext, generation: Generation) -> bool:
 
     def is_saved() -> bool:
         has_version = require_generation(context, generation.id).saved_sequence >= required_sequence
-        return has_version and not _is_head_unscanned(context, generation)
+        return has_version and not _is_head_pending(context, generation)
 
     def is_postponed() -> bool:
         return generation.has_export_failed or is_replacement_pending(context, generation)
@@ -61,11 +61,12 @@ def save_and_wait(context: ServiceContext, generation: Generation) -> bool:
     return is_saved()
 
 
-def _is_head_unscanned(context: ServiceContext, generation: Generation) -> bool:
+def _is_head_pending(context: ServiceContext, generation: Generation) -> bool:
+    """A failed scan is not waited for, or a scanner outage would stop downloads and hand-ins."""
     scan_state = select(Version.scan_state).filter_by(
         node_id=generation.node_id, number=generation.head_version_number
     )
-    return context.session.scalar(scan_state) in (ScanState.PENDING, ScanState.ERROR)
+    return context.session.scalar(scan_state) is ScanState.PENDING
 
 
 def _find_savable_generation(

@@ -103,6 +103,15 @@ def test_download_contains_live_edits(editor, teacher, node_id):
     assert download_text(teacher, node_id) == "Hallo Welt"
 
 
+def test_download_returns_the_clean_version_while_the_scanner_is_down(
+    editor, teacher, node_id, virus_scanner
+):
+    editor.type_text(" Welt")
+    virus_scanner.is_available = False
+
+    assert download_text(teacher, node_id) == "Hallo"
+
+
 def test_pending_save_is_no_replacement_for_a_generation_loaded_before_it(context, editor, node_id):
     editor.type_text("a")
     generation = find_open_generation(context, node_id)
