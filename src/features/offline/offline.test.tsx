@@ -107,6 +107,14 @@ describe('a folder that is available offline', () => {
     expect(listDownloads(device)).toEqual(['Thales']);
   });
 
+  it('does not make the server save live edits for its downloads', async () => {
+    const { api } = await renderPinnedFolder();
+
+    const download = api.requests.find(({ path }) => path === '/nodes/{id}/content');
+
+    expect(download.headers.get('Cache-Control')).toBe('max-stale');
+  });
+
   it('catches up after a reconnect', async () => {
     const { api, device, file } = await renderPinnedFolder();
     await setNetwork(device, 'offline');

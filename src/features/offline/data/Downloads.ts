@@ -33,6 +33,8 @@ export class DeviceFullError extends Error {
 interface DownloadOptions {
   signal: AbortSignal;
   onProgress?: (receivedBytes: number) => void;
+  /** Leaves unsaved edits alone. Saving them adds a version, which would start the next download. */
+  acceptsSavedVersion?: boolean;
 }
 
 /** The files on the device: at most one version of each node. */
@@ -98,7 +100,10 @@ export class Downloads {
     }
   }
 
-  private async downloadFile(node: Node, { signal, onProgress }: DownloadOptions): Promise<string> {
+  private async downloadFile(
+    node: Node,
+    { signal, onProgress, acceptsSavedVersion }: DownloadOptions,
+  ): Promise<string> {
     const freeBytes = this.fileStore.getFreeBytes() - RESERVED_BYTES;
     if (node.sizeBytes > freeBytes) throw new DeviceFullError(node.sizeBytes, freeBytes);
     // A file transfer reports no status and would store a captive portal's page as the file. This
@@ -112,7 +117,7 @@ export class Downloads {
       const { uri, sizeBytes } = await this.session.connection.downloadFile({
         url: `/nodes/${node.id}/content`,
         path,
-        headers: {},
+        headers: acceptsSavedVersion ? { 'Cache-Control': 'max-stale' } : {},
         signal: AbortSignal.any([signal, this.session.signal]),
         onProgress: (receivedBytes) => {
           this.progress.setState({ [node.id]: receivedBytes / Math.max(node.sizeBytes, 1) });

@@ -123,9 +123,11 @@ export class OfflineNodes {
       this.activeDownload = { nodeId: node.id, controller: new AbortController() };
       const { signal } = this.activeDownload.controller;
       // A file that fails stays missing and is retried, and does not hold up the others.
-      await this.downloads.fetchFile(node, { signal }).catch((error: unknown) => {
-        if (!signal.aborted) lastError = error;
-      });
+      await this.downloads
+        .fetchFile(node, { signal, acceptsSavedVersion: true })
+        .catch((error: unknown) => {
+          if (!signal.aborted) lastError = error;
+        });
     }
     this.downloadError.setState(lastError, true);
     if (this.records.getIds().some(isMissing)) return 'unfinished';
