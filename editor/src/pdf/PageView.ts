@@ -5,6 +5,7 @@ import {
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import styles from './pdf.module.css';
+import { readPageText } from './readPageText';
 
 /** Keeps the few rendered pages within the canvas memory that iOS grants a WebView. */
 const MAX_CANVAS_PIXEL_COUNT = 8_000_000;
@@ -66,10 +67,6 @@ export class PageView {
     this.element.replaceChildren(canvas);
 
     // Screen readers read a canvas's fallback content.
-    const { items } = await page.getTextContent();
-    canvas.textContent = items
-      .filter((item) => 'str' in item)
-      .map((item) => item.str + (item.hasEOL ? '\n' : ''))
-      .join('');
+    canvas.textContent = await readPageText(page);
   }
 }

@@ -94,7 +94,7 @@ footer {
   margin-block: calc(-1 * var(--space-md));
 }
 .breadcrumbs a::after {
-  content: '›' / '';
+  content: '›';
 }
 
 .card {
