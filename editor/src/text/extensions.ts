@@ -22,6 +22,7 @@ import { createTableNodes } from './schema/tables';
 import { texts } from './texts';
 
 interface TextExtensionOptions {
+  generationId: string;
   awareness: Awareness;
   renderer: DocumentRenderer;
   onDeletionRequest: (request: DeletionRequest) => void;
@@ -55,7 +56,7 @@ export function createTextExtensions(options: TextExtensionOptions): Extensions 
     Search,
     TableEditing,
     AutomaticLinks,
-    createClipboard(definitions.sourceId, options.onPastedContentOmitted),
+    createClipboard(options.generationId, options.onPastedContentOmitted),
     createLockedContentGuard(options.onDeletionRequest),
     Extension.create({
       name: 'textDocument',

@@ -10,8 +10,8 @@ import {
   readMarks,
 } from './createEditor';
 
-function pasteIntoNewDocument(html: string, sourceId = 'worksheet') {
-  const client = createEditor(undefined, { sourceId });
+function pasteIntoNewDocument(html: string, generationId = 'worksheet') {
+  const client = createEditor(undefined, generationId);
   pasteHtml(client.editor, html);
   return client;
 }
@@ -79,6 +79,12 @@ describe('pasting from this editor', () => {
   it('drops the source references of another document', () => {
     const { editor } = pasteIntoNewDocument(copyDocument(createEditor(IMPORTED).editor), 'letter');
     expect(editor.getJSON()).toEqual(createEditor('<p>Text</p>').editor.getJSON());
+  });
+
+  it('reports an image from another document that was made from the same file', () => {
+    const original = createEditor('<p><span data-node="image" data-resource-id="a"></span></p>');
+    const client = pasteIntoNewDocument(copyDocument(original.editor), 'letter');
+    expect(client.onPastedContentOmitted).toHaveBeenCalledOnce();
   });
 
   it('keeps the tabs and spaces of another document', () => {

@@ -16,7 +16,6 @@ window.scrollBy = () => {};
 
 const MARGINS = { marginTop: 70, marginRight: 70, marginBottom: 70, marginLeft: 70 };
 const DEFINITIONS: Definitions = {
-  sourceId: 'worksheet',
   page: { width: 595, height: 842, textWidth: 455, ...MARGINS },
   defaultFormat: { fontSize: 11 },
   defaultStyleId: 'Standard',
@@ -38,16 +37,16 @@ export const EQUATION =
   '<span data-node="lockedInline" data-kind="equation" data-source="5"></span>';
 
 /** Creates an editor on a Yjs document of its own. `html` is in the editor's clipboard format. */
-export function createEditor(html?: string, definitions: Partial<Definitions> = {}) {
+export function createEditor(html?: string, generationId = 'worksheet') {
   const sharedDocument = new Y.Doc();
   const awareness = new Awareness(sharedDocument);
   const callbacks = {
     onDeletionRequest: vi.fn<(request: DeletionRequest) => void>(),
     onPastedContentOmitted: vi.fn(),
   };
-  const renderer = new DocumentRenderer({ ...DEFINITIONS, ...definitions }, (id) => `/${id}`);
+  const renderer = new DocumentRenderer(DEFINITIONS, (id) => `/${id}`);
   const editor = new Editor({
-    extensions: createTextExtensions({ awareness, renderer, ...callbacks }),
+    extensions: createTextExtensions({ generationId, awareness, renderer, ...callbacks }),
   });
   if (html) editor.chain().setContent(html).setTextSelection(0).run();
   onTestFinished(() => {

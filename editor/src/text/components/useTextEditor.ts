@@ -31,13 +31,14 @@ export interface TextEditorProps {
 export function useTextEditor(
   onDeletionRequest: (request: DeletionRequest) => void,
 ): TextEditorProps {
-  const { document, awareness, getResourceUrl } = useEditorSession();
+  const { config, document, awareness, getResourceUrl } = useEditorSession();
   const isEditable = useIsEditable();
   const [renderer] = useState(
     () => new DocumentRenderer(readDefinitions(document), getResourceUrl),
   );
   const [extensions] = useState(() =>
     createTextExtensions({
+      generationId: config.generationId,
       awareness,
       renderer,
       onDeletionRequest,

@@ -59,32 +59,32 @@ function convertForeignHtml(html: string, onContentOmitted: () => void): string 
   return body.innerHTML;
 }
 
-/** Labels copied HTML with the document that it comes from. */
+/** Labels copied HTML with the generation in which its source references and images exist. */
 class ClipboardSerializer extends DOMSerializer {
   constructor(
     schema: Schema,
-    private readonly sourceId: string,
+    private readonly generationId: string,
   ) {
     super(DOMSerializer.nodesFromSchema(schema), DOMSerializer.marksFromSchema(schema));
   }
 
   override serializeFragment(...args: Parameters<DOMSerializer['serializeFragment']>) {
     const result = super.serializeFragment(...args);
-    result.firstElementChild?.setAttribute('data-source-id', this.sourceId);
+    result.firstElementChild?.setAttribute('data-generation-id', this.generationId);
     return result;
   }
 }
 
 /** Images must pass the virus scan, so pasted ones are left out and `onContentOmitted` is called. */
-export function createClipboard(sourceId: string, onContentOmitted: () => void): Extension {
+export function createClipboard(generationId: string, onContentOmitted: () => void): Extension {
   return Extension.create({
     name: 'documentClipboard',
     addProseMirrorPlugins() {
       const plugin = new Plugin({
         props: {
-          clipboardSerializer: new ClipboardSerializer(this.editor.schema, sourceId),
+          clipboardSerializer: new ClipboardSerializer(this.editor.schema, generationId),
           transformPastedHTML: (html) =>
-            html.includes(`data-source-id="${sourceId}"`)
+            html.includes(`data-generation-id="${generationId}"`)
               ? html
               : convertForeignHtml(html, onContentOmitted),
           handlePaste: (_view, event, slice) => {

@@ -72,8 +72,6 @@ export interface ListDefinition {
 }
 
 export interface Definitions {
-  /** Identifies the imported file, to which all source references belong. */
-  sourceId: string;
   page: Record<'width' | 'height' | 'textWidth' | `margin${Side}`, number>;
   defaultFormat: BlockFormat;
   defaultStyleId: string;

@@ -1,6 +1,5 @@
 """The two roots of the Yjs document: the editable body and the definitions that it refers to."""
 
-import hashlib
 from typing import Any
 
 from pycrdt import Doc, Map, XmlFragment
@@ -23,8 +22,6 @@ def import_package(content: bytes, *, is_public: bool = False) -> ImportedDocume
     context = ImportContext(source, source.main_part, is_public, read_blocks)
     blocks = read_blocks(context, source.body)
     definitions = {
-        # Tells the editor whether pasted source references belong to this file.
-        "sourceId": hashlib.sha256(content).hexdigest()[:16],
         "page": source.page,
         "defaultFormat": source.styles.read_default_format(),
         "defaultStyleId": source.styles.default_paragraph_id,
