@@ -4,6 +4,7 @@ from uuid import uuid4
 
 VERSION_KEY_PREFIX = "versions/"
 THUMBNAIL_KEY_PREFIX = "thumbnails/"
+DISPLAY_IMAGE_KEY_PREFIX = "display-images/"
 
 
 def generate_version_key() -> str:
@@ -13,3 +14,7 @@ def generate_version_key() -> str:
 
 def get_thumbnail_key(version_key: str) -> str:
     return THUMBNAIL_KEY_PREFIX + version_key.removeprefix(VERSION_KEY_PREFIX)
+
+
+def get_display_image_key(version_key: str) -> str:
+    return DISPLAY_IMAGE_KEY_PREFIX + version_key.removeprefix(VERSION_KEY_PREFIX)

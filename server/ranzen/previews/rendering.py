@@ -7,8 +7,7 @@ import pillow_heif
 import pypdfium2
 from PIL import Image, ImageOps
 
-THUMBNAIL_SIZE = 768
-THUMBNAIL_QUALITY = 75
+WEBP_QUALITY = 75
 # Pillow picks a decoder by content, and some others, such as EPS, start external programs.
 IMAGE_FORMATS = ("JPEG", "PNG", "GIF", "WEBP", "BMP", "TIFF", "AVIF", "HEIF")
 
@@ -21,12 +20,13 @@ class PasswordRequiredError(Exception):
     """The PDF opens only with a password."""
 
 
-def render_thumbnail(file_path: Path, is_pdf: bool) -> bytes:
+def render_image(file_path: Path, max_size: int, is_pdf: bool) -> bytes:
     """Return a WebP image without the original's metadata, such as a photo's location."""
     try:
-        image = _render_first_page(file_path) if is_pdf else load_image(file_path, THUMBNAIL_SIZE)
+        decode_file = _render_first_page if is_pdf else load_image
+        image = decode_file(file_path, max_size)
         output = BytesIO()
-        image.convert("RGBA").save(output, "WEBP", quality=THUMBNAIL_QUALITY)
+        image.convert("RGBA").save(output, "WEBP", quality=WEBP_QUALITY)
     except pypdfium2.PdfiumError as error:
         if error.err_code == pypdfium2.raw.FPDF_ERR_PASSWORD:
             raise PasswordRequiredError from None
@@ -43,8 +43,8 @@ def load_image(file_path: Path, max_size: int) -> Image.Image:
         return ImageOps.exif_transpose(image)
 
 
-def _render_first_page(file_path: Path) -> Image.Image:
+def _render_first_page(file_path: Path, max_size: int) -> Image.Image:
     with pypdfium2.PdfDocument(file_path) as document:
         page = document[0]
-        image: Image.Image = page.render(scale=THUMBNAIL_SIZE / max(page.get_size())).to_pil()
+        image: Image.Image = page.render(scale=max_size / max(page.get_size())).to_pil()
         return image.copy()

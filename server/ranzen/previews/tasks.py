@@ -11,16 +11,16 @@ from ranzen.jobs import Queue, define_job
 from ranzen.nodes.events import publish_node_change
 from ranzen.nodes.models import Node
 from ranzen.objects.keys import get_thumbnail_key
-from ranzen.objects.service import download_temporary_file, schedule_object_deletion
-from ranzen.previews.rendering import PasswordRequiredError, UnreadableFileError, render_thumbnail
-from ranzen.subprocess_limits import SubprocessLimitError, run_with_limits
+from ranzen.objects.service import schedule_object_deletion
+from ranzen.previews.rendering import PasswordRequiredError, UnreadableFileError
+from ranzen.previews.service import render_version
+from ranzen.subprocess_limits import SubprocessLimitError
 from ranzen.versions.models import Version
 
 logger = structlog.get_logger()
 
 PDF_MIME = "application/pdf"
-RENDER_TIMEOUT_SECONDS = 60
-RENDER_MEMORY_LIMIT_BYTES = 2_000_000_000
+THUMBNAIL_SIZE = 768
 REQUEUE_INTERVAL = timedelta(minutes=5)
 REQUEUE_BATCH_SIZE = 500
 
@@ -52,14 +52,7 @@ def requeue_lost_thumbnails(context: ServiceContext) -> None:
 def _store_thumbnail(context: ServiceContext, version: Version, *, is_pdf: bool) -> dict[str, bool]:
     """Return the new values of the version's columns."""
     try:
-        with download_temporary_file(context, version.object_key) as file_path:
-            thumbnail = run_with_limits(
-                render_thumbnail,
-                file_path,
-                is_pdf,
-                timeout_seconds=RENDER_TIMEOUT_SECONDS,
-                memory_limit_bytes=RENDER_MEMORY_LIMIT_BYTES,
-            )
+        thumbnail = render_version(context, version, THUMBNAIL_SIZE, is_pdf=is_pdf)
     except PasswordRequiredError:
         return {"has_thumbnail": False, "is_encrypted": True}
     except (UnreadableFileError, SubprocessLimitError) as error:

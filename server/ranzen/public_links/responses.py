@@ -5,7 +5,7 @@ from flask import Response
 from ranzen.context import ServiceContext
 from ranzen.errors import NotFoundError, PermissionDeniedError
 from ranzen.nodes.models import Node
-from ranzen.previews.responses import build_thumbnail_response
+from ranzen.previews.responses import build_display_image_response
 from ranzen.public_links.archive import build_folder_archive
 from ranzen.public_links.content import get_preview_type
 from ranzen.public_links.schemas import PublicPreviewType
@@ -14,9 +14,8 @@ from ranzen.versions.history import require_current_version, require_download_ve
 from ranzen.versions.responses import build_content_response
 from ranzen.web.zip_response import build_zip_response
 
-BROWSER_IMAGE_MIMES = frozenset(
-    f"image/{subtype}" for subtype in ("avif", "bmp", "gif", "jpeg", "png", "svg+xml", "webp")
-)
+# No camera writes these, and a rendering would lose their animation or sharpness.
+UNCONVERTED_IMAGE_MIMES = frozenset({"image/gif", "image/svg+xml"})
 
 
 def build_link_download(context: ServiceContext, link: Share, node: Node) -> Response:
@@ -34,6 +33,7 @@ def build_media_response(context: ServiceContext, node: Node) -> Response:
     if preview_type in (None, PublicPreviewType.TEXT, PublicPreviewType.OFFICE):
         raise NotFoundError(f"mime={node.mime} is not previewed from its bytes")
     version = require_current_version(context, node)
-    if preview_type is PublicPreviewType.IMAGE and node.mime not in BROWSER_IMAGE_MIMES:
-        return build_thumbnail_response(version)
+    if preview_type is PublicPreviewType.IMAGE and node.mime not in UNCONVERTED_IMAGE_MIMES:
+        # The original of a child's photo can hold the location of their home.
+        return build_display_image_response(context, version)
     return build_content_response(version, node.name, node.mime, is_inline=True)

@@ -1,7 +1,20 @@
+from datetime import timedelta
+from io import BytesIO
+
 import pytest
 from lxml import html
+from PIL import Image
 
-from tests.support.files import create_document, create_folder, upload_file
+from ranzen.clock import get_current_time
+from ranzen.objects.tasks import delete_due_objects
+from tests.support.editors import build_photo
+from tests.support.files import (
+    create_document,
+    create_folder,
+    list_object_keys,
+    update_node,
+    upload_file,
+)
 from tests.support.sharing import PASSWORD, create_link, upload_image
 
 pytestmark = pytest.mark.usefixtures("page_manifest")
@@ -55,6 +68,30 @@ def test_image_that_browsers_cannot_draw_is_previewed_as_webp(browser, teacher):
     link = create_link(teacher, upload_image(teacher, "Scan.tiff")["id"], "view")
 
     assert browser.get(f"{link['url']}/{link['nodeId']}/media").mimetype == "image/webp"
+
+
+def test_photo_is_previewed_at_screen_size_without_its_metadata(browser, teacher):
+    photo = upload_file(teacher, "Foto.jpg", build_photo((2000, 10), Artist="Emma"))
+    link = create_link(teacher, photo["id"], "view")
+
+    content = browser.get(f"{link['url']}/{photo['id']}/media").data
+
+    assert b"Emma" not in content
+    assert Image.open(BytesIO(content)).size == (2000, 10)
+
+
+def test_preview_of_a_photo_is_deleted_with_the_photo(
+    browser, teacher, object_store, run_job, time_machine
+):
+    photo_id = upload_image(teacher)["id"]
+    browser.get(f"{create_link(teacher, photo_id)['url']}/{photo_id}/media")
+    update_node(teacher, photo_id, deleted=True)
+    teacher.client.delete(f"/trash/{photo_id}")
+    time_machine.move_to(get_current_time() + timedelta(days=3))
+
+    run_job(delete_due_objects)
+
+    assert list_object_keys(object_store) == []
 
 
 def test_name_and_content_stay_text(browser, teacher):
