@@ -1,6 +1,6 @@
 from http import HTTPStatus
 
-from flask import Response
+from flask import Response, request
 
 from ranzen.nodes.access import require_node
 from ranzen.pagination import Page, PageQuery
@@ -18,7 +18,12 @@ def download_content(path: IdPath) -> Response:
     """Download the current version. Supports Range, If-Range and If-None-Match."""
     context = get_context()
     node = require_node(context, get_actor(), path.id, Capability.VIEW)
-    version = history.require_download_version(context, node)
+    # A device that keeps a file offline downloads every new version. If that download saved live
+    # edits, each one would cause the next for as long as anyone types.
+    if request.cache_control.max_stale:
+        version = history.require_current_version(context, node)
+    else:
+        version = history.require_download_version(context, node)
     return build_content_response(version, node.name, node.mime)
 
 

@@ -103,6 +103,16 @@ def test_download_contains_live_edits(editor, teacher, node_id):
     assert download_text(teacher, node_id) == "Hallo Welt"
 
 
+def test_download_that_accepts_stale_content_adds_no_version(editor, teacher, node_id):
+    editor.type_text(" Welt")
+
+    headers = {"Cache-Control": "max-stale"}
+    response = teacher.client.get(f"/nodes/{node_id}/content", headers=headers, buffered=True)
+
+    assert response.status_code == 200
+    assert list_version_numbers(teacher, node_id) == [1]
+
+
 def test_download_returns_the_clean_version_while_the_scanner_is_down(
     editor, teacher, node_id, virus_scanner
 ):
