@@ -8,7 +8,7 @@ A signal is sent inside the transaction, with the `ServiceContext` as the sender
 
 from blinker import Signal
 
-# node_id. An office document is about to be downloaded, copied, replaced, restored or handed
+# node_ids. Office documents are about to be downloaded, copied, replaced, restored or handed
 # in. Sent before any lock or write, because a receiver saves live edits and may commit.
 content_requested = Signal()
 

@@ -64,8 +64,7 @@ def submit_assignment(
     """Handing in what is already handed in returns the existing receipt."""
     submission, assignment = require_submission(context, actor, submission_id)
     _require_own_open_submission(actor, assignment, submission)
-    for node in list_submission_nodes(context, submission):
-        save_live_edits(context, node)
+    save_live_edits(context, *list_submission_nodes(context, submission))
 
     submission, assignment = lock_submission(context, actor, submission_id)
     _require_open_assignment(assignment)

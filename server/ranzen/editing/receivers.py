@@ -21,8 +21,14 @@ from ranzen.versions.models import Version, VersionSource
 
 
 @content_requested.connect
-def save_live_edits(context: ServiceContext, node_id: UUID) -> None:
-    if generation := find_open_generation(context, node_id):
+def save_live_edits(context: ServiceContext, node_ids: Sequence[UUID]) -> None:
+    edited_generations = (
+        select(Generation)
+        .where(build_id_filter(Generation.node_id, node_ids))
+        .where(~Generation.is_closed, Generation.last_sequence > 0)
+        .execution_options(populate_existing=True)
+    )
+    for generation in context.session.scalars(edited_generations).all():
         save_and_wait(context, generation)
 
 

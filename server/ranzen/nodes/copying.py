@@ -36,8 +36,7 @@ def copy_node(
 ) -> Node:
     parent_id = options.parent_id or actor.root_node_id
     source = require_node(context, actor, node_id, Capability.VIEW)
-    for node in _load_subtree(context, source, actor.user_id):
-        save_live_edits(context, node)
+    save_live_edits(context, *_load_subtree(context, source, actor.user_id))
 
     lock_node_drives(context, [node_id, parent_id])
     source = require_node(context, actor, node_id, Capability.VIEW)

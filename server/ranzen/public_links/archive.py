@@ -5,14 +5,19 @@ from sqlalchemy import select
 from ranzen.context import ServiceContext
 from ranzen.nodes.models import Node, build_availability_filter, build_subtree_filter
 from ranzen.versions.models import Version
+from ranzen.versions.service import save_live_edits
 from ranzen.zip_archive import ZipArchive
 
 
 def build_folder_archive(context: ServiceContext, folder: Node) -> ZipArchive:
+    is_included = build_subtree_filter(folder.id) & build_availability_filter(None)
+    documents = select(Node).where(is_included, Node.document_type.is_not(None))
+    save_live_edits(context, *context.session.scalars(documents))
+
     rows = context.session.execute(
         select(Node.id, Node.parent_id, Node.name, Version.object_key, Version.size_bytes)
         .outerjoin(Version, Version.id == Node.current_version_id)
-        .where(build_subtree_filter(folder.id), build_availability_filter(None))
+        .where(is_included)
         # A folder sorts before its children.
         .order_by(Node.ancestor_ids, Node.name)
     )

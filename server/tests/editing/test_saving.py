@@ -1,4 +1,6 @@
 from datetime import timedelta
+from io import BytesIO
+from zipfile import ZipFile
 
 import pytest
 import time_machine
@@ -12,8 +14,9 @@ from ranzen.editing.generations import find_open_generation, is_replacement_pend
 from ranzen.editing.models import EditSession, Generation
 from ranzen.editing.tasks import delete_unused_generations, enqueue_due_saves
 from ranzen.subprocess_limits import SubprocessLimitError
-from tests.support.editors import download_text
-from tests.support.files import get_json, list_versions, update_node
+from tests.support.editors import download_text, read_docx_text
+from tests.support.files import create_folder, get_json, list_versions, update_node
+from tests.support.sharing import create_link
 
 
 @pytest.fixture
@@ -137,6 +140,17 @@ def test_copy_contains_live_edits(editor, teacher, node_id):
     copy = get_json(teacher.client.post(f"/nodes/{node_id}/copy", json={}))
 
     assert download_text(teacher, copy["id"]) == "Hallo Welt"
+
+
+def test_zip_file_of_a_folder_link_contains_live_edits(client, editor, teacher, node_id):
+    folder_id = create_folder(teacher, "Post")["id"]
+    update_node(teacher, node_id, parentId=folder_id)
+    token = create_link(teacher, folder_id)["token"]
+    editor.type_text(" Welt")
+
+    archive = ZipFile(BytesIO(client.get(f"/public/{token}/nodes/{folder_id}/content").data))
+
+    assert read_docx_text(archive.read("Post/Brief.docx")) == "Hallo Welt"
 
 
 def test_save_is_not_refused_for_quota(context, editor, teacher, node_id):
