@@ -21,10 +21,10 @@ test('spreadsheet: grid and formula bar', async ({ createWorkbook, language }) =
   await sheet.tapButtons(texts.discardInput);
   await page.getByRole('columnheader', { name: 'B' }).tap();
   await captureScreenshot(page, 'spreadsheet-column');
-  await sheet.enterText('A11', '=A2/0');
+  await sheet.enterText('B8', '=A2/0');
   await expect(sheet.status).toHaveText(texts.errors['#DIV/0!']);
   await captureScreenshot(page, 'spreadsheet-error');
-  await sheet.enterText('A12', '=A2+');
+  await sheet.enterText('C9', '=A2+');
   await captureScreenshot(page, 'spreadsheet-refusal');
 });
 

@@ -9,6 +9,7 @@ import { selectArea } from './selection';
 
 const CHART_SIZE = { width: 330, height: 240 };
 const CHART_MARGIN = 12;
+const SCREEN_MARGIN = 60;
 /** If the sheet's content ends within this many rows, the chart goes below all of it. */
 const MAX_ROW_DISTANCE = 20;
 
@@ -31,9 +32,10 @@ export function insertChart(spreadsheet: Spreadsheet): void {
     const lastRow =
       sheet.extent.row - area.bottom <= MAX_ROW_DISTANCE ? sheet.extent.row : area.bottom;
     const anchor = createAnchor(sheet, layout, {
-      left: layout.column.getStart(area.left) + CHART_MARGIN,
+      left: CHART_MARGIN,
       top: layout.row.getStart(lastRow + 1) + CHART_MARGIN,
-      ...CHART_SIZE,
+      width: Math.min(CHART_SIZE.width, window.innerWidth - SCREEN_MARGIN),
+      height: CHART_SIZE.height,
     });
     const drawingId = createObjectId();
     const chart = {
@@ -46,7 +48,7 @@ export function insertChart(spreadsheet: Spreadsheet): void {
     selectArea(spreadsheet, area);
     const revealedPosition = {
       row: sheet.axes.row.findStart(anchor.end.row),
-      column: sheet.axes.column.findStart(anchor.end.column),
+      column: 1,
     };
     spreadsheet.update({ selectedDrawingId: drawingId, panel: 'chart', revealedPosition });
   });

@@ -51,3 +51,14 @@
 .drawingActions {
   padding-block: 6px;
 }
+
+/* A small phone has room for seven tools, and the font panel offers this one too. */
+.wideOnly {
+  display: none;
+}
+
+@media (min-width: 360px) {
+  .wideOnly {
+    display: contents;
+  }
+}

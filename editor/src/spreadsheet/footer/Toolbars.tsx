@@ -46,12 +46,14 @@ function FormatToolbar(): ReactNode {
   return (
     <Toolbar label={texts.toolbar}>
       <IconButton icon={sumIcon} label={texts.sum} onClick={() => startSum(spreadsheet)} />
-      <IconButton
-        icon={boldIcon}
-        label={texts.toggles.isBold}
-        isActive={Boolean(getActiveStyle(spreadsheet).isBold)}
-        onClick={() => toggleStyle(spreadsheet, 'isBold')}
-      />
+      <span className={styles.wideOnly}>
+        <IconButton
+          icon={boldIcon}
+          label={texts.toggles.isBold}
+          isActive={Boolean(getActiveStyle(spreadsheet).isBold)}
+          onClick={() => toggleStyle(spreadsheet, 'isBold')}
+        />
+      </span>
       {PANEL_BUTTONS.map(([panel, icon]) => (
         <IconButton
           key={panel}

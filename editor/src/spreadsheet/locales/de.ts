@@ -154,7 +154,7 @@ export const de = {
   function: 'Funktion',
   searchFunctions: 'Funktion suchen',
   noFunctions: 'Keine Funktion heißt so. Versuche einen Teil des Namens.',
-  editChart: 'Diagramm bearbeiten',
+  editChart: 'Bearbeiten',
   chartType: 'Art',
   chartTypes: {
     bar: 'Säulen',
