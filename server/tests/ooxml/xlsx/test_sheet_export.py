@@ -75,10 +75,11 @@ def test_hidden_sheet_and_protection_stay():
     ("chart_type", "chart_class"),
     [("bar", BarChart), ("line", LineChart), ("scatter", ScatterChart), ("pie", PieChart)],
 )
-def test_new_chart_is_saved_as_a_native_chart(chart_type, chart_class):
+@pytest.mark.parametrize("titles", [{}, {"title": "Weg & Zeit", "valueTitle": "m"}])
+def test_new_chart_is_saved_as_a_native_chart(chart_type, chart_class, titles):
     edited = EditedWorkbook(create_workbook([1, 4], [2, 5]))
     series = {"categories": "\x01s0!$1,$1,$2,$1\x01", "values": "\x01s0!$1,$2,$2,$2\x01"}
-    chart = {"type": chart_type, "title": "Weg & Zeit", "series": [series]}
+    chart = {"type": chart_type, "series": [series], **titles}
     edited.sheet["drawings"]["n1"] = {"kind": "chart", "anchor": ANCHOR, "chart": chart}
 
     [saved_chart] = edited.load_saved().active._charts

@@ -43,8 +43,10 @@ class ChartBuilder:
 
     def _build_title(self, text: str | None) -> list[Element]:
         c, a = self._c, self._a
+        if not text:
+            return []
         rich_text = c.tx(c.rich(a.bodyPr(), a.p(a.r(a.t(text)))))
-        return [c.title(rich_text, c.overlay(val="0"))] if text else []
+        return [c.title(rich_text, c.overlay(val="0"))]
 
     def _build_plot(self) -> Element:
         c = self._c
