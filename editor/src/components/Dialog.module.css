@@ -22,3 +22,14 @@
 .actions > * {
   flex: 1;
 }
+
+.quotation {
+  max-height: 30vh;
+  margin: 0;
+  padding: var(--space-md);
+  overflow-y: auto;
+  border-radius: var(--radius-control);
+  background: var(--color-input);
+  overflow-wrap: anywhere;
+  white-space: pre-wrap;
+}

@@ -8,6 +8,7 @@ import { useEditorSession, useIsEditable, useSessionState } from '@/session/sess
 import type { SessionState } from '@/session/sessionStore';
 
 import { Banner } from './Banner';
+import { DiscardedTextDialog } from './DiscardedTextDialog';
 import { DocumentMenu } from './DocumentMenu';
 import { EditorHeader } from './EditorHeader';
 import styles from './EditorLayout.module.css';
@@ -61,6 +62,7 @@ export function EditorLayout(props: EditorLayoutProps): ReactNode {
         <DocumentMenu items={isEditable ? [redoItem, ...menuItems] : menuItems} />
       </EditorHeader>
       {notice && <Banner message={notice} />}
+      <DiscardedTextDialog />
       <main className={styles.content}>{children}</main>
       {mode !== 'preview' && <footer className={styles.footer}>{footer}</footer>}
     </div>

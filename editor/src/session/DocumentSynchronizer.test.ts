@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 
 import { fromBase64 } from 'lib0/buffer';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { applyUpdate, Doc, encodeStateAsUpdate } from 'yjs';
+import { applyUpdate, Doc, encodeStateAsUpdate, XmlText } from 'yjs';
 
 import { BROADCAST_GRACE_PERIOD_MS, DocumentSynchronizer } from './DocumentSynchronizer';
 import { MAX_UPDATE_BYTES, type EditorSocket } from './protocol';
@@ -114,6 +114,28 @@ it('catches up after a lost broadcast', async () => {
 
   expect(document.getText().toString()).toBe('Katze');
 });
+
+it.each([
+  { connected: false, expectedTexts: ['Hund'] },
+  { connected: true, expectedTexts: [] },
+])(
+  'offers $expectedTexts when a text typed with connected=$connected is deleted',
+  async ({ connected, expectedTexts }) => {
+    const { document, socket, store } = startSynchronizer();
+    const text = document.getMap('paragraphs').set('first', new XmlText());
+    await socket.sendStatus();
+    socket.connected = connected;
+    text.insert(0, 'Hund');
+    await socket.sendStatus();
+
+    socket.serverDocument.getMap('paragraphs').delete('first');
+    socket.sequence += 1;
+    socket.connected = true;
+    await socket.sendStatus();
+
+    expect(store.getState().discardedTexts).toEqual(expectedTexts);
+  },
+);
 
 it('refuses an edit above the size limit', async () => {
   const { store, typeText } = startSynchronizer();

@@ -1,6 +1,7 @@
 import { fromBase64, toBase64 } from 'lib0/buffer';
 import { applyUpdate, encodeStateVector, type Doc } from 'yjs';
 
+import { EditedTexts } from './EditedTexts';
 import {
   ACKNOWLEDGEMENT_TIMEOUT_MS,
   SERVER_ORIGIN,
@@ -33,7 +34,11 @@ export class DocumentSynchronizer {
     },
   });
 
-  constructor(private readonly options: DocumentSynchronizerOptions) {}
+  private readonly editedTexts: EditedTexts;
+
+  constructor(private readonly options: DocumentSynchronizerOptions) {
+    this.editedTexts = new EditedTexts(options.document);
+  }
 
   /** `loadedSequence` is the newest update that the document already contains. */
   start(loadedSequence: number): void {
@@ -59,6 +64,7 @@ export class DocumentSynchronizer {
     void this.sender.flushQueue();
     setTimeout(() => {
       if (!this.tracker.hasSequencesUpTo(sequence)) void this.fetchMissingUpdates();
+      else if (!this.options.store.getState().hasUnsentEdits) this.editedTexts.clear();
     }, BROADCAST_GRACE_PERIOD_MS);
   }
 
@@ -77,13 +83,18 @@ export class DocumentSynchronizer {
   }
 
   private async fetchMissingUpdates(): Promise<void> {
-    const { document, socket } = this.options;
+    const { document, socket, store } = this.options;
     const response = await socket
       .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
       .emitWithAck('sync', encodeStateVector(document))
       .catch(() => null);
     if (!response || 'error' in response) return;
-    applyUpdate(document, new Uint8Array(response.update), SERVER_ORIGIN);
+    const deletedContent = this.editedTexts.collectDeletedContent(() =>
+      applyUpdate(document, new Uint8Array(response.update), SERVER_ORIGIN),
+    );
+    store.setState(({ discardedTexts }) => ({
+      discardedTexts: [...discardedTexts, ...deletedContent],
+    }));
     this.tracker.addSequencesUpTo(response.sequence);
   }
 }

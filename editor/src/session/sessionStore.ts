@@ -12,6 +12,8 @@ export interface SessionState {
   isReconnecting: boolean;
   hasUnsentEdits: boolean;
   hasExportFailed: boolean;
+  /** The paragraphs that a co-editor removed while this user was typing in them offline. */
+  discardedTexts: string[];
   /** Replaces the editor with a message. */
   failure: Failure | null;
 }
@@ -25,6 +27,7 @@ export function createSessionStore(access: Access): SessionStore {
     isReconnecting: false,
     hasUnsentEdits: false,
     hasExportFailed: false,
+    discardedTexts: [],
     failure: null,
   }));
 }

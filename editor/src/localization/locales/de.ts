@@ -36,6 +36,12 @@ export const de = {
       'Deine letzten Änderungen bleiben auf diesem Gerät und werden gesendet, sobald es möglich ist.',
     stay: 'Hierbleiben',
   },
+  discardedDialog: {
+    title: 'Dein Text braucht einen neuen Platz',
+    message:
+      'Während du offline warst, hat jemand die Stelle entfernt, an der du geschrieben hast. Kopiere den Text und füge ihn wieder ein.',
+    copy: 'Text kopieren',
+  },
   failureTitle: 'Dokument nicht verfügbar',
   failures: {
     damaged: 'Die Datei ist beschädigt oder passt nicht zu ihrer Endung.',

@@ -36,6 +36,12 @@ export const en: typeof de = {
     message: 'Your latest changes stay on this device and are sent as soon as possible.',
     stay: 'Stay here',
   },
+  discardedDialog: {
+    title: 'Your text needs a new place',
+    message:
+      'While you were offline, someone removed the part you were writing in. Copy the text and paste it back.',
+    copy: 'Copy text',
+  },
   failureTitle: 'Document not available',
   failures: {
     damaged: 'The file is damaged or does not match its extension.',
