@@ -16,6 +16,7 @@ from ranzen.assignments.templates import copy_template, resolve_template
 from ranzen.clock import get_current_time
 from ranzen.context import ServiceContext
 from ranzen.errors import ValidationFailedError
+from ranzen.nodes.file_types import add_document_extension
 from ranzen.nodes.models import Node
 from ranzen.notifications.delivery import notify_users
 from ranzen.notifications.models import NotificationKind
@@ -91,14 +92,17 @@ def _set_template(
     if version_id == assignment.template_version_id:
         return
     assignment.template_version_id = version_id
-    assignment.template_name = (
-        context.session.get_one(Node, template.node_id).name if template else ""
-    )
+    assignment.template_name = _get_template_name(context, template) if template else ""
     replace_pins(context, assignment.id, [version_id] if version_id else [])
     # The copy is added beside a student's files. It never replaces their work.
     for submission in _list_submissions(context, assignment):
         if submission.state is SubmissionState.DRAFT:
             copy_template(context, assignment, submission)
+
+
+def _get_template_name(context: ServiceContext, template: Version) -> str:
+    node = context.session.get_one(Node, template.node_id)
+    return add_document_extension(node.name, node.document_type)
 
 
 def _list_submissions(context: ServiceContext, assignment: Assignment) -> Sequence[Submission]:

@@ -9,6 +9,7 @@ from ranzen.assignments import schemas
 from ranzen.assignments.models import Submission, SubmissionFile
 from ranzen.assignments.pins import replace_pins
 from ranzen.context import ServiceContext
+from ranzen.nodes.file_types import add_document_extension
 from ranzen.nodes.models import NATURAL_COLLATION, Node
 from ranzen.versions.models import IS_STORED_VERSION, ScanState, Version, VersionPin
 
@@ -31,13 +32,15 @@ def record_submitted_files(context: ServiceContext, submission: Submission) -> N
         .order_by(Version.node_id, Version.number.desc())
     ).all()
     for version in newest_versions:
-        path_ids = nodes[version.node_id].path_ids[1:]
+        file = nodes[version.node_id]
+        folder_names = [nodes[folder_id].name for folder_id in file.ancestor_ids[1:]]
+        file_name = add_document_extension(file.name, file.document_type)
         context.session.add(
             SubmissionFile(
                 submission_id=submission.id,
                 node_id=version.node_id,
                 version_id=version.id,
-                relative_path="/".join(nodes[node_id].name for node_id in path_ids),
+                relative_path="/".join([*folder_names, file_name]),
             )
         )
     replace_pins(context, submission.id, [version.id for version in newest_versions])

@@ -6,9 +6,9 @@ from ranzen.accounts.actor import load_actor
 from ranzen.context import ServiceContext
 from ranzen.editing.models import Generation
 from ranzen.nodes.access import has_capability, load_node
-from ranzen.nodes.file_types import DOCUMENT_EXTENSIONS
+from ranzen.nodes.file_types import add_document_extension
 from ranzen.nodes.models import Node
-from ranzen.nodes.names import CONFLICT_SUFFIX, add_name_suffix, get_extension
+from ranzen.nodes.names import CONFLICT_SUFFIX, add_name_suffix
 from ranzen.permissions import Capability
 from ranzen.versions.models import VersionSource
 from ranzen.versions.storing import store_file, store_version
@@ -23,9 +23,8 @@ def store_conflict_copy(
     if copy and copy.deleted_at is None and copy.parent_id == parent.id:
         store_version(context, copy, content, author_id, VersionSource.EDITOR)
         return
-    stem = node.name.removesuffix(get_extension(node.name))
-    extension = DOCUMENT_EXTENSIONS[generation.document_type]
-    name = add_name_suffix(stem + extension, CONFLICT_SUFFIX, is_file=True)
+    name = add_document_extension(node.name, generation.document_type)
+    name = add_name_suffix(name, CONFLICT_SUFFIX, is_file=True)
     copy = store_file(context, parent, name, content, author_id, VersionSource.EDITOR)
     generation.conflict_node_id = copy.id
 

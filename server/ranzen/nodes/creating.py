@@ -5,9 +5,9 @@ from ranzen.context import ServiceContext
 from ranzen.errors import ValidationFailedError
 from ranzen.nodes import schemas
 from ranzen.nodes.access import load_node, require_locked_node, require_node
-from ranzen.nodes.file_types import DOCUMENT_EXTENSIONS
-from ranzen.nodes.models import DocumentType, Node
-from ranzen.nodes.names import OnConflict, append_to_name
+from ranzen.nodes.file_types import add_document_extension
+from ranzen.nodes.models import Node
+from ranzen.nodes.names import OnConflict
 from ranzen.nodes.tree import insert_node, require_name
 from ranzen.ooxml.formats import OFFICE_FORMATS
 from ranzen.permissions import Capability
@@ -24,7 +24,7 @@ def create_node(context: ServiceContext, actor: Actor, creation: schemas.NodeCre
 
     name, document_type = creation.name, creation.document_type
     if document_type:
-        name = _add_document_extension(name, document_type)
+        name = add_document_extension(name, document_type)
         enforce_firewall(context, actor.user_id, parent.drive_id, [name])
     node = insert_node(
         context, parent, name, actor.user_id, is_file=bool(document_type), node_id=creation.id
@@ -43,8 +43,3 @@ def require_replayed_node(context: ServiceContext, actor: Actor, node: Node) -> 
     if node.uploader_id != actor.user_id:
         raise ValidationFailedError(f"id={node.id} belongs to another node")
     return node
-
-
-def _add_document_extension(name: str, document_type: DocumentType) -> str:
-    extension = DOCUMENT_EXTENSIONS[document_type]
-    return name if name.lower()[1:].endswith(extension) else append_to_name(name, extension)

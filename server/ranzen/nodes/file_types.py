@@ -4,6 +4,7 @@ import mimetypes
 from pathlib import PurePosixPath
 
 from ranzen.nodes.models import DocumentType, Node, NodeKind
+from ranzen.nodes.names import append_to_name
 
 UNKNOWN_MIME = "application/octet-stream"
 DOCUMENT_EXTENSIONS = {
@@ -37,7 +38,17 @@ MIMES_BY_EXTENSION = mimetypes.MimeTypes().types_map[True] | {
 
 
 def assign_file_type(node: Node) -> None:
+    """An office document stays editable under a name without a known extension."""
     extension = PurePosixPath(node.name).suffix.lower()
-    node.mime = MIMES_BY_EXTENSION.get(extension, UNKNOWN_MIME)
+    mime = MIMES_BY_EXTENSION.get(extension, UNKNOWN_MIME)
+    if mime == UNKNOWN_MIME and node.document_type is not None:
+        return
+    node.mime = mime
     node.document_type = DOCUMENT_TYPES_BY_EXTENSION.get(extension)
     node.kind = NodeKind.OFFICE_DOC if node.document_type else NodeKind.FILE
+
+
+def add_document_extension(name: str, document_type: DocumentType | None) -> str:
+    """Return a name from which a copy, or another program, can tell the document's type."""
+    extension = DOCUMENT_EXTENSIONS[document_type] if document_type else ""
+    return name if name.lower()[1:].endswith(extension) else append_to_name(name, extension)

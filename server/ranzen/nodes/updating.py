@@ -10,7 +10,7 @@ from ranzen.nodes.access import lock_node_drives, require_capability, require_no
 from ranzen.nodes.copying import copy_subtree
 from ranzen.nodes.events import announce_node_change
 from ranzen.nodes.file_types import assign_file_type
-from ranzen.nodes.models import Node, NodeKind
+from ranzen.nodes.models import Node
 from ranzen.nodes.moving import move_node
 from ranzen.nodes.names import CONFLICT_SUFFIX, OnConflict, add_name_suffix
 from ranzen.nodes.tree import find_available_name, require_name
@@ -64,7 +64,6 @@ def _rename_node(
         context, node.parent_id, name, is_file=node.is_file, node_id=node.id
     )
     node.updated_at = get_current_time()
-    # An office document stays editable if the new name lacks its extension.
-    if node.kind is NodeKind.FILE:
+    if node.is_file:
         assign_file_type(node)
     return node

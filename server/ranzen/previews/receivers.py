@@ -1,13 +1,17 @@
 from ranzen.context import ServiceContext
 from ranzen.nodes.models import Node
 from ranzen.previews.tasks import PDF_MIME, create_thumbnail
-from ranzen.signals import version_scanned
-from ranzen.versions.models import Version
+from ranzen.signals import node_changed
+from ranzen.versions.service import get_current_version
 
 
-@version_scanned.connect
-def enqueue_thumbnail(context: ServiceContext, node: Node, version: Version) -> None:
+@node_changed.connect
+def enqueue_thumbnail(context: ServiceContext, node: Node) -> None:
+    """Render a new current version, or a file that was renamed to a supported extension."""
     is_bitmap = node.mime.startswith("image/") and node.mime != "image/svg+xml"
-    if version.is_clean and not version.has_thumbnail and (is_bitmap or node.mime == PDF_MIME):
+    if not is_bitmap and node.mime != PDF_MIME:
+        return
+    version = get_current_version(context, node)
+    if version is not None and not version.has_thumbnail:
         version.has_thumbnail = None
         create_thumbnail.enqueue(context, version.id)

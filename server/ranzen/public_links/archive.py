@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from ranzen.context import ServiceContext
+from ranzen.nodes.file_types import add_document_extension
 from ranzen.nodes.models import Node, build_availability_filter, build_subtree_filter
 from ranzen.versions.models import Version
 from ranzen.versions.service import save_live_edits
@@ -15,7 +16,8 @@ def build_folder_archive(context: ServiceContext, folder: Node) -> ZipArchive:
     save_live_edits(context, *context.session.scalars(documents))
 
     rows = context.session.execute(
-        select(Node.id, Node.parent_id, Node.name, Version.object_key, Version.size_bytes)
+        select(Node.id, Node.parent_id, Node.name, Node.document_type)
+        .add_columns(Version.object_key, Version.size_bytes)
         .outerjoin(Version, Version.id == Node.current_version_id)
         .where(is_included)
         # A folder sorts before its children.
@@ -24,7 +26,8 @@ def build_folder_archive(context: ServiceContext, folder: Node) -> ZipArchive:
     archive = ZipArchive(context.adapters.object_store)
     paths_by_folder_id: dict[UUID | None, list[str]] = {folder.parent_id: []}
     for row in rows:
-        names = [*paths_by_folder_id[row.parent_id], row.name]
+        name = add_document_extension(row.name, row.document_type)
+        names = [*paths_by_folder_id[row.parent_id], name]
         if row.object_key is None:
             paths_by_folder_id[row.id] = archive.add_folder(names)
         else:

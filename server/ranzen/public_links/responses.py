@@ -4,6 +4,7 @@ from flask import Response
 
 from ranzen.context import ServiceContext
 from ranzen.errors import NotFoundError, PermissionDeniedError
+from ranzen.nodes.file_types import add_document_extension
 from ranzen.nodes.models import Node
 from ranzen.previews.responses import build_display_image_response
 from ranzen.public_links.archive import build_folder_archive
@@ -24,7 +25,8 @@ def build_link_download(context: ServiceContext, link: Share, node: Node) -> Res
         raise PermissionDeniedError(f"the link has permission={link.permission}")
     if not node.is_file:
         return build_zip_response(build_folder_archive(context, node), f"{node.name}.zip")
-    return build_content_response(require_download_version(context, node), node.name, node.mime)
+    name = add_document_extension(node.name, node.document_type)
+    return build_content_response(require_download_version(context, node), name, node.mime)
 
 
 def build_media_response(context: ServiceContext, node: Node) -> Response:

@@ -18,6 +18,7 @@ from ranzen.nodes.access import (
 )
 from ranzen.nodes.creating import require_replayed_node
 from ranzen.nodes.errors import NameConflictError
+from ranzen.nodes.file_types import add_document_extension
 from ranzen.nodes.models import Node
 from ranzen.nodes.names import CONFLICT_SUFFIX, OnConflict, add_name_suffix
 from ranzen.nodes.tree import find_child_by_name
@@ -95,7 +96,8 @@ def _resolve_replacement(
     # With a share of only the file, the conflict copy goes to the uploader's own drive.
     if not has_capability(context, actor, parent, Capability.ADD_CHILDREN):
         parent = context.session.get_one(Node, actor.root_node_id)
-    name = add_name_suffix(node.name, CONFLICT_SUFFIX, is_file=True)
+    name = add_document_extension(node.name, node.document_type)
+    name = add_name_suffix(name, CONFLICT_SUFFIX, is_file=True)
     return NewFile(parent, name, None if target.id == node.id else target.id)
 
 

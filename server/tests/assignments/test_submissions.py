@@ -7,10 +7,12 @@ from dev.fake_virus_scanner import EICAR
 from ranzen.clock import get_current_time
 from ranzen.versions.models import VersionPin
 from tests.support.assignments import (
+    create_assignment,
     download_archive,
     get_assignment,
     list_notification_kinds,
     list_statuses,
+    open_submission,
     post_submission_action,
     put_submission,
     submit_assignment,
@@ -18,9 +20,11 @@ from tests.support.assignments import (
 )
 from tests.support.clock import advance_clock
 from tests.support.files import (
+    create_document,
     get_error,
     get_json,
     get_node,
+    list_nodes,
     patch_node,
     post_upload,
     update_node,
@@ -201,3 +205,20 @@ def test_blocked_replacement_falls_back_to_the_clean_version(
     run_jobs()
 
     assert download_archive(teacher, assignment) == SUBMITTED_ARCHIVE
+
+
+def test_copy_of_a_template_without_an_extension_is_editable(teacher, student, space):
+    template = update_node(teacher, create_document(teacher)["id"], name="Blatt 7")
+
+    submission = open_submission(
+        student, create_assignment(teacher, space, templateNodeId=template["id"])
+    )
+
+    assert list_nodes(student, submission["rootNodeId"])[0]["documentType"] == "text"
+
+
+def test_document_without_an_extension_is_handed_in_with_one(student, submission):
+    document = create_document(student, parent_id=submission["rootNodeId"])
+    update_node(student, document["id"], name="Aufgabe 1.2")
+
+    assert submit_assignment(student, submission)["files"][0]["relativePath"] == "Aufgabe 1.2.docx"

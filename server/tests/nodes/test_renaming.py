@@ -48,6 +48,13 @@ def test_document_stays_editable_without_its_extension(teacher):
     assert update_node(teacher, node["id"], name="Erörterung")["documentType"] == "text"
 
 
+def test_wrong_office_extension_can_be_taken_back(teacher):
+    node = upload_file(teacher, "Notizen.txt")
+    update_node(teacher, node["id"], name="Notizen.docx")
+
+    assert update_node(teacher, node["id"], name="Notizen.txt")["mime"] == "text/plain"
+
+
 def test_tags_are_stored_normalized(teacher):
     folder = create_folder(teacher)
 

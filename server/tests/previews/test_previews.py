@@ -106,3 +106,12 @@ def test_long_text_is_cut_between_characters(teacher):
     preview = get_text_preview(teacher, ("x" + "ü" * MAX_PREVIEW_BYTES).encode())
 
     assert (set(preview["text"]), preview["isTruncated"]) == ({"x", "ü"}, True)
+
+
+def test_image_gets_a_thumbnail_once_it_has_its_extension(teacher, run_jobs):
+    node = upload_file(teacher, "Scan", create_image("PNG"))
+
+    update_node(teacher, node["id"], name="Scan.png")
+    run_jobs()
+
+    assert get_node(teacher, node["id"])["hasThumbnail"]
