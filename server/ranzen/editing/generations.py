@@ -72,7 +72,8 @@ def is_replacement_pending(context: ServiceContext, generation: Generation) -> b
         ~Generation.is_closed,
         Version.node_id == Generation.node_id,
         Version.number > Generation.head_version_number,
-        Version.scan_state == ScanState.PENDING,
+        # A failed scan is repeated, so that version can still become current.
+        Version.scan_state.in_([ScanState.PENDING, ScanState.ERROR]),
     )
     return context.session.scalars(select(has_pending_version)).one()
 

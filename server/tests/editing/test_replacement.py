@@ -43,6 +43,14 @@ def test_editor_is_read_only_while_a_replacement_is_pending(editor, teacher):
     assert editor.receive_access() == "replacementPending"
 
 
+def test_editor_stays_read_only_while_a_replacements_scan_fails(editor, teacher, virus_scanner):
+    virus_scanner.is_available = False
+
+    upload_file(teacher, "Brief.docx", build_docx("Neu"))
+
+    assert editor.receive_access() == "replacementPending"
+
+
 def test_editor_reloads_after_a_clean_replacement(editor, teacher):
     upload_file(teacher, "Brief.docx", build_docx("Neu"))
 
