@@ -11,6 +11,7 @@ from sqlalchemy import (
     Uuid,
     and_,
     any_,
+    bindparam,
     func,
     literal,
     or_,
@@ -48,6 +49,16 @@ class VisibleScope:
             literal(list(self.granted_node_ids), ARRAY(Uuid())),
         )
 
+    @property
+    def parameters(self) -> dict[str, object]:
+        """The values for `build_scope_filter`."""
+        return {
+            "user_id": self.actor.user_id,
+            "personal_drive_id": self.actor.drive_id,
+            "managed_drive_ids": list(self.managed_drive_ids),
+            "granted_node_ids": list(self.granted_node_ids),
+        }
+
     def contains_node(self, drive_id: UUID, path_ids: Sequence[UUID]) -> bool:
         is_managed = drive_id == self.actor.drive_id or drive_id in self.managed_drive_ids
         return is_managed or not self.granted_node_ids.isdisjoint(path_ids)
@@ -56,6 +67,17 @@ class VisibleScope:
 def build_visibility_filter(actor: Actor) -> ColumnElement[bool]:
     """Match the available nodes for which compute_capabilities grants VIEW."""
     return _build_user_filter(actor.user_id, actor.drive_id)
+
+
+@cache
+def build_scope_filter() -> ColumnElement[bool]:
+    """Match the nodes of a `VisibleScope`, whose `parameters` the caller binds."""
+    return _combine_grants(
+        USER_ID_PARAMETER,
+        bindparam("personal_drive_id", type_=Uuid()),
+        bindparam("managed_drive_ids", type_=ARRAY(Uuid())),
+        bindparam("granted_node_ids", type_=ARRAY(Uuid())),
+    )
 
 
 def load_visible_scope(context: ServiceContext, actor: Actor) -> VisibleScope:
@@ -91,7 +113,10 @@ def _build_grant_arrays(user_id: IdExpression) -> tuple[IdArray, IdArray]:
 
 
 def _combine_grants(
-    user_id: UUID, personal_drive_id: UUID, managed_drive_ids: IdArray, granted_node_ids: IdArray
+    user_id: UUID | ColumnElement[UUID],
+    personal_drive_id: IdExpression,
+    managed_drive_ids: IdArray,
+    granted_node_ids: IdArray,
 ) -> ColumnElement[bool]:
     return and_(
         build_availability_filter(user_id),
