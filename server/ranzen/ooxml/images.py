@@ -33,6 +33,20 @@ def add_image_part(package: Package, resource: Resource, media_directory: str) -
     return part_name
 
 
+def crop_image(content: bytes, insets: list[float]) -> Resource | None:
+    """Cut off the fractions `insets` at the left, top, right and bottom. A negative one pads."""
+    left, top, right, bottom = insets
+    try:
+        with Image.open(io.BytesIO(content), formats=DECODED_FORMATS) as image:
+            width, height = image.size
+            box = (left * width, top * height, (1 - right) * width, (1 - bottom) * height)
+            if MIME_BY_FORMAT.get(image.format or "") == "image/jpeg" and min(insets) >= 0:
+                return _encode_image(image.crop(box), "JPEG")
+            return _encode_image(image.convert("RGBA").crop(box), "PNG")
+    except DECODING_ERRORS:
+        return None
+
+
 def _convert_image(content: bytes, *, applies_orientation: bool) -> Resource | None:
     try:
         with Image.open(io.BytesIO(content), formats=DECODED_FORMATS) as image:

@@ -5,6 +5,7 @@ from typing import Any
 
 from pycrdt import Doc, Map
 
+from ranzen.ooxml.cropping import apply_picture_crops
 from ranzen.ooxml.elements import remove_children, remove_element
 from ranzen.ooxml.office_format import ImportedDocument
 from ranzen.ooxml.package import Element, Package
@@ -27,6 +28,8 @@ def import_package(content: bytes, *, is_public: bool = False) -> ImportedDocume
     """With `is_public`, speaker notes, hidden slides and hidden shapes are left out."""
     package = Package(content)
     package.validate_structure()
+    if is_public:
+        apply_picture_crops(package)
     importer = _Importer(Deck(package), is_public=is_public)
     document: Doc[Any] = Doc()
     slides, design = document.get("slides", type=Map), document.get("design", type=Map)

@@ -4,6 +4,7 @@ from typing import Any
 
 from pycrdt import Doc, Map
 
+from ranzen.ooxml.cropping import apply_picture_crops
 from ranzen.ooxml.office_format import ImportedDocument
 from ranzen.ooxml.xlsx.formulas import FormulaEncoder
 from ranzen.ooxml.xlsx.reading.workbook import WorkbookReader
@@ -28,6 +29,8 @@ SHEET_MAP_NAMES = (
 def import_package(content: bytes, *, is_public: bool = False) -> ImportedDocument:
     source = SourceWorkbook(content)
     source.validate_structure()
+    # The page draws pictures whole, so editors need this too.
+    apply_picture_crops(source.package)
     reader = WorkbookReader(source, _create_chart_encoder(source, is_public))
     settings, sheets = reader.read_settings(), reader.read_sheets()
     if is_public:

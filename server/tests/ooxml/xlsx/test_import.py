@@ -1,6 +1,7 @@
 import contextlib
 
 import pytest
+from openpyxl.drawing.spreadsheet_drawing import AnchorMarker, TwoCellAnchor
 from openpyxl.styles import Color, PatternFill
 
 from ranzen.ooxml import xlsx
@@ -102,6 +103,22 @@ def test_public_import_shows_results_that_depend_on_a_hidden_sheet():
     edited = EditedWorkbook(create_workbook_with_secrets(), is_public=True)
 
     assert edited.sheet["cells"].to_py() == {"1,1": 42}
+
+
+def test_public_import_omits_the_heading_of_a_hidden_table_column():
+    workbook = create_grade_workbook()
+    workbook.active.column_dimensions["C"].hidden = True
+
+    assert b"Prozent" not in EditedWorkbook(workbook, is_public=True).document.get_update()
+
+
+@pytest.mark.parametrize(("hidden_row_count", "image_count"), [(1, 1), (2, 0)])
+def test_public_import_omits_a_picture_whose_rows_are_all_hidden(hidden_row_count, image_count):
+    workbook = create_grade_workbook()
+    workbook.active._images[0].anchor = TwoCellAnchor(to=AnchorMarker(col=2, row=2))
+    workbook.active.row_dimensions.group(1, hidden_row_count, hidden=True)
+
+    assert len(EditedWorkbook(workbook, is_public=True).imported.resources) == image_count
 
 
 def test_public_import_omits_notes():

@@ -4,6 +4,7 @@ from typing import Any
 
 from pycrdt import Doc, Map, XmlFragment
 
+from ranzen.ooxml.cropping import apply_picture_crops
 from ranzen.ooxml.docx.importing.blocks import read_blocks
 from ranzen.ooxml.docx.importing.context import ImportContext, encode_preview
 from ranzen.ooxml.docx.importing.inlines import read_part_preview
@@ -19,6 +20,8 @@ DEFINITIONS_KEY = "definitions"
 
 def import_package(content: bytes, *, is_public: bool = False) -> ImportedDocument:
     source = SourceDocument(content)
+    if is_public:
+        apply_picture_crops(source.package)
     context = ImportContext(source, source.main_part, is_public, read_blocks)
     blocks = read_blocks(context, source.body)
     definitions = {

@@ -48,9 +48,26 @@ def _reduce_sheet(sheet: JsonObject) -> JsonObject:
         for key, value in (sheet["cells"] | sheet["storedValues"]).items()
         if not _is_formula(value) and not layout.is_hidden(key)
     }
+    tables = [table | {"columnNames": []} for table in settings["tables"]]
     return sheet | {
         "cells": cells,
         "storedValues": {},
         "annotations": {},
-        "settings": settings | {"validations": []},
+        "drawings": {
+            drawing_id: drawing
+            for drawing_id, drawing in sheet["drawings"].items()
+            if not _is_in_hidden_lines(drawing["anchor"], layout)
+        },
+        "settings": settings | {"validations": [], "tables": tables},
     }
+
+
+def _is_in_hidden_lines(anchor: JsonObject, layout: SheetLayout) -> bool:
+    if "end" not in anchor:
+        return False
+    rows, columns = (
+        range(int(anchor["start"][name]), int(anchor["end"][name]) + (anchor["end"][offset] > 0))
+        for name, offset in (("row", "y"), ("column", "x"))
+    )
+    are_rows_hidden = all("isHidden" in layout.rows.get(str(row), {}) for row in rows)
+    return are_rows_hidden or all("isHidden" in layout.get_column(column) for column in columns)
