@@ -20,6 +20,7 @@ MAX_UNPACKED_BYTES = 500_000_000
 CONTENT_TYPES_PART = "[Content_Types].xml"
 CONTENT_TYPES_NAMESPACE = "http://schemas.openxmlformats.org/package/2006/content-types"
 RELATIONSHIPS_NAMESPACE = "http://schemas.openxmlformats.org/package/2006/relationships"
+RELATIONSHIPS_CONTENT_TYPE = "application/vnd.openxmlformats-package.relationships+xml"
 TRANSITIONAL_RELATIONSHIPS = "http://schemas.openxmlformats.org/officeDocument/2006/relationships"
 STRICT_RELATIONSHIPS = "http://purl.oclc.org/ooxml/officeDocument/relationships"
 # The source of the package's own relationships.
@@ -114,6 +115,12 @@ class Package:
                 {"PartName": f"/{part_name}", "ContentType": content_type},
             )
 
+    def write_relationships(self, source_part: str, content: bytes) -> None:
+        """Office refuses a part without a content type, and a default for `.rels` is optional."""
+        part_name = get_relationships_part(source_part)
+        is_declared = self.get_content_type(part_name) == RELATIONSHIPS_CONTENT_TYPE
+        self.write_part(part_name, content, None if is_declared else RELATIONSHIPS_CONTENT_TYPE)
+
     def delete_part(self, part_name: str) -> None:
         """Remove a part with its content type and its outgoing relationships."""
         for deleted_name in (part_name, get_relationships_part(part_name)):
@@ -176,7 +183,7 @@ class Package:
         relationships_part = get_relationships_part(source_part)
         if not self.has_part(relationships_part):
             empty_part = f'<Relationships xmlns="{RELATIONSHIPS_NAMESPACE}"/>'
-            self.write_part(relationships_part, empty_part.encode())
+            self.write_relationships(source_part, empty_part.encode())
         root = self.edit_xml(relationships_part)
         used_ids = {element.get("Id") for element in root}
         candidates = (f"rId{number}" for number in itertools.count(len(root) + 1))
@@ -210,8 +217,7 @@ class Package:
 def create_empty_package() -> Package:
     content_types = (
         f'<Types xmlns="{CONTENT_TYPES_NAMESPACE}">'
-        '<Default Extension="rels"'
-        ' ContentType="application/vnd.openxmlformats-package.relationships+xml"/>'
+        f'<Default Extension="rels" ContentType="{RELATIONSHIPS_CONTENT_TYPE}"/>'
         '<Default Extension="xml" ContentType="application/xml"/></Types>'
     )
     return Package(build_archive({CONTENT_TYPES_PART: content_types.encode()}))

@@ -11,6 +11,7 @@ from ranzen.ooxml.package import (
     TRANSITIONAL_RELATIONSHIPS,
     Element,
     Package,
+    Relationship,
     get_relationships_part,
 )
 
@@ -19,6 +20,10 @@ RELATIONSHIP_ATTRIBUTE_PREFIXES = (
     f"{{{STRICT_RELATIONSHIPS}}}",
     "{urn:schemas-microsoft-com:office:office}relid",
 )
+# Copies share these targets. Office demands one owner for any other part, such as a chart.
+SHARED_KINDS = ("image", "hdphoto", "media", "audio", "video", "slide", "customXml")
+# SmartArt data names its drawing by the `relId` of a relationship of the slide or document.
+DRAWING_REFERENCE_PATH = "{*}extLst/{*}ext/{*}dataModelExt"
 
 
 def find_relationship_attributes(root: Element) -> Iterator[tuple[Element, str]]:
@@ -31,6 +36,42 @@ def find_relationship_attributes(root: Element) -> Iterator[tuple[Element, str]]
 
 def find_referenced_ids(root: Element) -> set[str]:
     return {element.attrib[name] for element, name in find_relationship_attributes(root)}
+
+
+def find_used_relationship_ids(
+    package: Package, element: Element, relationships: dict[str, Relationship]
+) -> set[str]:
+    """Return the ids that `element` refers to, directly or through SmartArt data."""
+    used_ids = find_referenced_ids(element)
+    for relationship_id in used_ids & relationships.keys():
+        relationship = relationships[relationship_id]
+        if relationship.kind == "diagramData" and package.has_part(relationship.target):
+            references = package.read_xml(relationship.target).iterfind(DRAWING_REFERENCE_PATH)
+            used_ids.update(reference.get("relId", "") for reference in references)
+    return used_ids
+
+
+def copy_relationship(
+    package: Package, relationship: Relationship, siblings: dict[str, Relationship], part_name: str
+) -> str:
+    """Give `part_name` a copy of `relationship`, one of `siblings`, and return its id."""
+    target = relationship.target
+    if package.has_part(target) and relationship.kind not in SHARED_KINDS:
+        target = copy_part(package, target, SHARED_KINDS)
+        if relationship.kind == "diagramData":
+            _copy_diagram_drawing(package, target, siblings, part_name)
+    return package.add_relationship(
+        part_name, relationship.type, target, is_external=relationship.is_external
+    )
+
+
+def _copy_diagram_drawing(
+    package: Package, data_part: str, siblings: dict[str, Relationship], part_name: str
+) -> None:
+    for reference in package.edit_xml(data_part).iterfind(DRAWING_REFERENCE_PATH):
+        drawing = siblings.get(reference.get("relId", ""))
+        if drawing and drawing.kind == "diagramDrawing":
+            reference.set("relId", copy_relationship(package, drawing, siblings, part_name))
 
 
 def remove_relationships(package: Package, source_part: str, relationship_ids: set[str]) -> None:
@@ -50,7 +91,7 @@ def copy_part(package: Package, part_name: str, shared_kinds: Collection[str]) -
         if relationships:
             relationships_part = get_relationships_part(copy_name)
             content = package.read_part(get_relationships_part(source_name))
-            package.write_part(relationships_part, content)
+            package.write_relationships(copy_name, content)
             for element in package.edit_xml(relationships_part).iterchildren("{*}Relationship"):
                 relationship = relationships[element.get("Id", "")]
                 if package.has_part(relationship.target) and relationship.kind not in shared_kinds:

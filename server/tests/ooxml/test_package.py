@@ -100,3 +100,11 @@ def test_default_theme_has_twelve_colors():
     add_default_theme(package, "main.xml", "theme1.xml")
 
     assert len(read_theme(package, "main.xml").colors) == 12
+
+
+def test_new_relationships_get_a_content_type_in_a_package_without_defaults():
+    package = Package(build_archive({"[Content_Types].xml": b"<Types/>"}))
+
+    package.add_relationship("sheet.xml", "drawing", "drawing.xml")
+
+    assert package.get_content_type("_rels/sheet.xml.rels").endswith("relationships+xml")

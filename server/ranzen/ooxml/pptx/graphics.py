@@ -10,8 +10,7 @@ from lxml import etree
 from ranzen.ooxml.images import read_image_resource
 from ranzen.ooxml.office_format import Resource
 from ranzen.ooxml.package import Element, Package, Relationship
-from ranzen.ooxml.pptx.markup import find_element, get_attribute
-from ranzen.ooxml.relationships import find_referenced_ids
+from ranzen.ooxml.relationships import find_used_relationship_ids
 
 Json = dict[str, Any]
 
@@ -78,24 +77,6 @@ class GraphicReader:
             return None
         self.resources[resource.id] = resource
         return f"{resource.id}.{extension}"
-
-
-def find_used_relationship_ids(
-    package: Package, element: Element, relationships: dict[str, Relationship]
-) -> set[str]:
-    """Return the ids that `element` refers to, directly or through SmartArt data."""
-    used_ids = find_referenced_ids(element)
-    for relationship_id in used_ids & relationships.keys():
-        relationship = relationships[relationship_id]
-        if relationship.kind == "diagramData" and package.has_part(relationship.target):
-            reference = find_drawing_reference(package.read_xml(relationship.target))
-            used_ids.add(get_attribute(reference, "relId"))
-    return used_ids
-
-
-def find_drawing_reference(diagram_data: Element) -> Element | None:
-    """SmartArt data names its drawing by the `relId` of a relationship of the slide."""
-    return find_element(diagram_data, "extLst/ext/dataModelExt")
 
 
 def _serialize_element(element: Element) -> str:

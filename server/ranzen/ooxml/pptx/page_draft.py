@@ -4,17 +4,15 @@ from copy import deepcopy
 
 from ranzen.ooxml.package import Element, Package, Relationship, serialize_xml
 from ranzen.ooxml.pptx.deck import Page
-from ranzen.ooxml.pptx.graphics import find_drawing_reference, find_used_relationship_ids
 from ranzen.ooxml.pptx.parts import add_part
 from ranzen.ooxml.relationships import (
-    copy_part,
+    copy_relationship,
     find_referenced_ids,
     find_relationship_attributes,
+    find_used_relationship_ids,
     remove_relationships,
 )
 
-# Copies share these targets. PowerPoint demands one owner for any other part, such as a chart.
-SHARED_KINDS = ("image", "hdphoto", "media", "audio", "video", "slide", "customXml")
 # These apply to a whole page although no attribute refers to them.
 PAGE_KINDS = ("themeOverride", "vmlDrawing")
 
@@ -63,19 +61,4 @@ class PageDraft:
         remove_relationships(self.package, self.part, self._used_ids - used_ids)
 
     def _copy_relationship(self, relationship: Relationship, source: Page) -> str:
-        target = relationship.target
-        if self.package.has_part(target) and relationship.kind not in SHARED_KINDS:
-            target = copy_part(self.package, target, SHARED_KINDS)
-            if relationship.kind == "diagramData":
-                self._copy_diagram_drawing(target, source)
-        return self.package.add_relationship(
-            self.part, relationship.type, target, is_external=relationship.is_external
-        )
-
-    def _copy_diagram_drawing(self, data_part: str, source: Page) -> None:
-        reference = find_drawing_reference(self.package.edit_xml(data_part))
-        if reference is None:
-            return
-        drawing = source.relationships.get(reference.get("relId", ""))
-        if drawing and drawing.kind == "diagramDrawing":
-            reference.set("relId", self._copy_relationship(drawing, source))
+        return copy_relationship(self.package, relationship, source.relationships, self.part)

@@ -73,7 +73,15 @@ def _remove_animations(timing: Element, targets: list[Element]) -> None:
     for target in targets:
         remove_element(next(target.iterancestors(*TIME_CONTAINER_TAGS), target))
     if targets:
+        _remove_unused_builds(timing)
         _remove_empty_containers(timing)
+
+
+def _remove_unused_builds(timing: Element) -> None:
+    animated_ids = {target.get("spid") for target in timing.iter("{*}spTgt")}
+    for build in find_elements(timing, "bldLst/*"):
+        if build.get("spid") not in animated_ids:
+            remove_element(build)
 
 
 def _remove_empty_containers(timing: Element) -> None:

@@ -146,3 +146,27 @@ def test_inserted_image_is_there_after_reopening(is_strict):
     document.resources[image.id] = image
     document.inlines.append(Node("image", attributes))
     assert document.save().reopen().inlines[0].attributes.items() >= attributes.items()
+
+
+def test_pasted_chart_gets_a_part_of_its_own():
+    chart = xml.build_drawing('<c:chart r:id="chart"/>', "c")
+    document = open_document(xml.build_paragraph(chart), chart="")
+
+    document.duplicate_block(0)
+
+    saved = document.save()
+    relationships = saved.package.get_relationships("word/document.xml")
+    targets = [relationships[chart_id].target for chart_id in saved.query("//c:chart/@r:id")]
+    assert targets == ["word/chart.xml", "word/chart1.xml"]
+
+
+def test_deleted_smart_art_leaves_no_drawing_in_the_file():
+    document = open_document(
+        xml.build_paragraph(xml.build_drawing('<a:relIds r:dm="diagramData"/>', "a")),
+        diagramData='<a:extLst><a:ext><a:dataModelExt relId="diagramDrawing"/></a:ext></a:extLst>',
+        diagramDrawing="<a:t>Lösung</a:t>",
+    )
+
+    document.inlines.clear()
+
+    assert [name for name in document.save().package.part_names if "diagram" in name] == []

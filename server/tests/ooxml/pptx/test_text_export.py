@@ -150,6 +150,20 @@ def test_animation_follows_its_paragraph_when_an_earlier_one_is_deleted():
     assert edited.export_presentation().slides[0].element.xpath(".//p:pRg/@st") == ["0"]
 
 
+def test_shape_whose_last_animated_paragraph_is_deleted_leaves_the_build_list():
+    presentation = create_presentation()
+    slide = presentation.slides[0]
+    slide.placeholders[1].text = "Lava\nAsche"
+    paragraph = '<p:spTgt spid="3"><p:txEl><p:pRg st="0" end="0"/></p:txEl></p:spTgt>'
+    add_animations(slide, '<p:spTgt spid="2"/>', paragraph)
+    append_xml(slide.element[-1], '<p:bldLst><p:bldP spid="2"/><p:bldP spid="3"/></p:bldLst>')
+    edited = EditedFile(presentation)
+
+    del edited.get_shape(1)["text"].children[0]
+
+    assert edited.export_presentation().slides[0].element.xpath(".//p:bldP/@spid") == ["2"]
+
+
 def test_first_speaker_notes_are_saved():
     edited = EditedFile(create_presentation())
 

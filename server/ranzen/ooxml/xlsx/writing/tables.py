@@ -3,8 +3,9 @@
 import itertools
 import re
 
+from ranzen.ooxml.elements import remove_children
 from ranzen.ooxml.package import Element
-from ranzen.ooxml.xlsx.areas import Area, format_area, parse_area
+from ranzen.ooxml.xlsx.areas import Area, Position, format_area, parse_area
 from ranzen.ooxml.xlsx.calculation.table_references import SPECIFIER_PATTERN, unescape_column_name
 from ranzen.ooxml.xlsx.formulas import REFERENCE_ERROR, tokenize_formula
 from ranzen.ooxml.xlsx.markup import (
@@ -13,11 +14,12 @@ from ranzen.ooxml.xlsx.markup import (
     format_number,
     get_integer,
     get_relationship_id,
+    set_attribute,
     unescape_text,
     update_count,
 )
 from ranzen.ooxml.xlsx.reading.tables import get_table_name
-from ranzen.ooxml.xlsx.schema import RichText
+from ranzen.ooxml.xlsx.schema import ErrorValue, Formula, RichText
 from ranzen.ooxml.xlsx.state import SheetState
 from ranzen.ooxml.xlsx.writing.context import ExportContext, shift_area
 from ranzen.ooxml.xlsx.writing.references import FORMULA_TAGS, remove_list_item, shift_references
@@ -100,6 +102,8 @@ class TableWriter:
                 for entry in original_entries.difference(container)
             }
             self._name_columns(table, list(container), area, sheet)
+            if totals_count:
+                _update_totals(list(container), area, sheet)
 
     def _write_columns(
         self, container: Element, original: Area, area: Area, sheet: SheetState
@@ -124,7 +128,7 @@ class TableWriter:
         used_names: set[str] = set()
         for column, entry in enumerate(entries, area.left):
             original_name = unescape_text(entry.get("name", ""))
-            text = _get_header_text(sheet.cells.get((area.top, column))) if has_header else None
+            text = self._read_header(sheet, (area.top, column)) if has_header else None
             name = _make_unique(text or original_name or default_name, used_names)
             used_names.add(name.lower())
             if text is not None and (text != name or name != original_name):
@@ -134,17 +138,37 @@ class TableWriter:
             if name != original_name and original_name:
                 self._renamed_columns[get_table_name(table).lower(), original_name.lower()] = name
 
+    def _read_header(self, sheet: SheetState, position: Position) -> str | None:
+        """Excel allows only text in a header. Return None for a formula that the file had there."""
+        match content := sheet.cells.get(position):
+            case Formula(language=None):
+                return None
+            case Formula():
+                workbook = self._context.workbook
+                return f"={workbook.render_formula(content.formula, sheet, position[0])}"
+            case RichText():
+                return content.text
+            case ErrorValue():
+                return content.error
+            case bool():
+                return str(content).upper()
+            case float():
+                return format_number(content)
+        return str(content or "")
 
-def _get_header_text(content: object) -> str | None:
-    """Return None for content that names no column and must stay, such as a formula."""
-    match content:
-        case None:
-            return ""
-        case RichText():
-            return content.text
-        case float():
-            return format_number(content)
-    return content if isinstance(content, str) else None
+
+def _update_totals(entries: list[Element], area: Area, sheet: SheetState) -> None:
+    """Make each column's label or function agree with its cell in the totals row."""
+    for column, entry in enumerate(entries, area.left):
+        content = sheet.cells.get((area.bottom, column))
+        if isinstance(content, Formula) and content.language is None:
+            continue
+        label = content.text if isinstance(content, RichText) else content
+        set_attribute(
+            entry, "totalsRowLabel", escape_text(label) if isinstance(label, str) else None
+        )
+        set_attribute(entry, "totalsRowFunction", None)
+        remove_children(entry, "totalsRowFormula")
 
 
 def _make_unique(name: str, used_names: set[str]) -> str:
