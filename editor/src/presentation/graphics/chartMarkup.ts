@@ -9,8 +9,25 @@ export function isUnsupportedChart(chartXml: string): boolean {
   return UNSUPPORTED_CHART.test(chartXml);
 }
 
+/** Corrects the XML of a chart for the ways in which pptx-renderer differs from PowerPoint. */
+export function prepareChart(chartXml: string): string {
+  return narrowValueAxis(neutralizeBubbleLabels(chartXml));
+}
+
+/** pptx-renderer writes the name of a bubble series into its tooltip as HTML. */
+function neutralizeBubbleLabels(chartXml: string): string {
+  const chart = parseXml(chartXml);
+  if (chart.getElementsByTagNameNS('*', 'bubbleChart').length === 0) return chartXml;
+  const textTypes = NodeFilter.SHOW_TEXT | NodeFilter.SHOW_CDATA_SECTION;
+  const walker = chart.ownerDocument.createTreeWalker(chart, textTypes);
+  while (walker.nextNode()) {
+    walker.currentNode.nodeValue = walker.currentNode.nodeValue?.replaceAll('<', '＜') ?? '';
+  }
+  return serializeXml(chart);
+}
+
 /** pptx-renderer starts every automatic axis at zero, where similar values look equal. */
-export function narrowValueAxis(chartXml: string): string {
+function narrowValueAxis(chartXml: string): string {
   const chart = parseXml(chartXml);
   const [scaling, secondScaling] = chart.querySelectorAll('valAx > scaling');
   const isAutomatic = !chart.querySelector('min, max, logBase, majorUnit, grouping[val$="tacked"]');

@@ -3,7 +3,7 @@ import type { PptxFiles } from '@aiden0z/pptx-renderer';
 import { escape } from 'es-toolkit';
 
 import type { RelatedParts, XmlPart } from '../model/design';
-import { narrowValueAxis } from './chartMarkup';
+import { prepareChart } from './chartMarkup';
 import { METAFILE_NAME } from './loadImage';
 
 export const MEDIA_DIRECTORY = 'ppt/media/';
@@ -29,7 +29,7 @@ export function createPackageFiles(parts: RelatedParts): PptxFiles {
     slideMasters: selectParts('slideMaster'),
     themes: selectParts('theme'),
     themeOverrides: selectParts('themeOverride'),
-    charts: new Map([...selectParts('chart')].map(([name, xml]) => [name, narrowValueAxis(xml)])),
+    charts: new Map([...selectParts('chart')].map(([name, xml]) => [name, prepareChart(xml)])),
     chartStyles: selectParts('chartStyle'),
     chartColors: selectParts('chartColorStyle'),
     diagramDrawings: selectParts('diagramDrawing'),
