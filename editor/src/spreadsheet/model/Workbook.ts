@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import * as Y from 'yjs';
 
+import { createUndoManager } from './history';
 import { createParser, workbookSettingsSchema, type WorkbookSettings } from './schema';
 import { MAP_NAMES, Sheet, type MapName } from './Sheet';
 
@@ -32,10 +33,7 @@ export class Workbook {
 
   constructor(readonly document: Y.Doc) {
     this.sheetRoots = document.getMap('sheets');
-    this.undoManager = new Y.UndoManager(this.sheetRoots, {
-      trackedOrigins: new Set([this]),
-      captureTimeout: 0,
-    });
+    this.undoManager = createUndoManager(this.sheetRoots, this);
     this.readSheets();
     this.sheetRoots.observeDeep((events, { local }) => this.handleEvents(events, local));
   }
