@@ -205,7 +205,8 @@ export const de = {
     mergeLosesContent: 'Mehrere dieser Zellen haben Inhalt. Leere zuerst alle bis auf eine.',
     tooManyCells: 'Das sind zu viele Zellen. Eine Datei darf höchstens 200.000 haben.',
     textTooLong: 'Eine Zelle fasst höchstens 32.767 Zeichen.',
-    formulaTooLong: 'Eine Formel darf höchstens 8.192 Zeichen und 64 Klammerebenen haben.',
+    formulaTooLong:
+      'Eine Formel darf höchstens 8.192 Zeichen und 64 Klammerebenen haben, ein Text darin 255 Zeichen.',
     endOfSheet: 'Das reicht über das Ende des Blatts hinaus.',
     lastSheet: 'Das letzte Blatt lässt sich nicht löschen.',
     linkedObjects:

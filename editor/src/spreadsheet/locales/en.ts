@@ -202,7 +202,8 @@ export const en: typeof de = {
     mergeLosesContent: 'Several of these cells have content. First clear all but one.',
     tooManyCells: 'That is too many cells. A file may have at most 200,000.',
     textTooLong: 'A cell holds at most 32,767 characters.',
-    formulaTooLong: 'A formula may have at most 8,192 characters and 64 levels of brackets.',
+    formulaTooLong:
+      'A formula may have at most 8,192 characters and 64 levels of brackets, and a text in it 255 characters.',
     endOfSheet: 'That goes past the end of the sheet.',
     lastSheet: 'The last sheet cannot be deleted.',
     linkedObjects:

@@ -1,6 +1,7 @@
 /** Converts between a formula as a user types it and its English form in a file. */
 import {
   isFunction,
+  isLiteral,
   isReference,
   isWhitespace,
   parse,
@@ -15,11 +16,13 @@ import type { Language } from '@/localization/language';
 
 import { EditRefusedError, refuseIf } from '../edits/restrictions';
 import { tokenizeFormula } from '../model/storedFormulas';
-import { acceptsArgumentCount } from './signatures';
+import { acceptsArgumentCount } from './argumentCounts';
 import { delocalizeError, findFunction, localizeError, normalizeFunctionName } from './vocabulary';
 
 const MAX_FORMULA_LENGTH = 8192;
 const MAX_NESTING_DEPTH = 64;
+const MAX_STRING_LENGTH = 255;
+const ENGINE_ERRORS = ['#ERROR!', '#CIRC!'];
 const VARIABLE_PREFIX = '_xlpm.';
 /** Strings, quoted sheet names and table specifiers, whose text is never translated. */
 export const LITERAL_PATTERN = /"(?:[^"]|"")*"|'(?:[^']|'')*'|\[(?:[^[\]]|\[[^\]]*\])*\]/u;
@@ -65,12 +68,33 @@ export function parseFormulaInput(input: string, language: Language, tableName?:
   } catch {
     throw new EditRefusedError('invalidFormula');
   }
+  requireExcelSyntax(tokens.filter((token) => !isWhitespace(token)));
   const calls = listCalls(tokens);
   refuseIf(
     calls.some((call) => !acceptsArgumentCount(call.name, call.arguments.length)),
     'argumentCount',
   );
   return spellForFile(tokens, listVariables(calls), tableName);
+}
+
+/** Refuses what the parser accepts although it is no formula in Excel's file format. */
+function requireExcelSyntax(tokens: Token[]): void {
+  tokens.forEach((token, index) => {
+    const { type, value } = token;
+    const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+    const stringLength =
+      type === tokenTypes.STRING ? value.slice(1, -1).replaceAll('""', '"').length : 0;
+    refuseIf(stringLength > MAX_STRING_LENGTH, 'formulaTooLong');
+    refuseIf(isLiteral(token) && [previous, next].some(isOperand), 'invalidFormula');
+    refuseIf(type === tokenTypes.NUMBER && !Number.isFinite(Number(value)), 'invalidFormula');
+    refuseIf(value === '@' && !(next && isReference(next)), 'invalidFormula');
+    refuseIf(value === '#' && !(previous && isReference(previous)), 'invalidFormula');
+    refuseIf(ENGINE_ERRORS.includes(value), 'invalidFormula');
+  });
+}
+
+function isOperand(token: Token | undefined): boolean {
+  return token !== undefined && token.type !== tokenTypes.OPERATOR;
 }
 
 function replaceTypography(text: string): string {

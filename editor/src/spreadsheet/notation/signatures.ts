@@ -43,11 +43,3 @@ export const PARAMETERS = new Map<string, Record<Language, string>>(
     names.split(' ').map((name) => [name, { de, en }] as const),
   ),
 );
-
-/** Excel reports a file as damaged if a call has too few or too many arguments. */
-export function acceptsArgumentCount(englishName: string, count: number): boolean {
-  const parameters = PARAMETERS.get(englishName)?.en.split(', ').filter(Boolean);
-  if (!parameters) return true;
-  const requiredCount = parameters.filter((parameter) => /^\w/.test(parameter)).length;
-  return count >= requiredCount && (parameters.includes('…') || count <= parameters.length);
-}
