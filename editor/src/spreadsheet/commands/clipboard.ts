@@ -1,3 +1,5 @@
+import { showSnackbar } from '@/components/Snackbar';
+
 import { copyCells, moveCells, pasteCells } from '../edits/clipboard';
 import { pasteText } from '../edits/input';
 import { refuseIf } from '../edits/restrictions';
@@ -5,6 +7,7 @@ import { getTopLeft, limitWholeLines } from '../model/areas';
 import { formatDelimitedText } from '../notation/delimitedText';
 import { formatValue } from '../notation/numberFormats';
 import type { Spreadsheet } from '../Spreadsheet';
+import { texts } from '../texts';
 import { selectArea } from './selection';
 
 /** Returns the text for the system clipboard. Cut cells stay until they are pasted. */
@@ -47,4 +50,18 @@ export function pasteIntoSelection(
       selectArea(spreadsheet, pasteCells(sheet, area, copied.block, isValuesOnly));
     }
   });
+}
+
+export function copyToClipboard(spreadsheet: Spreadsheet, isCut: boolean): void {
+  const text = copySelection(spreadsheet, isCut);
+  if (text === undefined) return;
+  spreadsheet.session.writeClipboard(text);
+  showSnackbar(isCut ? texts.cutHint : texts.copied);
+}
+
+export async function pasteFromClipboard(
+  spreadsheet: Spreadsheet,
+  isValuesOnly: boolean,
+): Promise<void> {
+  pasteIntoSelection(spreadsheet, await spreadsheet.session.readClipboard(), isValuesOnly);
 }

@@ -1,6 +1,7 @@
 import checkIcon from '@material-design-icons/svg/filled/check.svg';
 import closeIcon from '@material-design-icons/svg/filled/close.svg';
 import {
+  useEffect,
   useLayoutEffect,
   type ChangeEvent,
   type ClipboardEvent,
@@ -45,6 +46,13 @@ export function FormulaBar(): ReactNode {
     commitDraftOrText(spreadsheet);
     stopTyping(spreadsheet);
   }, isInputFocused);
+
+  // The system can end an app in the background. Leaving the input commits a typed value.
+  useEffect(() => {
+    const leaveInput = (): void => inputRef.current?.blur();
+    document.addEventListener('visibilitychange', leaveInput);
+    return () => document.removeEventListener('visibilitychange', leaveInput);
+  }, [inputRef]);
 
   useLayoutEffect(() => {
     const input = inputRef.current;

@@ -1,8 +1,13 @@
 import { range } from 'es-toolkit';
 import { useEffect } from 'react';
 
-import { copySelection, pasteIntoSelection } from '../commands/clipboard';
-import { startTyping } from '../commands/draft';
+import {
+  copySelection,
+  copyToClipboard,
+  pasteFromClipboard,
+  pasteIntoSelection,
+} from '../commands/clipboard';
+import { insertIntoDraft, startTyping } from '../commands/draft';
 import { copyFirstLine, getHistory, toggleStyle } from '../commands/general';
 import { goToCell, moveSelection, selectArea, type Direction } from '../commands/selection';
 import { clearContents } from '../edits/cells';
@@ -48,6 +53,16 @@ const CONTROL_COMMANDS: KeyCommands = {
     goToCell(spreadsheet, { ...spreadsheet.sheet.extent }, isShifted),
 };
 
+const IS_WEBKIT = navigator.vendor.startsWith('Apple');
+
+/** WebKit needs selected or editable text for clipboard events, so these use the app's clipboard. */
+const WEBKIT_CONTROL_COMMANDS: KeyCommands = {
+  ...CONTROL_COMMANDS,
+  c: (spreadsheet) => copyToClipboard(spreadsheet, false),
+  x: (spreadsheet) => copyToClipboard(spreadsheet, true),
+  v: (spreadsheet, isShifted) => void pasteFromClipboard(spreadsheet, isShifted),
+};
+
 /** Handles the keys and the clipboard shortcuts of a hardware keyboard while the grid has the focus. */
 export function useHardwareKeys(spreadsheet: Spreadsheet): void {
   useEffect(() => {
@@ -90,7 +105,8 @@ function handleKey(spreadsheet: Spreadsheet, event: KeyboardEvent): void {
   // AltGr, which types € and @ on a German keyboard, is reported as Ctrl and Alt.
   const isControlDown = (event.ctrlKey || event.metaKey) && !event.altKey;
   const direction = ARROW_DIRECTIONS[event.key];
-  const runCommand = (isControlDown ? CONTROL_COMMANDS : PLAIN_COMMANDS)[event.key.toLowerCase()];
+  const controlCommands = IS_WEBKIT ? WEBKIT_CONTROL_COMMANDS : CONTROL_COMMANDS;
+  const runCommand = (isControlDown ? controlCommands : PLAIN_COMMANDS)[event.key.toLowerCase()];
   const leavesGrid =
     event.key === 'Tab' && event.shiftKey && spreadsheet.selection.active.column === 1;
   if (direction) {
@@ -102,8 +118,11 @@ function handleKey(spreadsheet: Spreadsheet, event: KeyboardEvent): void {
   } else if (runCommand && !leavesGrid) {
     event.preventDefault();
     runCommand(spreadsheet, event.shiftKey);
-  } else if (!isControlDown && (event.key.length === 1 || event.key === 'Dead')) {
-    // The browser then types the key into the formula bar, which has just received the focus.
+  } else if (!isControlDown && event.key.length === 1) {
+    // Whether a key reaches an input that gets the focus during keydown depends on the browser.
+    event.preventDefault();
+    if (startTyping(spreadsheet, '')) insertIntoDraft(spreadsheet, event.key);
+  } else if (!isControlDown && event.key === 'Dead') {
     startTyping(spreadsheet, '');
   }
   if (spreadsheet.state.isInputFocused) spreadsheet.update({ usesHardwareKeys: true });

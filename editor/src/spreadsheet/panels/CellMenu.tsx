@@ -13,9 +13,8 @@ import sizeIcon from '@material-design-icons/svg/filled/straighten.svg';
 import type { ReactNode } from 'react';
 
 import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
-import { showSnackbar } from '@/components/Snackbar';
 
-import { copySelection, pasteIntoSelection } from '../commands/clipboard';
+import { copyToClipboard, pasteFromClipboard } from '../commands/clipboard';
 import { fillSelection, offerUndo, openPanel } from '../commands/general';
 import { clearContents, unmergeCells } from '../edits/cells';
 import { deleteLines, mergeCells } from '../edits/structure';
@@ -43,17 +42,6 @@ export function CellMenu({ onClose }: PanelProps): ReactNode {
   return (
     <MenuSheet title={formatArea(spreadsheet.selection.area)} items={items} onClose={onClose} />
   );
-}
-
-function copyToClipboard(spreadsheet: Spreadsheet, isCut: boolean): void {
-  const text = copySelection(spreadsheet, isCut);
-  if (text === undefined) return;
-  spreadsheet.session.writeClipboard(text);
-  showSnackbar(isCut ? texts.cutHint : texts.copied);
-}
-
-async function pasteFromClipboard(spreadsheet: Spreadsheet, isValuesOnly: boolean): Promise<void> {
-  pasteIntoSelection(spreadsheet, await spreadsheet.session.readClipboard(), isValuesOnly);
 }
 
 function listEditItems(spreadsheet: Spreadsheet): MenuItem[] {
