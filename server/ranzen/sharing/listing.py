@@ -74,6 +74,7 @@ def _build_share(
         has_password=share.password_hash is not None,
         expires_at=share.expires_at,
         expiry_date=get_day_ending_at(share.expires_at) if share.expires_at else None,
+        revoked_at=share.revoked_at,
         is_active=is_active,
         uncovered_names=uncovered_names,
         created_by=share.created_by_id,

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, StringConstraints, model_validator
+from pydantic import ConfigDict, Field, StringConstraints, model_validator
 
 from ranzen.accounts.models import GroupKind, Role
 from ranzen.nodes.schemas import Node
@@ -44,6 +44,8 @@ class GranteeQuery(PageQuery):
 
 
 class Share(ApiModel):
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
+
     id: UUID
     node_id: UUID
     grantee_type: GranteeType
@@ -56,6 +58,7 @@ class Share(ApiModel):
     expires_at: datetime | None
     expiry_date: date | None
     """The last day on which the share works, in Europe/Berlin."""
+    revoked_at: datetime | None = None
     is_active: bool
     """False while the creator may not share the node, or a school forbids the link."""
     uncovered_names: list[str]
