@@ -16,7 +16,7 @@ from ranzen.nodes.access import lock_node_drives
 from ranzen.nodes.models import Node
 from ranzen.scanning.report import ScanReport, create_scan_report
 from ranzen.scanning.verdicts import mark_blocked, mark_clean, mark_error
-from ranzen.versions.models import IS_NOT_CLEAN_VERSION, ScanState, Version
+from ranzen.versions.models import IS_NOT_CLEAN_VERSION, ScanState, Version, VersionSource
 
 logger = structlog.get_logger()
 
@@ -83,6 +83,8 @@ def purge_blocked_versions(context: ServiceContext) -> None:
         delete(Version).where(
             IS_NOT_CLEAN_VERSION,
             Version.scan_state == ScanState.BLOCKED,
+            # A generation remembers its save's number, so no later upload may get the same.
+            Version.source != VersionSource.EDITOR,
             Version.created_at < now - BLOCKED_VERSION_RETENTION,
             Version.node_id == Node.id,
             Node.current_version_id.is_not(None),

@@ -13,9 +13,10 @@ from ranzen.editing import saving
 from ranzen.editing.generations import find_open_generation, is_replacement_pending
 from ranzen.editing.models import EditSession, Generation
 from ranzen.editing.tasks import delete_unused_generations, enqueue_due_saves
+from ranzen.scanning.tasks import purge_blocked_versions
 from ranzen.subprocess_limits import SubprocessLimitError
-from tests.support.editors import download_text, read_docx_text
-from tests.support.files import create_folder, get_json, list_versions, update_node
+from tests.support.editors import build_docx, download_text, read_docx_text
+from tests.support.files import create_folder, get_json, list_versions, update_node, upload_file
 from tests.support.sharing import create_link
 
 
@@ -179,6 +180,20 @@ def test_failed_export_is_repeated_later(editor, teacher, node_id, run_jobs, run
     run_job_later(enqueue_due_saves, timedelta(minutes=10))
 
     assert download_text(teacher, node_id) == "Hallo Welt"
+
+
+def test_replacement_long_after_a_blocked_save_reaches_the_editor(
+    editor, open_editor, teacher, node_id, virus_scanner, run_job_later
+):
+    editor.type_text(" Welt")
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setattr(virus_scanner, "scan_stream", lambda _stream: "Doc.Dropper")
+        editor.save()
+    run_job_later(purge_blocked_versions, timedelta(days=8))
+
+    upload_file(teacher, "Brief.docx", build_docx("Neu"))
+
+    assert get_text(open_editor(teacher, node_id).document) == "Neu"
 
 
 def test_unused_generation_is_deleted_after_90_days(context, editor, run_job_later):
