@@ -8,8 +8,9 @@ A signal is sent inside the transaction, with the `ServiceContext` as the sender
 
 from blinker import Signal
 
-# node_ids. Office documents are about to be downloaded, copied, replaced, restored or handed
-# in. Sent before any lock or write, because a receiver saves live edits and may commit.
+# node_ids, is_replacement. Office documents are about to be downloaded, copied or handed in, or
+# with `is_replacement` replaced or restored. Sent before any lock or write, because a receiver
+# saves live edits and may commit.
 content_requested = Signal()
 
 # node, version. The version was added and is pending.

@@ -21,7 +21,6 @@ from ranzen.assignments.templates import copy_template
 from ranzen.clock import get_current_time
 from ranzen.context import ServiceContext
 from ranzen.drives.service import create_root_node, get_space_drive
-from ranzen.editing.generations import reject_failed_exports
 from ranzen.errors import PermissionDeniedError
 from ranzen.live.events import Topic, publish_change
 from ranzen.nodes.models import MAX_NAME_LENGTH
@@ -69,8 +68,6 @@ def submit_assignment(
     submission, assignment = lock_submission(context, actor, submission_id)
     _require_open_assignment(assignment)
     if submission.state is not SubmissionState.SUBMITTED:
-        # A receipt must not confirm a version that lacks the student's edits.
-        reject_failed_exports(context, submission.root_node_id)
         record_submitted_files(context, submission)
         submission.state = SubmissionState.SUBMITTED
         submission.submitted_at = get_current_time()

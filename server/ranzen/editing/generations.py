@@ -8,11 +8,10 @@ from sqlalchemy import ColumnElement, delete, exists, func, select, update
 from ranzen.clock import get_current_time
 from ranzen.context import ServiceContext
 from ranzen.database import build_id_filter
-from ranzen.editing.errors import SaveInProgressError
 from ranzen.editing.models import DocumentResource, Generation
 from ranzen.errors import NotFoundError, ValidationFailedError
 from ranzen.nodes.access import load_node, lock_node_drives
-from ranzen.nodes.models import Node, build_subtree_filter
+from ranzen.nodes.models import Node
 from ranzen.objects.service import schedule_object_deletion
 from ranzen.ooxml.formats import OFFICE_FORMATS
 from ranzen.versions.history import require_current_version
@@ -76,18 +75,6 @@ def is_replacement_pending(context: ServiceContext, generation: Generation) -> b
         Version.scan_state.in_([ScanState.PENDING, ScanState.ERROR]),
     )
     return context.session.scalars(select(has_pending_version)).one()
-
-
-def reject_failed_exports(context: ServiceContext, folder_id: UUID) -> None:
-    """Refuse if a document below the folder has edits that could not be saved as a version."""
-    statement = (
-        select(Node.id)
-        .join(Generation, Generation.node_id == Node.id)
-        .where(build_subtree_filter(folder_id), Node.deleted_at.is_(None))
-        .where(Generation.has_export_failed, ~Generation.is_closed)
-    )
-    if node_id := context.session.scalar(statement):
-        raise SaveInProgressError(f"edits of node_id={node_id} wait for another export")
 
 
 def delete_generations(context: ServiceContext, condition: ColumnElement[bool]) -> None:

@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from ranzen.context import ServiceContext
 from ranzen.database import build_id_filter
+from ranzen.editing.errors import SaveInProgressError
 from ranzen.editing.generations import delete_generations, find_open_generation
 from ranzen.editing.models import Generation
 from ranzen.editing.saving import save_and_wait, save_document
@@ -21,7 +22,9 @@ from ranzen.versions.models import Version, VersionSource
 
 
 @content_requested.connect
-def save_live_edits(context: ServiceContext, node_ids: Sequence[UUID]) -> None:
+def save_live_edits(
+    context: ServiceContext, node_ids: Sequence[UUID], is_replacement: bool
+) -> None:
     edited_generations = (
         select(Generation)
         .where(build_id_filter(Generation.node_id, node_ids))
@@ -29,7 +32,10 @@ def save_live_edits(context: ServiceContext, node_ids: Sequence[UUID]) -> None:
         .execution_options(populate_existing=True)
     )
     for generation in context.session.scalars(edited_generations).all():
-        save_and_wait(context, generation)
+        is_saved = save_and_wait(context, generation)
+        # Replacing is the way out for a document whose export keeps failing.
+        if not is_saved and generation.has_export_failed and not is_replacement:
+            raise SaveInProgressError(f"export of node_id={generation.node_id} has failed")
 
 
 @version_added.connect

@@ -88,7 +88,7 @@ def check_file_size(size_bytes: int) -> None:
 def save_replaced_edits(context: ServiceContext, destination: Destination) -> None:
     """Live edits become a version first, with which the upload's base version then conflicts."""
     if isinstance(destination, NewVersion):
-        save_live_edits(context, destination.node)
+        save_live_edits(context, destination.node, is_replacement=True)
 
 
 def complete_upload(

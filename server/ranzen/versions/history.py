@@ -54,7 +54,8 @@ def list_versions(
 def restore_version(
     context: ServiceContext, actor: Actor, node_id: UUID, number: int
 ) -> schemas.Version:
-    save_live_edits(context, require_node(context, actor, node_id, Capability.EDIT))
+    node = require_node(context, actor, node_id, Capability.EDIT)
+    save_live_edits(context, node, is_replacement=True)
     node = require_locked_node(context, actor, node_id, Capability.EDIT)
     original = require_clean_version(context, node, number)
     version = build_version_copy(original, actor.user_id, VersionSource.RESTORE)

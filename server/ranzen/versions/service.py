@@ -81,7 +81,7 @@ def get_current_version(context: ServiceContext, node: Node) -> Version | None:
     return context.session.get(Version, node.current_version_id)
 
 
-def save_live_edits(context: ServiceContext, *nodes: Node) -> None:
+def save_live_edits(context: ServiceContext, *nodes: Node, is_replacement: bool = False) -> None:
     """Turn unsaved edits into a version. Call it before any lock or write, since it may commit."""
     if node_ids := [node.id for node in nodes if node.kind is NodeKind.OFFICE_DOC]:
-        content_requested.send(context, node_ids=node_ids)
+        content_requested.send(context, node_ids=node_ids, is_replacement=is_replacement)

@@ -182,6 +182,29 @@ def test_failed_export_is_repeated_later(editor, teacher, node_id, run_jobs, run
     assert download_text(teacher, node_id) == "Hallo Welt"
 
 
+@pytest.mark.parametrize(
+    ("method", "path", "expected_status"),
+    [
+        ("GET", "content", 503),
+        ("POST", "copy", 503),
+        ("GET", "versions/1/content", 200),
+        ("POST", "versions/1/restore", 201),
+    ],
+)
+def test_failed_export_refuses_only_what_would_lack_the_edits(
+    context, editor, teacher, node_id, method, path, expected_status
+):
+    editor.type_text(" Welt")
+    context.session.execute(update(Generation).values(has_export_failed=True))
+    context.commit()
+
+    response = teacher.client.open(
+        f"/nodes/{node_id}/{path}", method=method, json={}, buffered=True
+    )
+
+    assert response.status_code == expected_status
+
+
 def test_replacement_long_after_a_blocked_save_reaches_the_editor(
     editor, open_editor, teacher, node_id, virus_scanner, run_job_later
 ):
