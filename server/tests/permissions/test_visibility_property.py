@@ -16,7 +16,7 @@ from ranzen.drives.service import create_root_node
 from ranzen.nodes.access import is_available
 from ranzen.nodes.models import Node, NodeKind
 from ranzen.permissions import build_visibility_filter, compute_capabilities
-from ranzen.permissions.visibility import load_visible_scope
+from ranzen.permissions.visibility import build_scope_filter, load_visible_scope
 from ranzen.sharing.models import Share
 from ranzen.spaces.models import Space, SpaceMember, SpaceRole
 from ranzen.versions.models import Version
@@ -193,8 +193,9 @@ def test_capabilities_and_visibility_filter_agree(context, people):
 
             expected = {node.id for node in nodes if state.may_view(user.id, node)}
             assert {node.id for node in nodes if capabilities[node.id].can_view} == expected
-            for is_visible in (build_visibility_filter(user.actor), scope.build_filter()):
-                assert set(context.session.scalars(select(Node.id).where(is_visible))) == expected
+            for is_visible in (build_visibility_filter(user.actor), build_scope_filter()):
+                statement = select(Node.id).where(is_visible)
+                assert set(context.session.scalars(statement, scope.parameters)) == expected
             for node in nodes:
                 assert scope.contains_node(node.drive_id, node.path_ids) == (node.id in expected)
 
