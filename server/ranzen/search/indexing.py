@@ -10,7 +10,8 @@ from sqlalchemy import Select, Text, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from ranzen.context import ServiceContext
-from ranzen.nodes.models import Node
+from ranzen.nodes.file_types import add_document_extension
+from ranzen.nodes.models import DocumentType, Node
 from ranzen.objects.service import download_temporary_file
 from ranzen.search.extraction import extract_text, is_plain_text, supports_extraction
 from ranzen.search.folding import list_index_words
@@ -31,9 +32,10 @@ CHUNK_OVERLAP_LENGTH = 200
 def update_version_index(context: ServiceContext, version_id: UUID) -> None:
     """Index a current version. A file that cannot be read gets no chunks."""
     if row := context.session.execute(_select_current_version(version_id)).one_or_none():
-        version, file_name = row
+        version, node_name, document_type = row
         # Hold no database connection during the download and the extraction.
         context.commit()
+        file_name = add_document_extension(node_name, document_type)
         text = _read_version_text(context, version, file_name)
         _replace_chunks(context, version, text)
     context.session.execute(delete(IndexRequest).where(IndexRequest.version_id == version_id))
@@ -50,9 +52,9 @@ def split_chunks(text: str) -> Iterator[str]:
         yield text[start:].strip()
 
 
-def _select_current_version(version_id: UUID) -> Select[Version, str]:
+def _select_current_version(version_id: UUID) -> Select[Version, str, DocumentType | None]:
     return (
-        select(Version, Node.name)
+        select(Version, Node.name, Node.document_type)
         .join(Node, Node.current_version_id == Version.id)
         .where(Version.id == version_id)
     )

@@ -2,6 +2,7 @@ from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from ranzen.context import ServiceContext
+from ranzen.nodes.file_types import add_document_extension
 from ranzen.nodes.models import Node
 from ranzen.search.extraction import supports_extraction
 from ranzen.search.models import IndexRequest, SearchChunk
@@ -13,7 +14,8 @@ from ranzen.signals import node_changed
 def request_indexing(context: ServiceContext, node: Node) -> None:
     """Index a new current version, or a file that was renamed to a supported extension."""
     version_id = node.current_version_id
-    if version_id is None or not supports_extraction(node.name):
+    file_name = add_document_extension(node.name, node.document_type)
+    if version_id is None or not supports_extraction(file_name):
         return
     if context.session.scalar(select(exists().where(SearchChunk.version_id == version_id))):
         return

@@ -1,21 +1,41 @@
+import io
 from itertools import pairwise
 
+import docx
 from sqlalchemy import select
-from tests.support.clock import advance_clock
 
 from dev.fake_virus_scanner import EICAR
 from ranzen.search.indexing import CHUNK_LENGTH, split_chunks
 from ranzen.search.models import IndexRequest, SearchChunk, SearchWord
 from ranzen.search.tasks import enqueue_overdue_indexing, index_version, prune_vocabulary
+from tests.support.clock import advance_clock
 from tests.support.files import get_json, post_upload, update_node, upload_file
 from tests.support.pdfs import create_pdf
 from tests.support.search import search_names, search_nodes
+
+
+def create_docx(text):
+    document, output = docx.Document(), io.BytesIO()
+    document.add_paragraph(text)
+    document.save(output)
+    return output.getvalue()
 
 
 def test_pdf_is_found_by_content(teacher):
     upload_file(teacher, "Blatt.pdf", create_pdf("Satz des Pythagoras"))
 
     assert search_names(teacher, "Pythagoras") == ["Blatt.pdf"]
+
+
+def test_office_document_without_an_extension_is_indexed(teacher, run_jobs):
+    upload_file(teacher, "Aufsatz.docx", create_docx("Hund"))
+    node = upload_file(teacher, "Aufsatz.docx", create_docx("Katze"))
+    update_node(teacher, node["id"], name="Erörterung")
+
+    get_json(teacher.client.post(f"/nodes/{node['id']}/versions/1/restore"))
+    run_jobs()
+
+    assert search_names(teacher, "Hund") == ["Erörterung"]
 
 
 def test_unreadable_file_is_found_by_name_and_not_retried(teacher, context):
