@@ -495,6 +495,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_nodes_owner_id"), "nodes", ["owner_id"], unique=False)
     op.create_index(
+        "ix_nodes_search_labels",
+        "nodes",
+        ["search_labels"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_labels": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.create_index(
         op.f("ix_nodes_trash_root_id"),
         "nodes",
         ["trash_root_id"],
@@ -1248,6 +1257,13 @@ def downgrade() -> None:
         op.f("ix_nodes_trash_root_id"),
         table_name="nodes",
         postgresql_where=sa.text("trash_root_id IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_nodes_search_labels",
+        table_name="nodes",
+        postgresql_using="gin",
+        postgresql_ops={"search_labels": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.drop_index(op.f("ix_nodes_owner_id"), table_name="nodes")
     op.drop_index("ix_nodes_listing", table_name="nodes")

@@ -1,14 +1,15 @@
 """The filters of a search, and the values that a user can choose for them."""
 
-from sqlalchemy import ColumnElement, exists, func, or_, select, true
+from sqlalchemy import ColumnElement, bindparam, exists, func, or_, select, true
 
 from ranzen.accounts.actor import Actor
 from ranzen.accounts.models import User
 from ranzen.context import ServiceContext
 from ranzen.drives.models import Drive
 from ranzen.nodes.models import NATURAL_COLLATION, Node, NodeKind
+from ranzen.permissions.expressions import USER_ID_PARAMETER
 from ranzen.permissions.memberships import select_space_ids
-from ranzen.permissions.visibility import VisibleScope, load_visible_scope
+from ranzen.permissions.visibility import VisibleScope, build_scope_filter, load_visible_scope
 from ranzen.search.folding import fold_text
 from ranzen.search.schemas import FilterOption, SearchFilterOptions, SearchQuery, SearchType
 from ranzen.spaces.models import Space
@@ -37,31 +38,40 @@ TYPE_FILTERS: dict[SearchType, ColumnElement[bool]] = {
     SearchType.OFFICE_DOC: Node.kind == NodeKind.OFFICE_DOC,
     **{key: or_(*map(Node.mime.like, patterns)) for key, patterns in MIME_PATTERNS.items()},
 }
-# A root has no name that users see.
-IS_SEARCHABLE = Node.parent_id.is_not(None) & (~Node.is_file | Node.current_version_id.is_not(None))
+# A recipient of a share must not learn which space the shared node is in.
+_SPACE_DRIVE_ID = select(Drive.id).where(
+    Drive.space_id == bindparam("space_id"), Drive.space_id.in_(select_space_ids(USER_ID_PARAMETER))
+)
+SPACE_FILTER = Node.drive_id == _SPACE_DRIVE_ID.scalar_subquery()
+TAG_FILTER = exists().where(
+    func.fold_search_text(func.unnest(Node.tags).column_valued()) == bindparam("folded_tag")
+)
+OWNER_FILTER = Node.owner_id == bindparam("owner_id")
+# Matches the visible folders and clean files. A root has no name that users see.
+IS_SEARCHABLE = (
+    build_scope_filter()
+    & Node.parent_id.is_not(None)
+    & (~Node.is_file | Node.current_version_id.is_not(None))
+)
 
 
-def build_searchable_filter(scope: VisibleScope) -> ColumnElement[bool]:
-    """Match the visible folders and clean files."""
-    return scope.build_filter() & IS_SEARCHABLE
-
-
-def build_query_filters(actor: Actor, query: SearchQuery) -> list[ColumnElement[bool]]:
+def get_query_filters(query: SearchQuery) -> tuple[ColumnElement[bool], ...]:
+    """Return constant conditions, whose values come from `get_filter_parameters`."""
     filters = []
     if query.type:
         filters.append(TYPE_FILTERS[query.type])
     if query.space_id:
-        # A recipient of a share must not learn which space the shared node is in.
-        drive_id = select(Drive.id).where(
-            Drive.space_id == query.space_id, Drive.space_id.in_(select_space_ids(actor.user_id))
-        )
-        filters.append(Node.drive_id == drive_id.scalar_subquery())
+        filters.append(SPACE_FILTER)
     if query.tag:
-        tag = func.unnest(Node.tags).column_valued()
-        filters.append(exists().where(func.fold_search_text(tag) == fold_text(query.tag.strip())))
+        filters.append(TAG_FILTER)
     if query.owner_id:
-        filters.append(Node.owner_id == query.owner_id)
-    return filters
+        filters.append(OWNER_FILTER)
+    return tuple(filters)
+
+
+def get_filter_parameters(query: SearchQuery) -> dict[str, object]:
+    folded_tag = query.tag and fold_text(query.tag.strip())
+    return {"space_id": query.space_id, "folded_tag": folded_tag, "owner_id": query.owner_id}
 
 
 def suggest_tags(context: ServiceContext, actor: Actor, text: str) -> list[str]:
@@ -76,12 +86,12 @@ def _list_tags(context: ServiceContext, scope: VisibleScope, text: str, limit: i
     statement = (
         select(most_used_spelling)
         .join_from(Node, tags, true())
-        .where(build_searchable_filter(scope), func.strpos(folded_tag, fold_text(text.strip())) > 0)
+        .where(IS_SEARCHABLE, func.strpos(folded_tag, fold_text(text.strip())) > 0)
         .group_by(folded_tag)
         .order_by(func.count().desc(), folded_tag)
         .limit(limit)
     )
-    return list(context.session.scalars(statement))
+    return list(context.session.scalars(statement, scope.parameters))
 
 
 def load_filter_options(context: ServiceContext, actor: Actor) -> SearchFilterOptions:
@@ -93,8 +103,9 @@ def load_filter_options(context: ServiceContext, actor: Actor) -> SearchFilterOp
     ).all()
     owners = context.session.execute(
         select(User.id, User.display_name.label("name"))
-        .where(User.id.in_(select(Node.owner_id).where(build_searchable_filter(scope))))
-        .order_by(User.display_name.collate(NATURAL_COLLATION))
+        .where(User.id.in_(select(Node.owner_id).where(IS_SEARCHABLE)))
+        .order_by(User.display_name.collate(NATURAL_COLLATION)),
+        scope.parameters,
     ).all()
     return SearchFilterOptions(
         spaces=[FilterOption.model_validate(row) for row in spaces],

@@ -5,6 +5,16 @@ from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ranzen.database import Base, CreatedAt
+from ranzen.nodes.models import Node
+
+Index(
+    "ix_nodes_search_labels",
+    Node.search_labels,
+    postgresql_using="gin",
+    postgresql_ops={"search_labels": "gin_trgm_ops"},
+    # In kB. Each search reads the whole pending list, and one write must wait for its merge.
+    postgresql_with={"gin_pending_list_limit": 256},
+)
 
 
 class SearchChunk(Base):

@@ -23,6 +23,8 @@ from ranzen.search.models import SearchChunk, SearchWord
 
 # From this many chunks on, testing the user's own files is cheaper than reading the index.
 FREQUENT_CHUNK_COUNT = 3000
+# Below this many chunks, looking up the node of each is cheaper than reading the user's nodes.
+RARE_CHUNK_COUNT = 500
 PRUNE_BATCH_SIZE = 5000
 # An advisory lock: indexing shares it, and pruning holds it alone.
 VOCABULARY_LOCK_KEY = func.hashtextextended(SearchWord.__tablename__, 0)
@@ -34,19 +36,20 @@ _MATCHES = (
     .where(_HAS_STEM | SearchWord.word.like(bindparam("pattern")))
     .subquery()
 )
-_IS_FREQUENT = func.coalesce(func.sum(_MATCHES.c.chunk_count), 0) >= FREQUENT_CHUNK_COUNT
+_CHUNK_COUNT = func.coalesce(func.sum(_MATCHES.c.chunk_count), 0)
 _EXPANSION_QUERY = select(
     func.array(select(SearchWord.word).where(_HAS_STEM).scalar_subquery()),
-    _IS_FREQUENT,
-    case((~_IS_FREQUENT, func.array_agg(_MATCHES.c.word))),
+    _CHUNK_COUNT,
+    case((_CHUNK_COUNT < FREQUENT_CHUNK_COUNT, func.array_agg(_MATCHES.c.word))),
 )
 
 
 @dataclass(frozen=True)
 class WordExpansion:
     inflections: list[str]
-    all_words: list[str] | None
-    """The inflections and the words that match the pattern, or None if they are frequent."""
+    chunk_count: int
+    all_words: list[str]
+    """The inflections and the words that match the pattern. Empty if they are frequent."""
 
 
 def load_stem(context: ServiceContext, word: str) -> str:
@@ -57,8 +60,8 @@ def load_stem(context: ServiceContext, word: str) -> str:
 
 def expand_word(context: ServiceContext, stem: str, like_pattern: str) -> WordExpansion:
     parameters = {"stem": stem, "pattern": like_pattern}
-    inflections, is_frequent, words = context.session.execute(_EXPANSION_QUERY, parameters).one()
-    return WordExpansion(inflections, None if is_frequent else words or [])
+    inflections, chunk_count, words = context.session.execute(_EXPANSION_QUERY, parameters).one()
+    return WordExpansion(inflections, chunk_count, words or [])
 
 
 def extend_vocabulary(context: ServiceContext, chunk_counts: Counter[str]) -> None:

@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import update
 
 from ranzen.search.models import SearchWord
-from ranzen.search.vocabulary import FREQUENT_CHUNK_COUNT
+from ranzen.search.vocabulary import FREQUENT_CHUNK_COUNT, RARE_CHUNK_COUNT
 from tests.support.files import create_folder, get_error, get_json, update_node, upload_file
 from tests.support.search import search_names, search_nodes
 
@@ -33,15 +33,16 @@ LITERAL_TEXTS = [
 ]
 
 
-@pytest.fixture(params=["rare", "frequent"])
+@pytest.fixture(
+    params=[1, RARE_CHUNK_COUNT, FREQUENT_CHUNK_COUNT], ids=["rare", "medium", "frequent"]
+)
 def upload_text(request, context, teacher):
-    """Runs a test once for each of the two query plans."""
+    """Runs a test once for each of the three query plans."""
 
     def upload_indexed_text(name, text):
         node = upload_file(teacher, name, text.encode())
-        if request.param == "frequent":
-            context.session.execute(update(SearchWord).values(chunk_count=FREQUENT_CHUNK_COUNT))
-            context.commit()
+        context.session.execute(update(SearchWord).values(chunk_count=request.param))
+        context.commit()
         return node
 
     return upload_indexed_text
@@ -128,6 +129,36 @@ def test_next_page_continues_across_ranks(teacher, upload_text):
         "neu.txt",
         "alt.txt",
     ]
+
+
+def test_pages_list_each_match_once_when_names_fill_several_pages(teacher, upload_text):
+    create_folder(teacher, "Algebra 7")
+    create_folder(teacher, "Algebra 8")
+    create_folder(teacher, "Lineare Algebra")
+    upload_text("Inhalt.txt", "Algebra")
+
+    pages = [get_json(teacher.client.get("/search?q=algebra&limit=1"))]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append(get_json(teacher.client.get(f"/search?q=algebra&limit=1&cursor={cursor}")))
+
+    names = [item["node"]["name"] for page in pages for item in page["items"]]
+    assert names == ["Algebra 8", "Algebra 7", "Lineare Algebra", "Inhalt.txt"]
+
+
+def test_page_that_names_fill_omits_unreadable_nodes(teacher, student, upload_text):
+    upload_text("Algebra 7.txt", "Algebra")
+    upload_text("Algebra 8.txt", "Algebra")
+    create_folder(student, "Algebra 9")
+
+    assert search_names(teacher, "algebra", limit=1) == ["Algebra 8.txt"]
+
+
+def test_page_that_names_fill_applies_filters(teacher, upload_text):
+    create_folder(teacher, "Algebra 7")
+    create_folder(teacher, "Algebra 8")
+    upload_text("Algebra 9.txt", "Algebra")
+
+    assert search_names(teacher, "algebra", limit=1, type="folder") == ["Algebra 8"]
 
 
 def test_snippet_is_plain_text_with_offsets(teacher):
