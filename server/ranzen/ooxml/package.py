@@ -176,6 +176,15 @@ class Package:
         """Return the type for a new relationship: Strict in a Strict file, else Transitional."""
         return f"{STRICT_RELATIONSHIPS if self.is_strict else TRANSITIONAL_RELATIONSHIPS}/{kind}"
 
+    def relate_part(
+        self, source_part: str, kind: str, target: str, *, is_external: bool = False
+    ) -> str:
+        """Add a relationship of a standard `kind`, such as `image`, and return its id."""
+        relationship_type = self.get_relationship_type(kind)
+        return self.add_relationship(
+            source_part, relationship_type, target, is_external=is_external
+        )
+
     def add_relationship(
         self, source_part: str, relationship_type: str, target: str, *, is_external: bool = False
     ) -> str:

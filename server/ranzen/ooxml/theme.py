@@ -42,7 +42,7 @@ def add_default_theme(package: Package, source_part: str, theme_part: str) -> No
     if package.is_strict:
         xml = xml.replace(TRANSITIONAL_DRAWING_NAMESPACE, STRICT_DRAWING_NAMESPACE)
     package.write_part(theme_part, xml.encode(), THEME_CONTENT_TYPE)
-    package.add_relationship(source_part, package.get_relationship_type("theme"), theme_part)
+    package.relate_part(source_part, "theme", theme_part)
 
 
 def _read_colors(root: Element) -> dict[str, str]:

@@ -14,9 +14,7 @@ def create_package(language: Language) -> bytes:
     package = create_empty_package()
     content_type = CONTENT_TYPE_TEMPLATE.format("document.main")
     package.write_part(MAIN_PART, serialize_xml(load_template("document")), content_type)
-    package.add_relationship(
-        PACKAGE_ROOT, package.get_relationship_type("officeDocument"), MAIN_PART
-    )
+    package.relate_part(PACKAGE_ROOT, "officeDocument", MAIN_PART)
     styles = load_template("styles")
     for element in styles.iter("{*}lang"):
         set_value(element, LANGUAGE_TAGS[language])
@@ -32,5 +30,5 @@ def add_related_part(package: Package, main_part: str, kind: str, root: Element)
     if package.has_part(part_name):
         part_name = package.allocate_part_name(f"word/{kind}{{}}.xml")
     package.write_part(part_name, serialize_xml(root), CONTENT_TYPE_TEMPLATE.format(kind))
-    package.add_relationship(main_part, package.get_relationship_type(kind), part_name)
+    package.relate_part(main_part, kind, part_name)
     return part_name

@@ -13,7 +13,6 @@ from ranzen.ooxml.pptx.markup import (
 from ranzen.ooxml.pptx.parts import (
     add_part,
     create_empty_slide,
-    relate_parts,
 )
 from ranzen.ooxml.pptx.placeholders import create_layout_placeholders
 from ranzen.ooxml.pptx.shape_ids import assign_shape_ids, generate_unused_ids
@@ -56,18 +55,18 @@ def create_package(language: Language) -> bytes:
     }
     package = create_empty_package()
     add_part(package, "presentation.main", roots["presentation"], MAIN_PART)
-    relate_parts(package, PACKAGE_ROOT, "officeDocument", MAIN_PART)
+    package.relate_part(PACKAGE_ROOT, "officeDocument", MAIN_PART)
 
     master_part = add_part(package, "slideMaster", roots["master"])
-    master_relationship_id = relate_parts(package, MAIN_PART, "slideMaster", master_part)
+    master_relationship_id = package.relate_part(MAIN_PART, "slideMaster", master_part)
     _append_list_entry(package, MAIN_PART, "sldMasterId", MASTER_ID, master_relationship_id)
     for source_part in (MAIN_PART, master_part):
         add_default_theme(package, source_part, "ppt/theme/theme1.xml")
 
     for layout_id, name in enumerate(LAYOUT_TEMPLATES, start=MASTER_ID + 1):
         layout_part = add_part(package, "slideLayout", roots[name])
-        relate_parts(package, layout_part, "slideMaster", master_part)
-        relationship_id = relate_parts(package, master_part, "slideLayout", layout_part)
+        package.relate_part(layout_part, "slideMaster", master_part)
+        relationship_id = package.relate_part(master_part, "slideLayout", layout_part)
         _append_list_entry(package, master_part, "sldLayoutId", layout_id, relationship_id)
 
     _add_title_slide(Deck(package))
@@ -90,5 +89,5 @@ def _add_title_slide(deck: Deck) -> None:
         assign_shape_ids(shape, unused_ids)
         append_shape(root, shape)
     slide_part = add_part(deck.package, "slide", root)
-    relate_parts(deck.package, slide_part, "slideLayout", layout.part)
+    deck.package.relate_part(slide_part, "slideLayout", layout.part)
     write_slide_list(deck, [slide_part])

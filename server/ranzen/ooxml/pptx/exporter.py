@@ -12,7 +12,7 @@ from ranzen.ooxml.pptx.edits import SlideEdit, read_slide_edits
 from ranzen.ooxml.pptx.markup import set_optional_attribute
 from ranzen.ooxml.pptx.notes import write_notes
 from ranzen.ooxml.pptx.page_draft import PageDraft
-from ranzen.ooxml.pptx.parts import create_empty_slide, relate_parts
+from ranzen.ooxml.pptx.parts import create_empty_slide
 from ranzen.ooxml.pptx.shape_writer import ShapeWriter
 from ranzen.ooxml.pptx.slide_list import write_slide_list
 from ranzen.ooxml.relationships import delete_orphaned_parts
@@ -51,5 +51,5 @@ def _create_draft(deck: Deck, slide_id: str, edit: SlideEdit) -> PageDraft:
         return PageDraft(deck.package, deck.slides[slide_id])
     source = deck.slides.get(edit.source) or create_empty_slide(deck.get_layout(edit.layout_id))
     draft = PageDraft(deck.package, source, "slide")
-    relate_parts(deck.package, draft.part, "slideLayout", source.ancestors[0].part)
+    deck.package.relate_part(draft.part, "slideLayout", source.ancestors[0].part)
     return draft

@@ -12,7 +12,7 @@ from ranzen.ooxml.pptx.markup import (
     set_relationship_id,
 )
 from ranzen.ooxml.pptx.page_draft import PageDraft
-from ranzen.ooxml.pptx.parts import add_part, relate_parts
+from ranzen.ooxml.pptx.parts import add_part
 from ranzen.ooxml.pptx.placeholders import create_placeholder, get_placeholder_type
 from ranzen.ooxml.pptx.shape_ids import assign_shape_ids, generate_unused_ids
 from ranzen.ooxml.pptx.slide_list import PRESENTATION_CHILDREN
@@ -36,9 +36,9 @@ def write_notes(deck: Deck, slide: PageDraft, paragraphs: list[Node]) -> None:
         draft = PageDraft(deck.package, source)
     elif any(paragraph.children for paragraph in paragraphs):
         draft = PageDraft(deck.package, source or _create_page(deck, slide.source), "notesSlide")
-        relate_parts(deck.package, draft.part, "notesMaster", _ensure_notes_master(deck))
-        relate_parts(deck.package, draft.part, "slide", slide.part)
-        relate_parts(deck.package, slide.part, "notesSlide", draft.part)
+        deck.package.relate_part(draft.part, "notesMaster", _ensure_notes_master(deck))
+        deck.package.relate_part(draft.part, "slide", slide.part)
+        deck.package.relate_part(slide.part, "notesSlide", draft.part)
     else:
         return
     body = ensure_text_body(_ensure_notes_shape(deck, draft.root), "p:txBody")
@@ -81,6 +81,6 @@ def _ensure_notes_master(deck: Deck) -> str:
     remove_children(root, "notesMasterIdLst")
     id_list = create_element(root, "p:notesMasterIdLst")
     insert_in_order(root, id_list, PRESENTATION_CHILDREN)
-    relationship_id = relate_parts(package, deck.main_part, "notesMaster", master_part)
+    relationship_id = package.relate_part(deck.main_part, "notesMaster", master_part)
     set_relationship_id(append_element(id_list, "p:notesMasterId"), relationship_id)
     return master_part

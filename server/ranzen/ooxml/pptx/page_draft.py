@@ -35,10 +35,7 @@ class PageDraft:
                     self._copy_relationship(relationship, source)
 
     def add_reference(self, kind: str, target: str, *, is_external: bool = False) -> str:
-        relationship_type = self.package.get_relationship_type(kind)
-        return self.package.add_relationship(
-            self.part, relationship_type, target, is_external=is_external
-        )
+        return self.package.relate_part(self.part, kind, target, is_external=is_external)
 
     def adopt_references(self, element: Element, source: Page) -> None:
         """Give `element`, a copy from `source`, relationships of its own."""

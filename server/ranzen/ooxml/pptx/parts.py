@@ -16,10 +16,6 @@ def add_part(package: Package, kind: str, root: Element, part_name: str | None =
     return part_name
 
 
-def relate_parts(package: Package, source_part: str, kind: str, target_part: str) -> str:
-    return package.add_relationship(source_part, package.get_relationship_type(kind), target_part)
-
-
 def create_empty_slide(layout: Page) -> Page:
     """Return a slide without shapes that is not part of any package."""
     root = load_template("slide", get_namespaces(layout.root))

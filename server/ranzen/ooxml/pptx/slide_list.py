@@ -15,7 +15,6 @@ from ranzen.ooxml.pptx.markup import (
     get_relationship_id,
     set_relationship_id,
 )
-from ranzen.ooxml.pptx.parts import relate_parts
 from ranzen.ooxml.relationships import find_relationship_attributes, remove_relationships
 
 FIRST_SLIDE_ID = 256
@@ -62,7 +61,7 @@ def _build_entries(deck: Deck, id_list: Element, slide_parts: list[str]) -> list
     for part in slide_parts:
         if part not in entries:
             entries[part] = create_element(id_list, "p:sldId", id=next(unused_ids))
-            relationship_id = relate_parts(deck.package, deck.main_part, "slide", part)
+            relationship_id = deck.package.relate_part(deck.main_part, "slide", part)
             set_relationship_id(entries[part], relationship_id)
     return [entries[part] for part in slide_parts]
 

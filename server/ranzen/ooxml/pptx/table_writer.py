@@ -16,7 +16,7 @@ from ranzen.ooxml.pptx.markup import (
     set_optional_attribute,
 )
 from ranzen.ooxml.pptx.page_draft import PageDraft
-from ranzen.ooxml.pptx.parts import add_part, relate_parts
+from ranzen.ooxml.pptx.parts import add_part
 from ranzen.ooxml.pptx.table_reader import find_cells
 from ranzen.ooxml.pptx.text_formats import read_list_levels
 from ranzen.ooxml.pptx.text_writer import TextWriter, ensure_text_body
@@ -79,7 +79,7 @@ def ensure_default_table_style(deck: Deck) -> None:
     if styles_part is None:
         root = create_element(deck.root, "a:tblStyleLst", **{"def": style_id})
         styles_part = add_part(package, "tableStyles", root, "ppt/tableStyles.xml")
-        relate_parts(package, deck.main_part, "tableStyles", styles_part)
+        package.relate_part(deck.main_part, "tableStyles", styles_part)
     if all(entry.get("styleId") != style_id for entry in package.read_xml(styles_part)):
         package.edit_xml(styles_part).append(style)
 

@@ -88,13 +88,8 @@ class ExportContext:
                 self.source.edit_part("styles").append(styles.missing_styles.pop(required_id))
 
     def add_relationship(self, kind: str, target: str, *, is_external: bool = False) -> str:
-        package = self.source.package
-        return package.add_relationship(
-            self.source.main_part,
-            package.get_relationship_type(kind),
-            target,
-            is_external=is_external,
-        )
+        source = self.source
+        return source.package.relate_part(source.main_part, kind, target, is_external=is_external)
 
     def _register_copy(self, element: Element, duplicate: Element) -> Element:
         self.copies[element].append(duplicate)
