@@ -35,7 +35,9 @@ export function BackButton(): ReactNode {
   useEffect(
     () =>
       subscribeToApp((message) => {
-        if (message.type === 'back') handleBack();
+        if (message.type !== 'back') return;
+        sendToApp({ type: 'backReceived' });
+        handleBack();
       }),
     [],
   );

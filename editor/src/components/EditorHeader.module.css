@@ -22,3 +22,10 @@
   text-overflow: ellipsis;
   white-space: nowrap;
 }
+
+@media (max-width: 359px) {
+  .header,
+  .titles {
+    padding: 0;
+  }
+}

@@ -25,6 +25,13 @@
   margin-left: -6px;
 }
 
+/* A narrow header needs the space for the title and the save state. */
+@media (max-width: 359px) {
+  .stack .avatar + .avatar {
+    display: none;
+  }
+}
+
 .list {
   margin: 0;
   padding: 0;
