@@ -104,6 +104,18 @@ test('closing keeps input that was not confirmed', async ({ createWorkbook }) =>
   expect((await workbook.readSaved(sheet)).Messung.values.A1).toBe('Nummer');
 });
 
+test('input that was not confirmed is sent when the app goes to the background', async ({
+  createWorkbook,
+}) => {
+  const workbook = await createWorkbook();
+  const [teacher, student] = await Promise.all([workbook.open(), workbook.openAsStudent('view')]);
+
+  await teacher.input.fill('Nummer');
+  await teacher.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+  await student.expectCells({ A1: 'Nummer' });
+});
+
 test('=FACT(10^12) and =B:Z show errors, and the workbook still saves and reopens', async ({
   createWorkbook,
 }) => {

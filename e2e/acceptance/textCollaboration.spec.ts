@@ -22,6 +22,27 @@ test('words typed on both sides of a dropped connection end up once everywhere',
   await expect((await document.openSavedFile()).body).toHaveText('Tiere: Katze, Hund');
 });
 
+test('text typed offline is offered for copying if its paragraph is gone', async ({
+  createTextDocument,
+}) => {
+  const document = await createTextDocument();
+  const teacher = await document.open({ canDisconnect: true });
+  const student = await document.openAsStudent('edit');
+  await teacher.body.tap();
+  await teacher.typeText('Tiere\nHund');
+  await expect(student.body).toHaveText('TiereHund');
+
+  await teacher.session.disconnect();
+  await teacher.typeText(' und Katze');
+  await student.selectText('Hund', 'start');
+  await student.page.keyboard.press('Backspace');
+  await student.session.waitForSaveState('saved');
+  await teacher.session.reconnect();
+  await teacher.page.getByRole('button', { name: 'Copy text' }).tap();
+
+  await expect.poll(() => teacher.session.clipboardText).toBe('Hund und Katze');
+});
+
 test('a composed character survives a co-editor typing in the same paragraph', async ({
   createTextDocument,
 }) => {
