@@ -1,7 +1,7 @@
 import commentIcon from '@material-design-icons/svg/filled/chat_bubble.svg';
 import moreIcon from '@material-design-icons/svg/filled/more_vert.svg';
 import saveIcon from '@material-design-icons/svg/filled/save.svg';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { commonTexts } from '@/localization/commonTexts';
 import { commitPendingInput } from '@/session/backNavigation';
@@ -11,6 +11,7 @@ import { useEditorSession, useIsEditable } from '@/session/sessionContext';
 
 import { IconButton } from './IconButton';
 import { MenuSheet, type MenuItem } from './MenuSheet';
+import { useKeyBindings } from './useKeyBindings';
 import { showSnackbar } from './Snackbar';
 
 async function saveVersion(session: EditorSession): Promise<void> {
@@ -25,16 +26,7 @@ export function DocumentMenu({ items }: { items: MenuItem[] }): ReactNode {
   const isEditable = useIsEditable();
   const [isOpen, setIsOpen] = useState(false);
 
-  useEffect(() => {
-    if (!isEditable) return;
-    const handleKeyDown = (event: KeyboardEvent): void => {
-      if (event.key !== 's' || event.shiftKey || !(event.ctrlKey || event.metaKey)) return;
-      event.preventDefault();
-      void saveVersion(session);
-    };
-    window.addEventListener('keydown', handleKeyDown);
-    return () => window.removeEventListener('keydown', handleKeyDown);
-  }, [session, isEditable]);
+  useKeyBindings(() => (isEditable ? { 'Mod+s': () => void saveVersion(session) } : {}));
 
   const allItems = [...items];
   if (session.config.canComment) {

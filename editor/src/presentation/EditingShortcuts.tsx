@@ -1,12 +1,13 @@
 import { mapValues } from 'es-toolkit';
 
+import { useKeyBindings, type KeyBindings } from '@/components/useKeyBindings';
+
 import { addPoints, type Point } from './canvas/geometry';
 import { setShapeFrame } from './model/shapes';
 import type { Shape, Slide } from './model/snapshots';
 import { computeGrid } from './model/tables';
 import { usePresentation } from './presentationContext';
 import { useHistory } from './useHistory';
-import { useKeyBindings, type KeyBindings } from './useKeyBindings';
 import { useShapeActions } from './useShapeActions';
 import { leaveSelection, useViewStore } from './viewStore';
 

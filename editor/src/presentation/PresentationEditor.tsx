@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { EditorLayout } from '@/components/EditorLayout';
 import { IconButton } from '@/components/IconButton';
+import { useKeyBindings } from '@/components/useKeyBindings';
 import { useEditorSession, useIsEditable } from '@/session/sessionContext';
 
 import { Canvas } from './canvas/Canvas';
@@ -21,7 +22,6 @@ import { NotesButton } from './toolbars/NotesButton';
 import { ViewingToolbar } from './toolbars/ViewingToolbar';
 import { useHistory } from './useHistory';
 import { useIsWideScreen } from './useIsWideScreen';
-import { useKeyBindings } from './useKeyBindings';
 import { useSelection } from './useSelection';
 import { selectSlide, selectSlideAt, useViewStore } from './viewStore';
 

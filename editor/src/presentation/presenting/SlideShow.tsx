@@ -5,6 +5,7 @@ import notesIcon from '@material-design-icons/svg/filled/speaker_notes.svg';
 import { useRef, useState, type ReactNode } from 'react';
 
 import { IconButton } from '@/components/IconButton';
+import { useKeyBindings } from '@/components/useKeyBindings';
 import { useBackHandler } from '@/session/backNavigation';
 
 import { createSwipeGesture, useGestures } from '../canvas/useGestures';
@@ -13,7 +14,6 @@ import { Notes } from '../notes/Notes';
 import { useSlides } from '../presentationContext';
 import { useLinkHandler } from '../slide/useLinkHandler';
 import { texts } from '../texts';
-import { useKeyBindings } from '../useKeyBindings';
 import { selectSlide } from '../viewStore';
 import { listClicks } from './effects';
 import { ShowPage } from './ShowPage';

@@ -14,7 +14,7 @@ import { texts } from '../texts';
 import type { PresenceFields } from '../viewStore';
 import styles from './strip.module.css';
 
-const MAX_VISITOR_COUNT = 4;
+const MAX_INITIAL_COUNT = 4;
 
 interface ThumbnailProps {
   slide: Slide;
@@ -59,17 +59,17 @@ export function Thumbnail({ slide, slideIndex, isCurrent, onPress }: ThumbnailPr
           {slide.isHidden && <Icon source={hiddenIcon} size={12} />}
         </span>
       </button>
-      <Visitors slideId={slide.id} />
+      <CoEditorInitials slideId={slide.id} />
     </li>
   );
 }
 
-function Visitors({ slideId }: { slideId: string }): ReactNode {
+function CoEditorInitials({ slideId }: { slideId: string }): ReactNode {
   const coEditors = useCoEditors<PresenceFields>().filter((state) => state.slideId === slideId);
-  const visitors = uniqBy(coEditors, ({ user }) => user.id).slice(0, MAX_VISITOR_COUNT);
+  const shownCoEditors = uniqBy(coEditors, ({ user }) => user.id).slice(0, MAX_INITIAL_COUNT);
   return (
-    <span className={styles.visitors}>
-      {visitors.map(({ user }) => (
+    <span className={styles.initials}>
+      {shownCoEditors.map(({ user }) => (
         <span key={user.id} role="img" aria-label={user.name} style={{ background: user.color }}>
           {[...user.name][0]}
         </span>

@@ -63,7 +63,7 @@
   line-height: 16px;
 }
 
-.visitors {
+.initials {
   position: absolute;
   top: -8px;
   right: -3px;
@@ -71,7 +71,7 @@
   pointer-events: none;
 }
 
-.visitors span {
+.initials span {
   display: grid;
   place-items: center;
   width: 22px;

@@ -4,6 +4,7 @@ import { useEditorState } from '@tiptap/react';
 import { useState, type ReactNode } from 'react';
 
 import { EditorLayout } from '@/components/EditorLayout';
+import { useKeyBindings } from '@/components/useKeyBindings';
 import { useIsEditable } from '@/session/sessionContext';
 
 import type { DeletionRequest } from '../editing/lockedContentGuard';
@@ -13,7 +14,6 @@ import { DocumentPage } from './DocumentPage';
 import { SearchBar } from './SearchBar';
 import { StatisticsSheet } from './StatisticsSheet';
 import { TextToolbar } from './TextToolbar';
-import { useShortcut } from './useShortcut';
 import { useTextEditor } from './useTextEditor';
 
 export function TextEditor(): ReactNode {
@@ -22,7 +22,7 @@ export function TextEditor(): ReactNode {
   const [isSearching, setIsSearching] = useState(false);
   const [isCounting, setIsCounting] = useState(false);
   const { editor, renderer } = useTextEditor(setDeletionRequest);
-  useShortcut('f', () => setIsSearching(true));
+  useKeyBindings(() => ({ 'Mod+f': () => setIsSearching(true) }));
 
   const historyState = useEditorState({
     editor,

@@ -7,6 +7,7 @@ import type { Editor } from '@tiptap/core';
 import { useState, type ReactNode } from 'react';
 
 import { Toolbar } from '@/components/Toolbar';
+import { useKeyBindings } from '@/components/useKeyBindings';
 import { AlignmentButton } from '@/richText/controls/AlignmentButton';
 import { ListButton } from '@/richText/controls/ListButton';
 import { MarkButton } from '@/richText/controls/MarkButton';
@@ -23,13 +24,12 @@ import { ContextBar } from './ContextBar';
 import { LinkDialog } from './LinkDialog';
 import { NewTableDialog } from './NewTableDialog';
 import { StylePicker } from './StylePicker';
-import { useShortcut } from './useShortcut';
 
 export function TextToolbar(props: { editor: Editor; definitions: Definitions }): ReactNode {
   const { editor, definitions } = props;
   const { pickImage } = useEditorSession();
   const [dialog, setDialog] = useState<'link' | 'table' | null>(null);
-  useShortcut('k', () => setDialog('link'));
+  useKeyBindings(() => ({ 'Mod+k': () => setDialog('link') }));
 
   const insertPickedImage = async (): Promise<void> => {
     const image = await pickImage();
