@@ -13,7 +13,6 @@ from sqlalchemy import (
     any_,
     bindparam,
     func,
-    literal,
     or_,
     select,
     union_all,
@@ -40,14 +39,6 @@ class VisibleScope:
     actor: Actor
     managed_drive_ids: frozenset[UUID]
     granted_node_ids: frozenset[UUID]
-
-    def build_filter(self) -> ColumnElement[bool]:
-        return _combine_grants(
-            self.actor.user_id,
-            self.actor.drive_id,
-            literal(list(self.managed_drive_ids), ARRAY(Uuid())),
-            literal(list(self.granted_node_ids), ARRAY(Uuid())),
-        )
 
     @property
     def parameters(self) -> dict[str, object]:
