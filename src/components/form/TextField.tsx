@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { View, type TextInputProps } from 'react-native';
 
@@ -15,6 +16,8 @@ export interface FieldProps<Values extends FieldValues, Output> {
 interface TextFieldProps extends TextInputProps {
   label: string;
   hint?: string;
+  /** How many leading characters the first key replaces. */
+  initialSelectionLength?: number;
 }
 
 /** Shows the schema's error message as it is, so schemas are built with translated messages. */
@@ -23,11 +26,20 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
+  initialSelectionLength = 0,
   ...inputProps
 }: FieldProps<Values, Output> & TextFieldProps) {
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name });
   const errorMessage = fieldState.error?.message;
+  // React Native restores a controlled selection after each key, so the first input releases it.
+  const [selectionLength, setSelectionLength] = useState(initialSelectionLength);
+
+  function handleChangeText(text: string) {
+    setSelectionLength(0);
+    field.onChange(text);
+  }
+
   return (
     <View style={styles.field}>
       <Text variant="label" aria-hidden>
@@ -36,7 +48,9 @@ export function TextField<Values extends FieldValues, Output>({
       <TextInput
         aria-label={label}
         value={field.value}
-        onChangeText={field.onChange}
+        selection={selectionLength > 0 ? { start: 0, end: selectionLength } : undefined}
+        onSelectionChange={() => setSelectionLength(0)}
+        onChangeText={handleChangeText}
         onBlur={field.onBlur}
         style={[
           styles.input,

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -29,7 +28,6 @@ export function NameSheet({
   onClose,
 }: NameSheetProps) {
   const t = useFilesTranslation();
-  const [hasInitialSelection, setHasInitialSelection] = useState(true);
   const submission = useMutation({ mutationFn: onSubmit });
   const nameSchema = z
     .string()
@@ -62,8 +60,7 @@ export function NameSheet({
         autoFocus
         autoCorrect={false}
         enterKeyHint="done"
-        selection={hasInitialSelection ? { start: 0, end: selectionLength } : undefined}
-        onSelectionChange={() => setHasInitialSelection(false)}
+        initialSelectionLength={selectionLength}
         onSubmitEditing={() => submitForm()}
       />
     </FormSheet>
