@@ -13,6 +13,11 @@ import type { ViewerProps } from './ViewerProps';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
+/**
+ * The image is decoded at this multiple of the view's size, which keeps detail for zooming.
+ * Android crashes on a bitmap of over 100 MB, such as a 48-megapixel photo at full resolution.
+ */
+const DECODE_SCALE = 2;
 
 /** Zooms with a pinch or a double tap, and pans while it is zoomed. */
 export function ImageViewer({ uri, label, onFailure }: ViewerProps) {
@@ -59,14 +64,13 @@ export function ImageViewer({ uri, label, onFailure }: ViewerProps) {
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View style={styles.frame} onLayout={(event) => setSize(event.nativeEvent.layout)}>
-        <Animated.View style={[styles.image, animatedStyle]}>
+        <Animated.View style={[styles.zoomLayer, animatedStyle]}>
           <Image
             accessible
             accessibilityLabel={label}
             source={{ uri }}
             contentFit="contain"
             cachePolicy="none"
-            allowDownscaling={false}
             onError={() => onFailure('damaged')}
             style={styles.image}
           />
@@ -78,5 +82,11 @@ export function ImageViewer({ uri, label, onFailure }: ViewerProps) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  image: { flex: 1, pointerEvents: 'none' },
+  zoomLayer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  image: {
+    width: `${DECODE_SCALE * 100}%`,
+    height: `${DECODE_SCALE * 100}%`,
+    transformOrigin: 'left top',
+    transform: [{ scale: 1 / DECODE_SCALE }],
+  },
 });

@@ -11,6 +11,7 @@ import type { ViewerProps } from './ViewerProps';
 
 /** A multiple of 4, so that each chunk is valid Base64 by itself. */
 const CHUNK_LENGTH = 1_000_000;
+const MAX_RESTART_COUNT = 3;
 
 /** Shows the bundled PDF.js page. The page can read neither files nor the network. */
 export function PdfViewer({ uri, label, onFailure }: ViewerProps) {
@@ -20,6 +21,7 @@ export function PdfViewer({ uri, label, onFailure }: ViewerProps) {
   const { WebView, fileStore, loadPdfViewerHtml } = useServices();
   const webViewRef = useRef<WebViewHandle>(null);
   const [html, setHtml] = useState<string>();
+  const [restartCount, setRestartCount] = useState(0);
   const [position, setPosition] = useState<{ pageNumber: number; pageCount: number }>();
 
   useEffect(() => {
@@ -45,15 +47,23 @@ export function PdfViewer({ uri, label, onFailure }: ViewerProps) {
     else onFailure(event.reason);
   }
 
+  /** The system also ends the process of a working viewer, as when the app is in the background. */
+  function handleTermination() {
+    if (!position || restartCount >= MAX_RESTART_COUNT) return onFailure('damaged');
+    setPosition(undefined);
+    setRestartCount(restartCount + 1);
+  }
+
   return (
     <View style={styles.viewer}>
       {html !== undefined && (
         <WebView
+          key={restartCount}
           ref={webViewRef}
           source={{ html }}
           accessibilityLabel={label}
           onMessage={handleMessage}
-          onProcessTerminated={() => onFailure('damaged')}
+          onProcessTerminated={handleTermination}
         />
       )}
       {position ? (

@@ -39,6 +39,17 @@ describe('the overview', () => {
     );
   });
 
+  it('restarts a working PDF viewer after the system ends its process', async () => {
+    await renderDetail(createFile({ name: 'Blatt.pdf' }));
+    await sendViewerEvent({ type: 'page', pageNumber: 1, pageCount: 2 });
+    const firstWebView = screen.getByTestId('web-view');
+
+    fireEvent(firstWebView, 'processTerminated');
+
+    expect(firstWebView).not.toBeOnTheScreen();
+    expect(screen.getByTestId('web-view')).toBeOnTheScreen();
+  });
+
   it('explains why the viewer cannot show a PDF', async () => {
     await renderDetail(createFile({ name: 'Blatt.pdf' }));
 
