@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useCommonTranslation } from '@/infrastructure/localization';
 import { spacing } from '@/infrastructure/theme';
@@ -22,7 +23,7 @@ interface ListProps<Item> {
   header?: ReactNode;
   footer?: ReactNode;
   emptyState: ReactNode;
-  /** Starts at the end and scrolls to each item that is appended, as in a conversation. */
+  /** Keeps the last item in view and above the keyboard, as in a conversation. */
   followsLastItem?: boolean;
   onRefresh?: () => unknown;
   onEndReached?: () => void;
@@ -44,10 +45,13 @@ export function List<Item>({
   const insets = useContentInsets();
   const refreshProps = usePullToRefresh(onRefresh);
   const listRef = useRef<FlashListRef<Item>>(null);
+  // The keyboard covers the list instead of resizing the window.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const paddingBottom = Math.max(insets.paddingBottom, keyboardHeight);
 
   useEffect(() => {
     if (followsLastItem) listRef.current?.scrollToEnd({ animated: false });
-  }, [followsLastItem, items.length]);
+  }, [followsLastItem, items.length, paddingBottom]);
 
   if (items.length === 0) {
     return (
@@ -77,7 +81,7 @@ export function List<Item>({
       )}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={<>{footer}</>}
-      contentContainerStyle={{ paddingTop: spacing.lg, ...insets }}
+      contentContainerStyle={{ paddingTop: spacing.lg, ...insets, paddingBottom }}
       // The default would scroll a row that is inserted at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

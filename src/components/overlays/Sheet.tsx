@@ -1,7 +1,4 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -15,6 +12,7 @@ import { IconButton } from '../controls/IconButton';
 import { useDialog } from './DialogProvider';
 import { IsInSheetContext } from './IsInSheetContext';
 import { Overlay } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 
 const MAX_SHEET_WIDTH = 560;
 const TALL_SNAP_POINTS = ['100%'];
@@ -81,26 +79,24 @@ export function Sheet({
         style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
         onClose={onClose}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, bottomPadding]}>
-            <View style={styles.header}>
-              {leading}
-              <View style={styles.titles}>
-                <Text role="heading" variant="header" numberOfLines={3}>
-                  {title}
-                </Text>
-                {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-              </View>
-              <IconButton
-                icon="close"
-                color="secondaryText"
-                label={t('close')}
-                onPress={requestClose}
-              />
+        <SheetScrollView style={[styles.content, bottomPadding]}>
+          <View style={styles.header}>
+            {leading}
+            <View style={styles.titles}>
+              <Text role="heading" variant="header" numberOfLines={3}>
+                {title}
+              </Text>
+              {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
             </View>
-            <IsInSheetContext value>{children}</IsInSheetContext>
+            <IconButton
+              icon="close"
+              color="secondaryText"
+              label={t('close')}
+              onPress={requestClose}
+            />
           </View>
-        </BottomSheetScrollView>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </SheetScrollView>
         {footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null}
       </BottomSheet>
     </Overlay>
