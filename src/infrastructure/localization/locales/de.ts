@@ -55,6 +55,12 @@ export const de = {
     validation_failed: 'Diese Eingabe ist nicht gültig.',
     rate_limited: 'Zu viele Versuche. Warte einen Moment.',
     service_unavailable: 'Ranzen ist gerade nicht erreichbar. Versuch es gleich noch einmal.',
+    save_in_progress:
+      'Die letzten Änderungen werden noch gespeichert. Versuch es gleich noch einmal.',
+    import_in_progress: 'Das Dokument wird noch vorbereitet. Versuch es gleich noch einmal.',
+    document_unsupported:
+      'Ranzen kann dieses Dokument nicht öffnen. Öffne es in einer anderen App.',
+    upload_interrupted: 'Der Upload wurde unterbrochen. Versuch es noch einmal.',
     role_not_supported:
       'Mit diesem Schulkonto kannst du Ranzen nicht nutzen. Ranzen ist für Lernende, Lehrkräfte und Schul-Admins.',
     directory_unavailable:

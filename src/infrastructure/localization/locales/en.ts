@@ -57,6 +57,10 @@ export const en: typeof de = {
     validation_failed: 'This input is not valid.',
     rate_limited: 'Too many attempts. Please wait a moment.',
     service_unavailable: 'Ranzen is unavailable right now. Please try again shortly.',
+    save_in_progress: 'The latest edits are still being saved. Please try again shortly.',
+    import_in_progress: 'The document is still being prepared. Please try again shortly.',
+    document_unsupported: 'Ranzen cannot open this document. Open it in another app.',
+    upload_interrupted: 'The upload was interrupted. Please try again.',
     role_not_supported:
       'This school account cannot use Ranzen. Ranzen is for students, teachers and school admins.',
     directory_unavailable: 'The school directory is not responding. Please try again later.',

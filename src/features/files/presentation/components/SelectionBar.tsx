@@ -29,11 +29,11 @@ export function SelectionBar({ nodes, onSelectAll, onClear }: SelectionBarProps)
   return (
     <View
       role="toolbar"
+      aria-live="polite"
       style={[styles.bar, { paddingHorizontal: paddingHorizontal - spacing.md }]}
     >
       <IconButton icon="close" color="onPrimary" label={t('selection.end')} onPress={onClear} />
       <Text
-        aria-live="polite"
         weight="semibold"
         color="onPrimary"
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
