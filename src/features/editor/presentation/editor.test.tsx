@@ -1,14 +1,25 @@
+import { CommonActions } from '@react-navigation/native';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../../dev/fakeApi/createFakeApi';
 import { FakeApiError } from '../../../../dev/fakeApi/FakeServer';
 import { advanceTime, renderScreen, restartApp } from '../../../../dev/testing/renderApp';
+import { pressControl } from '../../../../dev/testing/userActions';
 import type { PageMessage } from '../domain/bridgeMessages';
+import { EditorScreen } from './screens/EditorScreen';
 
 const UNSENT_UPDATE = { generationId: 'generation-1', update: 'AAA=' };
 
 async function sendFromPage(message: PageMessage) {
-  await act(async () => screen.getByLabelText('Editor').props.onMessage(JSON.stringify(message)));
+  const webView = screen.getByLabelText('Editor', { includeHiddenElements: true });
+  await act(async () => webView.props.onMessage(JSON.stringify(message)));
+}
+
+/** Dispatches the action of Android's Back and of the swipe on iOS, then waits `pauseMs`. */
+async function navigateBack(pauseMs = 0) {
+  const { navigation } = screen.UNSAFE_getByType(EditorScreen).props;
+  act(() => navigation.dispatch(CommonActions.goBack()));
+  await advanceTime(pauseMs);
 }
 
 async function openEditor() {
@@ -100,6 +111,47 @@ describe('editor screen', () => {
   });
 });
 
+describe('Back', () => {
+  it('closes an unresponsive page at the second press and sends its edits', async () => {
+    const { api } = await openEditorWithUnsentUpdate();
+    await navigateBack(1000);
+
+    await navigateBack(1000);
+
+    expect(screen.queryByLabelText('Editor')).toBeNull();
+    expect(api.editor.receivedUpdates).toEqual([UNSENT_UPDATE]);
+  });
+
+  it('leaves closing to a page that acknowledged the previous press', async () => {
+    await openEditor();
+    await navigateBack(1000);
+    await sendFromPage({ type: 'backReceived' });
+
+    await navigateBack();
+
+    expect(screen.getByLabelText('Editor')).toBeOnTheScreen();
+  });
+
+  it('does not close a busy page at a double press', async () => {
+    await openEditor();
+    await navigateBack(200);
+
+    await navigateBack();
+
+    expect(screen.getByLabelText('Editor')).toBeOnTheScreen();
+  });
+
+  it('closes a page that asked for it below the comments once those are closed', async () => {
+    await openEditor();
+    await sendFromPage({ type: 'openComments' });
+    await sendFromPage({ type: 'close' });
+
+    await pressControl('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Files' })).toBeOnTheScreen();
+  });
+});
+
 describe('inserted images', () => {
   it('gives the page the uploaded image', async () => {
     const { device } = await openEditor();
@@ -160,6 +212,16 @@ describe('unsent edits', () => {
     await advanceTime(1000);
 
     expect(app.api.editor.receivedUpdates).toEqual([]);
+  });
+
+  it('reports edits that the server refuses as too large', async () => {
+    const { api } = await openEditorWithUnsentUpdate();
+    const refusal = new FakeApiError(413, 'payload_too_large');
+    api.failNext('post', '/nodes/{id}/document-updates', refusal);
+
+    await sendFromPage({ type: 'close' });
+
+    expect(await screen.findByText('Changes to “Brief.docx” not saved')).toBeOnTheScreen();
   });
 
   it('keeps refused edits for a retry', async () => {

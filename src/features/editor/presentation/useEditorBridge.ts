@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type RefObject, useEffect, useRef, useState } from 'react';
 
 import { useSession } from '@/infrastructure/api/session';
@@ -8,6 +8,9 @@ import { useUnsentEditQueue } from '../data/UnsentEditProvider';
 import type { EditSession } from '../data/useEditSession';
 import type { AppMessage, PageMessage } from '../domain/bridgeMessages';
 import { useImagePicker } from './useImagePicker';
+
+/** A busy page gets this long to acknowledge Back, so that a double press cannot skip its save. */
+const BACK_TIMEOUT_MS = 1000;
 
 type PageState = 'loading' | 'ready' | 'presenting' | 'closed';
 
@@ -24,23 +27,36 @@ export function useEditorBridge(
   file: { nodeId: string; fileName: string },
 ): EditorBridge {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { openUrl, copyText, readClipboardText } = useServices();
   const { recordUserActivity } = useSession();
   const unsentEdits = useUnsentEditQueue();
   const { pickImage, isUploading } = useImagePicker(file.nodeId);
   const webViewRef = useRef<WebViewHandle>(null);
+  const unansweredBackTimeRef = useRef<number>(null);
   const [pageState, setPageState] = useState<PageState>('loading');
 
   function sendToPage(message: AppMessage): void {
     webViewRef.current?.postMessage(JSON.stringify(message));
   }
 
-  // The page closes its top sheet or waits for unsent edits, and then answers with `close`.
+  /**
+   * The page closes its top sheet, or waits for unsent edits and then answers with `close`. If it
+   * has not acknowledged the previous Back, the app closes it and sends the stored edits itself.
+   */
+  function handleBack(): void {
+    const firstBackTime = unansweredBackTimeRef.current ?? Date.now();
+    unansweredBackTimeRef.current = firstBackTime;
+    if (Date.now() - firstBackTime >= BACK_TIMEOUT_MS) setPageState('closed');
+    else sendToPage({ type: 'back' });
+  }
+
   const isPageRunning = !error && (pageState === 'ready' || pageState === 'presenting');
-  usePreventRemove(isPageRunning, () => sendToPage({ type: 'back' }));
+  usePreventRemove(isPageRunning, handleBack);
   useEffect(() => {
-    if (pageState === 'closed') navigation.goBack();
-  }, [pageState, navigation]);
+    // `goBack` removes the top screen, which may be the comments.
+    if (pageState === 'closed' && isFocused) navigation.goBack();
+  }, [pageState, isFocused, navigation]);
   useEffect(() => () => unsentEdits.requestSending(pageId), [unsentEdits, pageId]);
 
   async function handleMessage(message: PageMessage): Promise<void> {
@@ -49,6 +65,9 @@ export function useEditorBridge(
         return setPageState('ready');
       case 'presenting':
         return setPageState(message.isPresenting ? 'presenting' : 'ready');
+      case 'backReceived':
+        unansweredBackTimeRef.current = null;
+        return;
       case 'close':
         return setPageState('closed');
       case 'reload':

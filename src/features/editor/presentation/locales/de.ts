@@ -16,7 +16,7 @@ export const de = {
     banner: 'Änderungen an „%{name}“ nicht gespeichert',
     show: 'Anzeigen',
     message:
-      'Das Dokument wurde gelöscht oder du darfst es nicht mehr bearbeiten. Deine letzten Änderungen bleiben auf diesem Gerät, bis du sie verwirfst.',
+      'Vielleicht wurde das Dokument gelöscht oder du darfst es nicht mehr bearbeiten. Deine letzten Änderungen bleiben auf diesem Gerät, bis du sie verwirfst.',
     discard: 'Verwerfen',
   },
 };

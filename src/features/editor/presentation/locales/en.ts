@@ -18,7 +18,7 @@ export const en: typeof de = {
     banner: 'Changes to “%{name}” not saved',
     show: 'Show',
     message:
-      'The document was deleted, or you can no longer edit it. Your latest changes stay on this device until you discard them.',
+      'Perhaps the document was deleted, or you can no longer edit it. Your latest changes stay on this device until you discard them.',
     discard: 'Discard',
   },
 };
