@@ -4,7 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 
 import { pressButtons } from '../../dev/testing/userActions';
 import { ErrorBoundary } from './feedback/ErrorBoundary';
-import { Button, OverlayProvider, Sheet, Text } from './index';
+import { Button, FileName, OverlayProvider, Sheet, Text } from './index';
 
 function SheetOpener({ title, children }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -50,6 +50,22 @@ describe('Sheet', () => {
     act(() => void handleBack());
 
     expect(screen.getByRole('heading')).toHaveTextContent('lower');
+  });
+});
+
+describe('FileName', () => {
+  const LONG_NAME = 'Lösungen zur Klassenarbeit (2).docx';
+
+  it('never truncates the extension of a long name', () => {
+    render(<FileName name={LONG_NAME} />);
+
+    expect(screen.getByText('(2).docx')).not.toHaveProp('numberOfLines');
+  });
+
+  it('gives screen readers the whole name', () => {
+    render(<FileName name={LONG_NAME} role="heading" />);
+
+    expect(screen.getByRole('heading')).toHaveAccessibleName(LONG_NAME);
   });
 });
 

@@ -1,6 +1,8 @@
 export { Avatar } from './content/Avatar';
 export { Badge, type BadgeProps } from './content/Badge';
 export { Card, GroupedCard } from './content/Card';
+export { CheckIcon } from './content/CheckIcon';
+export { FileName } from './content/FileName';
 export { Icon, type IconName } from './content/Icon';
 export { IconTile } from './content/IconTile';
 export { Logo } from './content/Logo';

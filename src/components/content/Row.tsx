@@ -1,16 +1,17 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type Role } from 'react-native';
 
 import { getTintColor, spacing, useTheme } from '@/infrastructure/theme';
 
 import { Touchable } from '../controls/Touchable';
 import { Card } from './Card';
+import { FileName } from './FileName';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
 
 export interface RowProps {
-  title: ReactNode;
+  title: string | ReactElement;
   /** Keeps the title on one line and truncates it in the middle, so that the extension shows. */
   isFileName?: boolean;
   /** A string, or elements such as badges that are laid out in a wrapping line. */
@@ -92,14 +93,12 @@ function RowContent({
       {icon && <IconTile icon={icon} size={36} tint={isDestructive ? colors.error : undefined} />}
       {leading}
       <View style={styles.texts}>
-        <Text
+        <RowTitle
+          title={title}
+          isFileName={isFileName}
           weight={subtitle || leading ? 'semibold' : 'medium'}
           color={isDestructive ? 'error' : 'text'}
-          numberOfLines={isFileName ? 1 : undefined}
-          ellipsizeMode={isFileName ? 'middle' : undefined}
-        >
-          {title}
-        </Text>
+        />
         {subtitle ? (
           <View style={styles.subtitle}>
             {typeof subtitle === 'string' ? <Text variant="secondary">{subtitle}</Text> : subtitle}
@@ -126,6 +125,19 @@ function RowContent({
         </View>
       ) : null}
     </>
+  );
+}
+
+function RowTitle({
+  title,
+  isFileName,
+  ...textProps
+}: Pick<RowProps, 'title' | 'isFileName'> & Pick<TextProps, 'weight' | 'color'>) {
+  if (typeof title !== 'string') return title;
+  return isFileName ? (
+    <FileName name={title} {...textProps} />
+  ) : (
+    <Text {...textProps}>{title}</Text>
   );
 }
 

@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { fontFamilies, textVariants, useTheme, type ColorName } from '@/infrastructure/theme';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: keyof typeof textVariants;
   color?: ColorName;
   weight?: keyof typeof fontFamilies;

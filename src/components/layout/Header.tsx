@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTranslation } from '@/infrastructure/localization';
 import { BAR_MAX_FONT_SCALE, createStyleHook, spacing } from '@/infrastructure/theme';
 
+import { FileName } from '../content/FileName';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { useContentInsets } from './useContentInsets';
@@ -44,15 +45,12 @@ export function Header({
       <View style={styles.titleRow}>
         {!isRoot && <View style={styles.leading}>{leading ?? <BackButton />}</View>}
         <View style={styles.titles}>
-          <Text
+          <FileName
+            name={title}
             role="heading"
             variant={isRoot ? 'screenTitle' : 'header'}
-            numberOfLines={1}
-            ellipsizeMode="middle"
             maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-          >
-            {title}
-          </Text>
+          />
           {subtitle ? (
             <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
               {subtitle}

@@ -1,6 +1,6 @@
 import { filterByName } from './nameMatching';
 import { addRecentSearch, MAX_RECENT_SEARCH_COUNT } from './recentSearches';
-import { splitTextSegments } from './textSegments';
+import { sliceSnippet, splitTextSegments } from './textSegments';
 
 describe('filterByName', () => {
   it.each([
@@ -28,6 +28,17 @@ describe('splitTextSegments', () => {
       { text: 'Katze', isHighlighted: true },
       { text: '!', isHighlighted: false },
     ]);
+  });
+});
+
+describe('sliceSnippet', () => {
+  it('keeps the part of a highlight that is inside the slice', () => {
+    const snippet = { text: 'Pythagoras.pdf', highlights: [{ start: 0, end: 10 }] };
+
+    expect(sliceSnippet(snippet, 7, 14)).toEqual({
+      text: 'ras.pdf',
+      highlights: [{ start: 0, end: 3 }],
+    });
   });
 });
 

@@ -1,4 +1,4 @@
-import type { TextRange } from '@/infrastructure/api/generated/schema';
+import type { Snippet, TextRange } from '@/infrastructure/api/generated/schema';
 
 export interface TextSegment {
   text: string;
@@ -14,4 +14,17 @@ export function splitTextSegments(text: string, highlights: readonly TextRange[]
       isHighlighted: index % 2 === 1,
     }))
     .filter((segment) => segment.text !== '');
+}
+
+/** Returns the text from `start` up to `end`, with the parts of the highlights inside it. */
+export function sliceSnippet({ text, highlights }: Snippet, start: number, end: number): Snippet {
+  return {
+    text: text.slice(start, end),
+    highlights: highlights
+      .filter((range) => range.end > start && range.start < end)
+      .map((range) => ({
+        start: Math.max(range.start, start) - start,
+        end: Math.min(range.end, end) - start,
+      })),
+  };
 }

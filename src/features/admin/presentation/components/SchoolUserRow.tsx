@@ -1,4 +1,4 @@
-import { Avatar, Badge, CardRow, Icon, type RowProps } from '@/components';
+import { Avatar, Badge, CardRow, CheckIcon, type RowProps } from '@/components';
 import type { SchoolUser } from '@/infrastructure/api/generated/schema';
 
 import { useAdminTranslation } from '../useAdminTranslation';
@@ -28,11 +28,7 @@ export function SchoolUserRow({ user, isChecked, ...rowProps }: SchoolUserRowPro
           )}
         </>
       }
-      value={
-        isSelectable && (
-          <Icon name={isChecked ? 'check-circle' : 'radio-button-unchecked'} color="primary" />
-        )
-      }
+      value={isSelectable && <CheckIcon isChecked={isChecked} />}
       indicator={isSelectable ? undefined : 'chevron'}
     >
       <UsageBar {...user} />

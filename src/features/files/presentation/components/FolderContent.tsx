@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { EmptyState, Icon, QueryList, useActionRunner, useBackHandler } from '@/components';
+import { CheckIcon, EmptyState, QueryList, useActionRunner, useBackHandler } from '@/components';
 import { useUploadPicker } from '@/features/uploads/presentation/useUploadPicker';
 import type { Node } from '@/infrastructure/api/generated/schema';
 
@@ -51,13 +51,7 @@ export function FolderContent({ folderId, header, onRefresh }: FolderContentProp
         node={node}
         role="checkbox"
         isChecked={isChecked}
-        value={
-          isChecked ? (
-            <Icon name="check-circle" color="primary" />
-          ) : (
-            <Icon name="radio-button-unchecked" color="secondaryText" />
-          )
-        }
+        value={<CheckIcon isChecked={isChecked} />}
         trailing={null}
         onPress={() => toggleSelection(node)}
         onLongPress={undefined}

@@ -1,9 +1,10 @@
-import { Badge, CardRow, Text } from '@/components';
+import { Badge, CardRow, FileName, Text } from '@/components';
 import { NodeTile } from '@/features/files/presentation/components/NodeTile';
 import { useOpenNode } from '@/features/files/presentation/useOpenNode';
 import type { SearchResult } from '@/infrastructure/api/generated/schema';
 import { useFormatters } from '@/infrastructure/localization';
 
+import { sliceSnippet } from '../../domain/textSegments';
 import { useSearchTranslation } from '../useSearchTranslation';
 import { HighlightedText } from './HighlightedText';
 
@@ -17,6 +18,7 @@ export function SearchResultRow({ result, onOpen }: SearchResultRowProps) {
   const { formatRelativeTime } = useFormatters();
   const openNode = useOpenNode();
   const { node, location, snippet } = result;
+  const highlightedName = { text: node.name, highlights: result.nameHighlights };
   const locationNames =
     location.scope === 'space'
       ? location.names
@@ -29,9 +31,16 @@ export function SearchResultRow({ result, onOpen }: SearchResultRowProps) {
 
   return (
     <CardRow
-      isFileName
       leading={<NodeTile node={node} />}
-      title={<HighlightedText text={node.name} highlights={result.nameHighlights} />}
+      title={
+        <FileName
+          name={node.name}
+          weight="semibold"
+          renderRange={(start, end) => (
+            <HighlightedText {...sliceSnippet(highlightedName, start, end)} />
+          )}
+        />
+      }
       subtitle={
         <>
           <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">

@@ -1,8 +1,7 @@
 import { useFormState } from 'react-hook-form';
 
-import { Button, FormError, Sheet } from '@/components';
+import { FormSheet } from '@/components';
 import type { LinkPolicy, Share } from '@/infrastructure/api/generated/schema';
-import { useCommonTranslation } from '@/infrastructure/localization';
 
 import { useUpdateShareMutation } from '../../data/shareMutations';
 import { buildShareRequest, getInitialOptions, type ShareOptions } from '../../domain/shareOptions';
@@ -17,7 +16,6 @@ interface EditShareSheetProps {
 }
 
 export function EditShareSheet({ share, policy, onClose }: EditShareSheetProps) {
-  const t = useCommonTranslation();
   const { getShareName } = useGranteeLabels();
   const { control, handleSubmit } = useShareOptionsForm(getInitialOptions(policy, share), share);
   const { isDirty } = useFormState({ control });
@@ -28,18 +26,18 @@ export function EditShareSheet({ share, policy, onClose }: EditShareSheetProps) 
   }
 
   return (
-    <Sheet title={getShareName(share)} hasUnsavedChanges={isDirty} onClose={onClose}>
+    <FormSheet
+      title={getShareName(share)}
+      submission={mutation}
+      onSubmit={handleSubmit(saveOptions)}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
+    >
       {share.grantee ? (
         <InternalOptionFields control={control} policy={policy} />
       ) : (
         <LinkOptionFields control={control} policy={policy} hasStoredPassword={share.hasPassword} />
       )}
-      <FormError error={mutation.error} />
-      <Button
-        label={t('save')}
-        isLoading={mutation.isPending}
-        onPress={handleSubmit(saveOptions)}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

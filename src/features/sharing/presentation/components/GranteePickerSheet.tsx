@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import {
   Button,
+  CheckIcon,
   EmptyState,
   GroupedCard,
-  Icon,
   NextPageFooter,
   QueryContent,
   SearchBar,
@@ -114,12 +114,7 @@ function GranteeOptions({
             grantee={grantee}
             role="checkbox"
             isChecked={isChecked}
-            value={
-              <Icon
-                name={isChecked ? 'check-circle' : 'radio-button-unchecked'}
-                color={isChecked ? 'primary' : 'secondaryText'}
-              />
-            }
+            value={<CheckIcon isChecked={isChecked} />}
             onPress={() => onSelectionChange(toggleGrantee(selection, grantee))}
           />
         );
