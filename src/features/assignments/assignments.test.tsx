@@ -31,6 +31,15 @@ async function addPhoto(device) {
   await pressButtons('Add', 'Upload file');
 }
 
+async function closeEditorWithUnsentEdit(fileName) {
+  await pressButtons(fileName, 'Edit');
+  const editor = await screen.findByLabelText('Editor');
+  const message = { type: 'unsentUpdate', generationId: 'generation-1', update: 'AAA=' };
+  fireEvent(editor, 'message', JSON.stringify(message));
+  api.failNext('post', '/nodes/{id}/document-updates', new FakeApiError(500, 'internal_error'));
+  await pressButtons('Back', 'Back');
+}
+
 describe('student', () => {
   it('opens the own copy of the template from the top of Spaces', async () => {
     await renderScreen('Spaces', undefined, { api, role: 'student' });
@@ -68,6 +77,25 @@ describe('student', () => {
     expect(screen.getByText('Hands in as soon as 1 upload is done.')).toBeOnTheScreen();
     await advanceTime(60_000);
     expect(await screen.findByText('2 files')).toBeOnTheScreen();
+  });
+
+  it('hands in only after the unsent edits of a closed editor have arrived', async () => {
+    const { rootNodeId: parentId } = api.assignments.openSubmission(assignment);
+    api.addNode({
+      parentId,
+      name: 'Aufsatz.docx',
+      kind: 'officeDoc',
+      documentType: 'text',
+      content: 'Text',
+    });
+    await renderAssignment('student');
+    await closeEditorWithUnsentEdit('Aufsatz.docx');
+
+    await pressControl('Hand in');
+
+    expect(findRequest('post', '/submissions/{id}/submit')).toBeUndefined();
+    await screen.findByText(/^Handed in on /);
+    expect(api.editor.receivedUpdates).toHaveLength(1);
   });
 
   it('adds a file while offline', async () => {

@@ -3,24 +3,24 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useActionRunner, useDialog } from '@/components';
 import { useChildrenQuery } from '@/features/files/data/nodeQueries';
-import { useQueuedUploadCount } from '@/features/sync/data/queueHooks';
 import type { Submission } from '@/infrastructure/api/generated/schema';
 
 import { useSubmissionMutation } from '../data/assignmentMutations';
+import { useUnsentContentCount } from '../data/useUnsentContentCount';
 import { useAssignmentsTranslation } from './useAssignmentsTranslation';
 
-/** Hands in as soon as the operation queue holds no more uploads for the submission. */
+/** Hands in as soon as the server has every upload and document edit of the submission. */
 export function useSubmitAssignment({ id, rootNodeId }: Submission) {
   const t = useAssignmentsTranslation();
   const navigation = useNavigation();
   const runAction = useActionRunner();
   const { confirmAction } = useDialog();
   const mutation = useSubmissionMutation('submit');
-  const queuedUploadCount = useQueuedUploadCount(rootNodeId);
+  const unsentCount = useUnsentContentCount(rootNodeId);
   const isEmpty = useChildrenQuery(rootNodeId).data?.length === 0;
   const [isRequested, setIsRequested] = useState(false);
-  const isWaiting = isRequested && queuedUploadCount > 0;
-  const isSending = isRequested && queuedUploadCount === 0;
+  const isWaiting = isRequested && unsentCount > 0;
+  const isSending = isRequested && unsentCount === 0;
 
   const sendSubmission = useEffectEvent(() =>
     runAction(() => mutation.mutateAsync(id), { successMessage: t('work.submitted') }),
@@ -47,7 +47,7 @@ export function useSubmitAssignment({ id, rootNodeId }: Submission) {
   }
 
   return {
-    queuedUploadCount,
+    unsentCount,
     isWaiting,
     isSending,
     submitAssignment: async () => setIsRequested(!isEmpty || (await confirmEmptySubmission())),

@@ -42,7 +42,11 @@ export function AssignmentCard({ assignment }: AssignmentProps) {
         <DueLine assignment={assignment} />
       </View>
       {instructions ? <Text selectable>{instructions}</Text> : null}
-      {progress && templateName ? <Badge icon="file-copy" label={templateName} /> : null}
+      {progress && templateName ? (
+        <View style={styles.badgeLine}>
+          <Badge icon="file-copy" label={templateName} />
+        </View>
+      ) : null}
       {progress && <SubmissionProgress {...progress} />}
     </Card>
   );
@@ -52,7 +56,7 @@ function DueLine({ assignment }: AssignmentProps) {
   const t = useAssignmentsTranslation();
   const { formatDateTime } = useFormatters();
   return (
-    <View style={styles.dueLine}>
+    <View style={styles.badgeLine}>
       <Text variant="secondary">{t('due', { time: formatDateTime(assignment.dueAt) })}</Text>
       {assignment.ownSubmission && <StatusBadge status={assignment.ownSubmission.status} />}
       {assignment.closedAt ? <Badge icon="lock" label={t('closed')} /> : null}
@@ -79,7 +83,7 @@ function SubmissionProgress({ submittedCount, studentCount }: AssignmentProgress
 const styles = StyleSheet.create({
   group: { gap: spacing.xs },
   progress: { paddingBottom: spacing.xs },
-  dueLine: {
+  badgeLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

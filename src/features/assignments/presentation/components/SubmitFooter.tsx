@@ -35,7 +35,7 @@ function DraftActions({ submission }: SubmissionProps) {
   const tCommon = useCommonTranslation();
   const isOnline = useIsOnline();
   const [isCreateSheetOpen, setIsCreateSheetOpen] = useState(false);
-  const { queuedUploadCount, isWaiting, isSending, submitAssignment, cancelWaiting } =
+  const { unsentCount, isWaiting, isSending, submitAssignment, cancelWaiting } =
     useSubmitAssignment(submission);
 
   if (isWaiting) {
@@ -43,7 +43,7 @@ function DraftActions({ submission }: SubmissionProps) {
       <Banner
         isInline
         icon="hourglass-top"
-        message={t('work.waiting', { count: queuedUploadCount })}
+        message={t('work.waiting', { count: unsentCount })}
         action={{ label: tCommon('cancel'), onPress: cancelWaiting }}
       />
     );
