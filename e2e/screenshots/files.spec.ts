@@ -10,7 +10,9 @@ import { en as commonEn } from '@/infrastructure/localization/locales/en';
 import { openCreateSheet, openTab, pressButtons } from '../support/appActions';
 import { expect, test } from '../support/fixtures';
 import { createImage, createPdf } from '../support/sampleFiles';
+import { EICAR_TEST_FILE } from '../support/schoolActions';
 import { captureScreenshot } from '../support/screenshots';
+import { failRequests } from './failRequests';
 
 const TEXTS = {
   de: { ...de, common: commonDe, comments: commentsDe, trash: trashDe },
@@ -85,10 +87,10 @@ test('lists and their sheets', async ({ createAccount, openApp, language, page: 
   await captureScreenshot(page, 'trash-empty');
 });
 
-test('loading, error, offline and full storage', async ({ createAccount, openApp, language }) => {
+test('list states', async ({ createAccount, openApp, language }) => {
   const { common, quota } = TEXTS[language];
   const admin = await createAccount('admin');
-  for (const name of ['Biologie', 'Chemie', 'Deutsch']) await admin.createFolder(name);
+  for (const name of ['Biologie', 'Chemie', 'Deutsch', 'Englisch']) await admin.createFolder(name);
   await admin.uploadFile('Aufnahme.mp3', Buffer.alloc(950_000));
   await admin.request('PATCH', `/admin/users/${admin.user.id}`, { quotaBytes: 1_000_000 });
   const page = await openApp(admin);
@@ -100,18 +102,42 @@ test('loading, error, offline and full storage', async ({ createAccount, openApp
   await pressButtons(page, 'Biologie');
   await captureScreenshot(page, 'files-loading');
 
-  const headers = { 'Access-Control-Allow-Origin': '*' };
-  await page.route(/\/nodes\?/, (route) =>
-    route.fulfill({ status: 500, headers, json: { code: 'internal_error', message: '' } }),
-  );
+  await failRequests(page, /\/nodes\?/);
   await pressButtons(page, common.back, 'Chemie');
   await expect(page.getByText(common.states.errorTitle)).toBeVisible();
   await captureScreenshot(page, 'files-error');
+
+  await failRequests(page, /\/nodes\?/, 403, 'permission_denied');
+  await pressButtons(page, common.back, 'Englisch');
+  await expect(page.getByText(common.states.forbiddenTitle)).toBeVisible();
+  await captureScreenshot(page, 'files-no-access');
 
   await page.context().setOffline(true);
   await pressButtons(page, common.back, 'Deutsch');
   await expect(page.getByText(common.states.offlineTitle)).toBeVisible();
   await captureScreenshot(page, 'files-offline');
+});
+
+test('scan notices', async ({ createAccount, openApp, language }) => {
+  const { common, scan } = TEXTS[language];
+  const teacher = await createAccount('teacher');
+  await teacher.uploadFile('Packliste für den Wandertag der 8b.txt', 'Feste Schuhe');
+  await teacher.uploadFile('Packliste für den Wandertag der 8b.txt', EICAR_TEST_FILE);
+  const { id } = await teacher.uploadFile('Protokoll.txt', 'Versuch 1');
+  const page = await openApp(teacher);
+
+  await pressButtons(page, 'Packliste für den Wandertag der 8b.txt');
+  await expect(page.getByText(scan.blockedMessage)).toBeVisible();
+  await captureScreenshot(page, 'detail-blocked');
+
+  await page.route(`**/nodes/${id}`, async (route) => {
+    const response = await route.fetch();
+    const json = { ...(await response.json()), scanState: 'error', currentVersionId: null };
+    await route.fulfill({ response, json });
+  });
+  await pressButtons(page, common.back, 'Protokoll.txt');
+  await expect(page.getByText(scan.errorMessage)).toBeVisible();
+  await captureScreenshot(page, 'detail-scan-error');
 });
 
 test('file detail', async ({ createAccount, openApp, language, page: blankPage }) => {

@@ -2,6 +2,8 @@ import { addDays } from 'date-fns';
 
 import { de } from '@/features/assignments/presentation/locales/de';
 import { en } from '@/features/assignments/presentation/locales/en';
+import { de as filesDe } from '@/features/files/presentation/locales/de';
+import { en as filesEn } from '@/features/files/presentation/locales/en';
 import { de as spacesDe } from '@/features/spaces/presentation/locales/de';
 import { en as spacesEn } from '@/features/spaces/presentation/locales/en';
 import { de as commonDe } from '@/infrastructure/localization/locales/de';
@@ -14,8 +16,8 @@ import { createClassSpace } from '../support/schoolActions';
 import { captureScreenshot } from '../support/screenshots';
 
 const TEXTS = {
-  de: { ...de, common: commonDe, spaces: spacesDe },
-  en: { ...en, common: commonEn, spaces: spacesEn },
+  de: { ...de, common: commonDe, files: filesDe, spaces: spacesDe },
+  en: { ...en, common: commonEn, files: filesEn, spaces: spacesEn },
 };
 
 async function createAssignment(
@@ -74,6 +76,30 @@ test('teacher', async ({ createAccount, openApp, language }) => {
   await pressButtons(page, texts.common.back, 'Noah Fischer');
   await expect(page.getByText(texts.receipt.fileCount.one)).toBeVisible();
   await captureScreenshot(page, 'homework-review');
+});
+
+test('waiting for uploads', async ({ createAccount, openApp, language }) => {
+  const texts = TEXTS[language];
+  const teacher = await createAccount('teacher');
+  const student = await createAccount('student');
+  const space = await createClassSpace(teacher, 'Mathematik 8b', [student]);
+  await createAssignment(teacher, space.id, 'Bruchgleichungen', 1);
+  const page = await openApp(student);
+  await page.route(/\/uploads\?/, () => {});
+  await openTab(page, texts.common.tabs.spaces);
+  await pressButtons(page, 'Bruchgleichungen', texts.work.add);
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButtons(page, texts.files.create.upload);
+  const photo = { name: 'Rechenweg.jpg', mimeType: 'image/jpeg', buffer: Buffer.alloc(460_000) };
+  await (await fileChooser).setFiles(photo);
+  await expect(page.getByText('Rechenweg.jpg')).toBeVisible();
+
+  await pressButtons(page, texts.work.submit);
+  await expect(page.getByText(texts.work.waiting.one)).toBeVisible();
+  await captureScreenshot(page, 'homework-waiting');
+  await pressButtons(page, texts.common.back);
+  await expect(page.getByText(texts.work.leaveMessage)).toBeVisible();
+  await captureScreenshot(page, 'homework-leave-confirmation');
 });
 
 test('student', async ({ createAccount, openApp, language }) => {

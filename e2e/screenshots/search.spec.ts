@@ -1,14 +1,18 @@
 import { de } from '@/features/search/presentation/locales/de';
 import { en } from '@/features/search/presentation/locales/en';
+import { de as commonDe } from '@/infrastructure/localization/locales/de';
+import { en as commonEn } from '@/infrastructure/localization/locales/en';
 
 import { openTab, pressButtons } from '../support/appActions';
 import { expect, test } from '../support/fixtures';
 import { createPdf } from '../support/sampleFiles';
 import { createClassSpace } from '../support/schoolActions';
 import { captureScreenshot } from '../support/screenshots';
+import { failRequests } from './failRequests';
 
 test('search', async ({ createAccount, openApp, language, page: blankPage }) => {
   const texts = { de, en }[language];
+  const commonTexts = { de: commonDe, en: commonEn }[language];
   const teacher = await createAccount('teacher');
   const page = await openApp(teacher);
   const searchBox = page.getByRole('searchbox');
@@ -41,6 +45,11 @@ test('search', async ({ createAccount, openApp, language, page: blankPage }) => 
   await searchBox.clear();
   await expect(page.getByText(texts.recentFiles)).toBeVisible();
   await captureScreenshot(page, 'search-recent');
+
+  await failRequests(page, /\/search\?/);
+  await searchBox.fill('Beweis');
+  await expect(page.getByText(commonTexts.states.errorTitle)).toBeVisible();
+  await captureScreenshot(page, 'search-error');
 
   await page.route(/\/search\?/, () => {});
   await searchBox.fill('Dreieck');
