@@ -16,6 +16,7 @@ interface SearchBarProps extends TextInputProps {
 
 export function SearchBar(props: SearchBarProps) {
   const t = useCommonTranslation();
+  const hasText = props.value !== '';
   return (
     <View style={styles.bar}>
       <TextInput
@@ -24,13 +25,13 @@ export function SearchBar(props: SearchBarProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, hasText && styles.inputWithText]}
         {...props}
       />
       <View style={styles.icon}>
         <Icon name="search" color="secondaryText" />
       </View>
-      {props.value !== '' && (
+      {hasText && (
         <View style={styles.clearButton}>
           <IconButton
             icon="cancel"
@@ -46,7 +47,8 @@ export function SearchBar(props: SearchBarProps) {
 
 const styles = StyleSheet.create({
   bar: { justifyContent: 'center' },
-  input: { paddingHorizontal: sizes.touchTarget },
+  input: { paddingLeft: sizes.touchTarget },
+  inputWithText: { paddingRight: sizes.touchTarget },
   icon: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 });

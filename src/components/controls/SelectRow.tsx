@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
-import { Row, type RowProps } from '../content/Row';
+import type { RowProps } from '../content/Row';
 import { OptionSheet, type Option } from '../overlays/OptionSheet';
+import { DropdownRow } from './DropdownRow';
 
 export interface SelectRowProps<Value> extends Pick<
   RowProps,
@@ -18,10 +19,9 @@ export function SelectRow<Value>({ options, value, onChange, ...rowProps }: Sele
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Row
+      <DropdownRow
         {...rowProps}
         value={options.find((option) => option.value === value)?.label}
-        indicator="dropdown"
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

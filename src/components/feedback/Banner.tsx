@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   getTintColor,
@@ -15,6 +15,9 @@ import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Button, type ButtonProps } from '../controls/Button';
 import { useContentInsets } from '../layout/useContentInsets';
+
+/** The action moves to its own line rather than leave the message less room than this. */
+const MIN_MESSAGE_WIDTH = 190;
 
 interface BannerProps {
   message: string;
@@ -34,6 +37,7 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { paddingHorizontal } = useContentInsets();
+  const { fontScale } = useWindowDimensions();
   const colorName = getToneColorName(tone);
   return (
     <View
@@ -44,18 +48,34 @@ export function Banner({
         isInline ? styles.inline : { paddingHorizontal },
       ]}
     >
-      <Icon name={icon} size={20} color={colorName} />
-      <Text variant="label" weight="regular" color={colorName} style={styles.message}>
-        {message}
-      </Text>
+      <View style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
+        <Icon name={icon} size={20} color={colorName} />
+        <Text variant="label" weight="regular" color={colorName} style={styles.message}>
+          {message}
+        </Text>
+      </View>
       {action && <Button variant="text" style={styles.action} {...action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: sizes.touchTarget },
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 10,
+  },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: sizes.touchTarget,
+  },
   inline: { paddingHorizontal: spacing.md, borderRadius: radii.control },
   message: { flex: 1, paddingVertical: 10 },
-  action: { maxWidth: '45%', paddingHorizontal: 0 },
+  action: { paddingHorizontal: 0 },
 });

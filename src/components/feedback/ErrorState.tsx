@@ -17,7 +17,7 @@ export function OfflineState({ onRetry }: { onRetry?: () => void }) {
   );
 }
 
-export function NoPermissionState({ message }: { message?: string }) {
+function NoPermissionState() {
   const t = useCommonTranslation();
   const { colors } = useTheme();
   return (
@@ -25,7 +25,7 @@ export function NoPermissionState({ message }: { message?: string }) {
       icon="lock"
       tint={colors.secondaryText}
       title={t('states.forbiddenTitle')}
-      message={message ?? t('states.forbiddenMessage')}
+      message={t('states.forbiddenMessage')}
     />
   );
 }

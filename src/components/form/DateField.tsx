@@ -4,7 +4,8 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useServices, type DatePickerProps } from '@/infrastructure/device/services';
 import { useFormatters } from '@/infrastructure/localization';
 
-import { Row, type RowProps } from '../content/Row';
+import type { RowProps } from '../content/Row';
+import { DropdownRow } from '../controls/DropdownRow';
 import { FieldError } from './FieldError';
 import type { FieldProps } from './TextField';
 
@@ -30,14 +31,13 @@ export function DateField<Values extends FieldValues, Output>({
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Row
+      <DropdownRow
         {...rowProps}
         value={mode === 'date' ? formatDate(field.value) : formatTime(field.value)}
-        indicator="dropdown"
         onPress={() => setIsOpen(!isOpen)}
       >
         <FieldError message={fieldState.error?.message} />
-      </Row>
+      </DropdownRow>
       {isOpen && (
         <DatePicker
           mode={mode}

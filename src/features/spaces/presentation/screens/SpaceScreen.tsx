@@ -42,7 +42,7 @@ export function SpaceScreen({ route }: StaticScreenProps<{ spaceId: string }>) {
         actions={
           <>
             <CreateButton folderId={space.rootNodeId} />
-            <SortButton />
+            {segment === 'files' && <SortButton />}
             <IconButton
               icon="settings"
               label={t('settings.title')}

@@ -1,6 +1,14 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Badge, Button, IconButton, Row, Text, useActionRunner } from '@/components';
+import {
+  Badge,
+  Button,
+  IconButton,
+  Row,
+  Text,
+  useActionRunner,
+  useIsNarrowLayout,
+} from '@/components';
 import { useOpenIn } from '@/features/offline/presentation/useOpenIn';
 import { TRANSFER_STATES_BY_SCAN_STATE } from '@/features/sync/data/useSyncState';
 import { TransferBadge } from '@/features/sync/presentation/components/TransferBadge';
@@ -12,9 +20,6 @@ import { createStyleHook } from '@/infrastructure/theme';
 
 import { useRestoreVersionMutation } from '../../data/versionQueries';
 import { useVersionsTranslation } from '../useVersionsTranslation';
-
-/** Below this width, measured at the user's text size, the label would crowd out the author. */
-const MIN_WIDTH_FOR_LABEL = 360;
 
 export function VersionRow({ node, version }: { node: Node; version: Version }) {
   const styles = useStyles();
@@ -68,7 +73,7 @@ function RestoreButton({ nodeId, number }: { nodeId: string; number: number }) {
   const mutation = useRestoreVersionMutation(nodeId);
   const runAction = useActionRunner();
   const isOnline = useIsOnline();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowLayout = useIsNarrowLayout();
   const accessibilityLabel = t('restoreVersion', { number });
 
   function restoreVersion() {
@@ -82,7 +87,7 @@ function RestoreButton({ nodeId, number }: { nodeId: string; number: number }) {
     });
   }
 
-  return width / fontScale < MIN_WIDTH_FOR_LABEL ? (
+  return isNarrowLayout ? (
     <IconButton
       icon="restore"
       color="primary"
