@@ -204,6 +204,15 @@ describe('unsent edits', () => {
     expect(api.editor.receivedUpdates).toEqual([UNSENT_UPDATE]);
   });
 
+  it('says that they are waiting while offline', async () => {
+    const { device } = await openEditorWithUnsentUpdate();
+    act(() => device.setConnected(false));
+
+    await sendFromPage({ type: 'close' });
+
+    expect(await screen.findByText(/“Brief.docx” will be sent once/)).toBeOnTheScreen();
+  });
+
   it('does not send edits that the server has acknowledged', async () => {
     const app = await openEditorWithUnsentUpdate();
     await sendFromPage({ type: 'unsentUpdate', ...UNSENT_UPDATE, update: null });

@@ -12,6 +12,7 @@ export const de = {
     payload_too_large: 'Ein Bild darf höchstens 25 MB groß sein.',
     document_too_large: 'Mit diesem Bild wäre das Dokument größer als 100 MB.',
   },
+  queuedEdit: 'Änderungen an „%{name}“ werden gesendet, sobald du online bist.',
   refusedEdit: {
     banner: 'Änderungen an „%{name}“ nicht gespeichert',
     show: 'Anzeigen',

@@ -14,6 +14,7 @@ export const en: typeof de = {
     payload_too_large: 'An image can be up to 25 MB.',
     document_too_large: 'With this image, the document would be larger than 100 MB.',
   },
+  queuedEdit: 'Changes to “%{name}” will be sent once you are online.',
   refusedEdit: {
     banner: 'Changes to “%{name}” not saved',
     show: 'Show',

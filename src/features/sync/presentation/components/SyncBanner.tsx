@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components';
-import { RefusedEditBanner } from '@/features/editor/presentation/components/RefusedEditBanner';
+import { UnsentEditBanner } from '@/features/editor/presentation/components/UnsentEditBanner';
 import { isPending, needsAttention } from '@/features/uploads/data/ScanTracker';
 import { useTrackedUploads } from '@/features/uploads/data/useTrackedUploads';
 import { useIsOnline } from '@/infrastructure/api/connectivity';
@@ -26,7 +26,7 @@ export function SyncBanner(): ReactElement {
   return (
     <>
       <QueueBanner />
-      <RefusedEditBanner />
+      <UnsentEditBanner />
     </>
   );
 }

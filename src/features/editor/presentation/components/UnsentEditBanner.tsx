@@ -2,21 +2,28 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Banner, useDialog } from '@/components';
+import { useIsOnline } from '@/infrastructure/api/connectivity';
 import { useCommonTranslation } from '@/infrastructure/localization';
 
-import { useUnsentEditQueue } from '../../data/UnsentEditProvider';
+import { useQueuedEdits, useUnsentEditQueue } from '../../data/UnsentEditProvider';
 import { useEditorTranslation } from '../useEditorTranslation';
 
-/** Offers retry and discard for edits that the server refused after their editor had closed. */
-export function RefusedEditBanner(): ReactElement | null {
+/** Shows the edits of a closed editor that wait for a connection, or that the server refused. */
+export function UnsentEditBanner(): ReactElement | null {
   const t = useEditorTranslation();
   const tCommon = useCommonTranslation();
   const { requestChoice } = useDialog();
   const queue = useUnsentEditQueue();
-  const [firstEntry] = useStore(queue.refusedEdits);
-  if (!firstEntry) return null;
+  const isOnline = useIsOnline();
+  const [queuedEdit] = useQueuedEdits();
+  const [refusedEntry] = useStore(queue.refusedEdits);
 
-  const [pageId, edit] = firstEntry;
+  if (!refusedEntry) {
+    if (isOnline || !queuedEdit) return null;
+    return <Banner icon="schedule" message={t('queuedEdit', { name: queuedEdit.fileName })} />;
+  }
+
+  const [pageId, edit] = refusedEntry;
   const title = t('refusedEdit.banner', { name: edit.fileName });
 
   async function resolveRefusal(): Promise<void> {
