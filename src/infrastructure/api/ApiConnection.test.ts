@@ -53,6 +53,15 @@ it.each([200, 401, 502, 511])('counts an HTML page with status %i as offline', a
   expect(onlineManager.isOnline()).toBe(false);
 });
 
+it("treats a proxy's HTML page with status 413 as a refusal", async () => {
+  const connection = createConnection({ upload: async () => ({ status: 413, body: '<html>' }) });
+  const transfer = { url: '/uploads', signal: new AbortController().signal };
+
+  await expect(connection.uploadFile(transfer)).rejects.toMatchObject({
+    code: 'payload_too_large',
+  });
+});
+
 it.each([
   ['unauthenticated', 1],
   ['invalid_password', 0],

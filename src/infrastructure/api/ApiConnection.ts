@@ -40,9 +40,8 @@ export class ApiConnection {
       const { status, body } = await this.services.fileStore.upload(
         this.prepareTransfer(upload, signal, restartTimeout),
       );
-      const json = status === 204 ? undefined : JSON.parse(body);
-      if (status >= 300) throw parseApiError(status, json);
-      return json;
+      if (status >= 300) throw parseApiError(status, body);
+      return status === 204 ? undefined : JSON.parse(body);
     });
   }
 
@@ -67,8 +66,8 @@ export class ApiConnection {
       restartTimeout();
       // Parsing here puts the body under the timeout, and rejects a captive portal's HTML page.
       const body = await response.text();
-      const json = JSON.parse(body);
-      if (!response.ok) throw parseApiError(response.status, json);
+      if (!response.ok) throw parseApiError(response.status, body);
+      JSON.parse(body);
       return new Response(body, { status: response.status });
     });
   }

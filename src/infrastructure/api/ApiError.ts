@@ -1,3 +1,4 @@
+import { isJSON } from 'es-toolkit';
 import { z } from 'zod';
 
 const errorBodySchema = z.object({
@@ -21,8 +22,12 @@ export class ApiError extends Error {
 }
 
 /** Throws if `body` is not the API's error format, as with a proxy's or captive portal's page. */
-export function parseApiError(status: number, body: unknown): ApiError {
-  const { code, message, details } = errorBodySchema.parse(body);
+export function parseApiError(status: number, body: string): ApiError {
+  // A proxy refuses a large body with its own page, and would refuse it again.
+  if (status === 413 && !isJSON(body)) {
+    return new ApiError(status, 'payload_too_large', 'A proxy refused the request body.');
+  }
+  const { code, message, details } = errorBodySchema.parse(JSON.parse(body));
   return new ApiError(status, code, message, details ?? {});
 }
 
