@@ -25,6 +25,10 @@ export interface Page<Item> {
   nextCursor?: string | null;
 }
 
+export function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
+  return pages.flatMap((page) => page.items);
+}
+
 /** The options of `useInfiniteQuery` that every `{items, nextCursor}` list shares. */
 export const cursorPagination = {
   initialPageParam: undefined as string | undefined,

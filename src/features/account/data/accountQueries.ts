@@ -8,7 +8,12 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { cursorPagination, unwrapResponse, useApi } from '@/infrastructure/api/client';
+import {
+  cursorPagination,
+  flattenPages,
+  unwrapResponse,
+  useApi,
+} from '@/infrastructure/api/client';
 import type {
   PreferencesUpdate,
   Session,
@@ -44,7 +49,7 @@ export function useSessionsQuery(): UseInfiniteQueryResult<Session[]> {
     queryKey: SESSIONS_KEY,
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapResponse(api.GET('/me/sessions', { params: { query: { cursor } }, signal })),
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }
 

@@ -1,6 +1,12 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { cursorPagination, unwrapResponse, useApi, type Page } from '@/infrastructure/api/client';
+import {
+  cursorPagination,
+  flattenPages,
+  unwrapResponse,
+  useApi,
+  type Page,
+} from '@/infrastructure/api/client';
 import type {
   AuditAction,
   Role,
@@ -27,7 +33,7 @@ function useAdminListQuery<Item>(
     queryKey: [...ADMIN_QUERY_KEY, ...key],
     queryFn: ({ pageParam }) => unwrapResponse(requestPage(pageParam)),
     ...cursorPagination,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    select: flattenPages,
     placeholderData: keepPreviousData,
   });
 }

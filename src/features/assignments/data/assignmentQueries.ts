@@ -1,6 +1,11 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { cursorPagination, unwrapResponse, useApi } from '@/infrastructure/api/client';
+import {
+  cursorPagination,
+  flattenPages,
+  unwrapResponse,
+  useApi,
+} from '@/infrastructure/api/client';
 
 export const assignmentKeys = {
   all: ['assignments'] as const,
@@ -25,7 +30,7 @@ export function useSpaceAssignmentsQuery(id: string) {
         api.GET('/spaces/{id}/assignments', { params: { path: { id }, query: { cursor } } }),
       ),
     ...cursorPagination,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }
 

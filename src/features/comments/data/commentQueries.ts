@@ -1,6 +1,11 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { cursorPagination, unwrapResponse, useApi } from '@/infrastructure/api/client';
+import {
+  cursorPagination,
+  flattenPages,
+  unwrapResponse,
+  useApi,
+} from '@/infrastructure/api/client';
 import { queryKeys } from '@/infrastructure/api/queryKeys';
 
 /** The server lists the oldest first, so a thread is loaded whole to show its end. */
@@ -15,7 +20,7 @@ export function useCommentsQuery(nodeId: string) {
       return unwrapResponse(api.GET('/nodes/{id}/comments', { params, signal }));
     },
     ...cursorPagination,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }
 

@@ -1,9 +1,14 @@
-import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useLocalChildren, useLocalNode } from '@/features/sync/data/localNodes';
 import { useIsUnsentNode } from '@/features/sync/data/queueHooks';
 import { isAccessError } from '@/infrastructure/api/ApiError';
-import { cursorPagination, unwrapResponse, useApi, type Page } from '@/infrastructure/api/client';
+import {
+  cursorPagination,
+  flattenPages,
+  unwrapResponse,
+  useApi,
+} from '@/infrastructure/api/client';
 import type { Node, NodeDetail } from '@/infrastructure/api/generated/schema';
 import { queryKeys } from '@/infrastructure/api/queryKeys';
 
@@ -41,10 +46,6 @@ export function useNodeQuery(id: string) {
     fetchStatus,
     refetch: () => (isUnsent ? undefined : refetch()),
   };
-}
-
-function flattenPages({ pages }: InfiniteData<Page<Node>>): Node[] {
-  return pages.flatMap((page) => page.items);
 }
 
 /** Lists a folder in the user's sort order, with the queued operations laid over it. */

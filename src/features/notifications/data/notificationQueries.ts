@@ -1,6 +1,11 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { cursorPagination, unwrapResponse, useApi } from '@/infrastructure/api/client';
+import {
+  cursorPagination,
+  flattenPages,
+  unwrapResponse,
+  useApi,
+} from '@/infrastructure/api/client';
 import type { ReadMarker } from '@/infrastructure/api/generated/schema';
 
 export function useNotificationListQuery() {
@@ -10,7 +15,7 @@ export function useNotificationListQuery() {
     queryKey: ['notifications', 'list'],
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapResponse(api.GET('/notifications', { params: { query: { cursor } }, signal })),
-    select: (data) => data.pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }
 

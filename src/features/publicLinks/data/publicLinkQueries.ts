@@ -1,7 +1,12 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/infrastructure/api/ApiError';
-import { cursorPagination, unwrapResponse, useApi } from '@/infrastructure/api/client';
+import {
+  cursorPagination,
+  flattenPages,
+  unwrapResponse,
+  useApi,
+} from '@/infrastructure/api/client';
 import type { OpenedLink } from '@/infrastructure/api/generated/schema';
 
 /** What the screens need to read the nodes of a link that was opened. */
@@ -52,7 +57,7 @@ export function useLinkChildrenQuery(access: LinkAccess, folderId: string) {
           signal,
         }),
       ),
-    select: (data) => data.pages.flatMap((page) => page.items),
+    select: flattenPages,
     gcTime: 0,
   });
 }

@@ -1,6 +1,11 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
-import { cursorPagination, unwrapResponse, useApi } from '@/infrastructure/api/client';
+import {
+  cursorPagination,
+  flattenPages,
+  unwrapResponse,
+  useApi,
+} from '@/infrastructure/api/client';
 
 const PAGE_SIZE = 30;
 
@@ -16,7 +21,7 @@ export function useGranteeSearchQuery(q: string, includeSpaces: boolean) {
           signal,
         }),
       ),
-    select: (data) => data.pages.flatMap((page) => page.items),
+    select: flattenPages,
     placeholderData: keepPreviousData,
   });
 }

@@ -1,6 +1,11 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { cursorPagination, unwrapResponse, useApi } from '@/infrastructure/api/client';
+import {
+  cursorPagination,
+  flattenPages,
+  unwrapResponse,
+  useApi,
+} from '@/infrastructure/api/client';
 import type { ShareDirection } from '@/infrastructure/api/generated/schema';
 import { queryKeys } from '@/infrastructure/api/queryKeys';
 
@@ -16,7 +21,7 @@ export function useShareListQuery(nodeId: string) {
           signal,
         }),
       ),
-    select: (data) => data.pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }
 
@@ -42,6 +47,6 @@ export function useSharedNodeListQuery(direction: ShareDirection) {
       unwrapResponse(
         api.GET('/shared-nodes', { params: { query: { direction, cursor } }, signal }),
       ),
-    select: (data) => data.pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }

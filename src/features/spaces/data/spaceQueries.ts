@@ -1,7 +1,12 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { isAccessError } from '@/infrastructure/api/ApiError';
-import { cursorPagination, unwrapResponse, useApi } from '@/infrastructure/api/client';
+import {
+  cursorPagination,
+  flattenPages,
+  unwrapResponse,
+  useApi,
+} from '@/infrastructure/api/client';
 import { queryKeys } from '@/infrastructure/api/queryKeys';
 
 /** The list is grouped by type on the device, which needs all spaces at once. */
@@ -16,7 +21,7 @@ export function useSpacesQuery() {
         api.GET('/spaces', { params: { query: { cursor, limit: SPACE_PAGE_SIZE } }, signal }),
       ),
     ...cursorPagination,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }
 
@@ -46,6 +51,6 @@ export function useSpaceMembersQuery(id: string) {
         api.GET('/spaces/{id}/members', { params: { path: { id }, query: { cursor } }, signal }),
       ),
     ...cursorPagination,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }

@@ -1,6 +1,11 @@
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 
-import { cursorPagination, unwrapResponse, useApi } from '@/infrastructure/api/client';
+import {
+  cursorPagination,
+  flattenPages,
+  unwrapResponse,
+  useApi,
+} from '@/infrastructure/api/client';
 import { refreshQueries } from '@/infrastructure/api/refreshQueries';
 
 /** Lists the trash of a space, or without `spaceId` that of the user's drive. */
@@ -11,7 +16,7 @@ export function useTrashQuery(spaceId: string | undefined) {
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapResponse(api.GET('/trash', { params: { query: { spaceId, cursor } }, signal })),
     ...cursorPagination,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }
 

@@ -1,6 +1,11 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { cursorPagination, unwrapResponse, useApi } from '@/infrastructure/api/client';
+import {
+  cursorPagination,
+  flattenPages,
+  unwrapResponse,
+  useApi,
+} from '@/infrastructure/api/client';
 import { queryKeys } from '@/infrastructure/api/queryKeys';
 import { refreshQueries } from '@/infrastructure/api/refreshQueries';
 
@@ -13,7 +18,7 @@ export function useVersionsQuery(id: string) {
         api.GET('/nodes/{id}/versions', { params: { path: { id }, query: { cursor } }, signal }),
       ),
     ...cursorPagination,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }
 

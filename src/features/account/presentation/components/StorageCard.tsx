@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, Card, ProgressBar, Text } from '@/components';
+import { computeUsedFraction, isAlmostFull } from '@/features/files/domain/quota';
 import { useCurrentUser } from '@/infrastructure/api/session';
 import { useFormatters } from '@/infrastructure/localization';
 import { fileTypeTints, spacing, useTheme } from '@/infrastructure/theme';
@@ -9,15 +10,14 @@ import { fileTypeTints, spacing, useTheme } from '@/infrastructure/theme';
 import { useStorageUsageQuery } from '../../data/accountQueries';
 import { useAccountTranslation } from '../useAccountTranslation';
 
-const ALMOST_FULL_FRACTION = 0.9;
-
 export function StorageCard(): ReactElement {
   const t = useAccountTranslation();
   const { formatByteCount } = useFormatters();
   const { colors, scheme } = useTheme();
   const user = useCurrentUser();
   const usage = useStorageUsageQuery().data;
-  const { usedBytes, quotaBytes } = usage ?? user;
+  const quota = usage ?? user;
+  const { usedBytes, quotaBytes } = quota;
   // In the dark scheme the accent is the primary colour.
   const versionTint = scheme === 'dark' ? fileTypeTints.image : colors.accent;
   const parts =
@@ -41,7 +41,7 @@ export function StorageCard(): ReactElement {
       </View>
       <ProgressBar
         label={t('storage.title')}
-        fraction={usedBytes / quotaBytes}
+        fraction={computeUsedFraction(quota)}
         segments={parts?.map(({ byteCount, tint }) => ({
           fraction: byteCount / Math.max(quotaBytes, usedBytes),
           tint,
@@ -57,9 +57,7 @@ export function StorageCard(): ReactElement {
           </View>
         ))}
       </View>
-      {usedBytes >= quotaBytes * ALMOST_FULL_FRACTION && (
-        <Banner isInline message={t('storage.almostFull')} />
-      )}
+      {isAlmostFull(quota) && <Banner isInline message={t('storage.almostFull')} />}
     </Card>
   );
 }

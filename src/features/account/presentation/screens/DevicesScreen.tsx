@@ -10,8 +10,7 @@ import {
   QueryList,
   Screen,
   Text,
-  useDialog,
-  useSnackbar,
+  useActionRunner,
 } from '@/components';
 import { OfflineBanner } from '@/features/sync/presentation/components/SyncBanner';
 import { useIsOnline } from '@/infrastructure/api/connectivity';
@@ -44,23 +43,22 @@ export function DevicesScreen(): ReactElement {
 function DeviceRow({ session }: { session: Session }): ReactElement {
   const t = useAccountTranslation();
   const { formatRelativeTime } = useFormatters();
-  const { confirmAction } = useDialog();
-  const { showMessage, showError } = useSnackbar();
+  const runAction = useActionRunner();
   const isOnline = useIsOnline();
   const { mutateAsync: revokeSession } = useRevokeSessionMutation();
   const name = session.deviceName || t('devices.unknown');
   const deviceType = t(session.isTrustedDevice ? 'devices.trusted' : 'devices.shared');
 
-  async function confirmAndRevoke(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('devices.confirmTitle', { name }),
-      message: t('devices.confirmMessage'),
-      confirmLabel: t('signOut.action'),
-      isDestructive: true,
+  function confirmAndRevoke(): Promise<boolean> {
+    return runAction(() => revokeSession(session.id), {
+      confirmation: {
+        title: t('devices.confirmTitle', { name }),
+        message: t('devices.confirmMessage'),
+        confirmLabel: t('signOut.action'),
+        isDestructive: true,
+      },
+      successMessage: t('devices.revoked', { name }),
     });
-    if (!isConfirmed) return;
-    await revokeSession(session.id);
-    showMessage(t('devices.revoked', { name }));
   }
 
   return (
@@ -81,7 +79,7 @@ function DeviceRow({ session }: { session: Session }): ReactElement {
             color="error"
             label={t('devices.revoke', { name })}
             isDisabled={!isOnline}
-            onPress={() => confirmAndRevoke().catch(showError)}
+            onPress={confirmAndRevoke}
           />
         )
       }

@@ -1,28 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar, Text } from '@/components';
+import { computeUsedFraction, isAlmostFull, type Quota } from '@/features/files/domain/quota';
 import { useFormatters } from '@/infrastructure/localization';
 import { spacing } from '@/infrastructure/theme';
 
 import { useAdminTranslation } from '../useAdminTranslation';
 
-const NEARLY_FULL_FRACTION = 0.9;
-
-export function UsageBar({ usedBytes, quotaBytes }: { usedBytes: number; quotaBytes: number }) {
+export function UsageBar(quota: Quota) {
   const t = useAdminTranslation();
   const { formatByteCount } = useFormatters();
-  const fraction = usedBytes / quotaBytes;
   const label = t('usage', {
-    used: formatByteCount(usedBytes),
-    quota: formatByteCount(quotaBytes),
+    used: formatByteCount(quota.usedBytes),
+    quota: formatByteCount(quota.quotaBytes),
   });
   return (
     <View style={styles.usage}>
       <Text variant="secondary">{label}</Text>
       <ProgressBar
-        fraction={fraction}
+        fraction={computeUsedFraction(quota)}
         label={t('overview.storage')}
-        color={fraction >= NEARLY_FULL_FRACTION ? 'error' : 'primary'}
+        color={isAlmostFull(quota) ? 'error' : 'primary'}
       />
     </View>
   );

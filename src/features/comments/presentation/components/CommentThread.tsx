@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ActionSheet, EmptyState, QueryList, useDialog, useSnackbar } from '@/components';
+import { ActionSheet, EmptyState, QueryList, useActionRunner } from '@/components';
 import type { Comment } from '@/infrastructure/api/generated/schema';
 import { useCommonTranslation } from '@/infrastructure/localization';
 
@@ -16,19 +16,19 @@ export function CommentThread({ node }: { node: { id: string } }) {
   const tCommon = useCommonTranslation();
   const query = useCommentsQuery(node.id);
   const deletion = useDeleteCommentMutation(node.id);
-  const { confirmAction } = useDialog();
-  const { showError } = useSnackbar();
+  const runAction = useActionRunner();
   const [menuComment, setMenuComment] = useState<Comment | null>(null);
   const [editedComment, setEditedComment] = useState<Comment | null>(null);
 
-  async function deleteComment({ id }: Comment) {
-    const isConfirmed = await confirmAction({
-      title: t('deleteTitle'),
-      message: t('deleteMessage'),
-      confirmLabel: tCommon('delete'),
-      isDestructive: true,
+  function deleteComment({ id }: Comment) {
+    return runAction(() => deletion.mutateAsync(id), {
+      confirmation: {
+        title: t('deleteTitle'),
+        message: t('deleteMessage'),
+        confirmLabel: tCommon('delete'),
+        isDestructive: true,
+      },
     });
-    if (isConfirmed) deletion.mutate(id, { onError: showError });
   }
 
   return (

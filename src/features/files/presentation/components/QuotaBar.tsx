@@ -5,23 +5,12 @@ import { Banner, ProgressBar, Text } from '@/components';
 import { useFormatters } from '@/infrastructure/localization';
 import { spacing } from '@/infrastructure/theme';
 
+import { computeUsedFraction, isAlmostFull, type Quota } from '../../domain/quota';
 import { useFilesTranslation } from '../useFilesTranslation';
 
-const WARNING_FRACTION = 0.9;
-
-interface Quota {
-  usedBytes: number;
-  quotaBytes: number;
-}
-
-function computeUsedFraction({ usedBytes, quotaBytes }: Quota): number {
-  return quotaBytes > 0 ? usedBytes / quotaBytes : 1;
-}
-
 function getQuotaTone(quota: Quota): 'primary' | 'warning' | 'error' {
-  const fraction = computeUsedFraction(quota);
-  if (fraction >= 1) return 'error';
-  return fraction >= WARNING_FRACTION ? 'warning' : 'primary';
+  if (computeUsedFraction(quota) >= 1) return 'error';
+  return isAlmostFull(quota) ? 'warning' : 'primary';
 }
 
 export function QuotaBar({ quota }: { quota: Quota }) {

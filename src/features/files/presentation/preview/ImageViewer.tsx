@@ -65,15 +65,17 @@ export function ImageViewer({ uri, label, onFailure }: ViewerProps) {
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View style={styles.frame} onLayout={(event) => setSize(event.nativeEvent.layout)}>
         <Animated.View style={[styles.zoomLayer, animatedStyle]}>
-          <Image
-            accessible
-            accessibilityLabel={label}
-            source={{ uri }}
-            contentFit="contain"
-            cachePolicy="none"
-            onError={() => onFailure('damaged')}
-            style={styles.image}
-          />
+          <View style={styles.decodeLayer}>
+            <Image
+              accessible
+              accessibilityLabel={label}
+              source={{ uri }}
+              contentFit="contain"
+              cachePolicy="none"
+              onError={() => onFailure('damaged')}
+              style={styles.image}
+            />
+          </View>
         </Animated.View>
       </View>
     </GestureDetector>
@@ -83,7 +85,8 @@ export function ImageViewer({ uri, label, onFailure }: ViewerProps) {
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
   zoomLayer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  image: {
+  image: { flex: 1 },
+  decodeLayer: {
     width: `${DECODE_SCALE * 100}%`,
     height: `${DECODE_SCALE * 100}%`,
     transformOrigin: 'left top',

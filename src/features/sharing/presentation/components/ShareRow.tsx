@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, IconButton, IconTile, Row, Text, useDialog, useSnackbar } from '@/components';
+import { Badge, IconButton, IconTile, Row, Text, useActionRunner, useSnackbar } from '@/components';
 import type { Share } from '@/infrastructure/api/generated/schema';
 import { useFormatters } from '@/infrastructure/localization';
 import { spacing } from '@/infrastructure/theme';
@@ -79,22 +79,21 @@ function ShareTerms({ share }: { share: Share }) {
 
 function RevokeButton({ share }: { share: Share }) {
   const t = useSharingTranslation();
-  const { confirmAction } = useDialog();
-  const { showMessage, showError } = useSnackbar();
+  const runAction = useActionRunner();
   const mutation = useRevokeShareMutation();
   const name = useGranteeLabels().getShareName(share);
 
-  async function revokeShare() {
-    const isConfirmed = await confirmAction({
-      title: t('shares.revokeTitle'),
-      message: share.grantee ? t('shares.revokeMessage', { name }) : t('shares.revokeLinkMessage'),
-      confirmLabel: t('shares.revokeConfirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    mutation.mutate(share.id, {
-      onSuccess: () => showMessage(t('shares.revoked')),
-      onError: showError,
+  function revokeShare() {
+    return runAction(() => mutation.mutateAsync(share.id), {
+      confirmation: {
+        title: t('shares.revokeTitle'),
+        message: share.grantee
+          ? t('shares.revokeMessage', { name })
+          : t('shares.revokeLinkMessage'),
+        confirmLabel: t('shares.revokeConfirm'),
+        isDestructive: true,
+      },
+      successMessage: t('shares.revoked'),
     });
   }
 
