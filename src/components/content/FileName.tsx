@@ -31,7 +31,9 @@ export function FileName({ name, renderRange, role, ...textProps }: FileNameProp
       <Text {...textProps} numberOfLines={1} style={styles.prefix}>
         {renderText(0, suffixIndex)}
       </Text>
-      <Text {...textProps}>{renderText(suffixIndex, name.length)}</Text>
+      <Text {...textProps} style={styles.suffix}>
+        {renderText(suffixIndex, name.length)}
+      </Text>
     </View>
   );
 }
@@ -39,4 +41,5 @@ export function FileName({ name, renderRange, role, ...textProps }: FileNameProp
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', overflow: 'hidden' },
   prefix: { flexShrink: 1 },
+  suffix: { flexShrink: 0 },
 });
