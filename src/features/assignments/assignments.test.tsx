@@ -98,6 +98,17 @@ describe('student', () => {
     expect(api.editor.receivedUpdates).toHaveLength(1);
   });
 
+  it('completes a waiting hand-in while the comments are open', async () => {
+    const { device } = await renderAssignment('student');
+    api.failNext('post', '/uploads', new FakeApiError(500, 'internal_error'));
+    await addPhoto(device);
+    await pressControl('Hand in');
+
+    await pressControl('Comments', 'tab');
+
+    expect(await screen.findByText('Your work is handed in')).toBeOnTheScreen();
+  });
+
   it('adds a file while offline', async () => {
     const { device } = await renderAssignment('student');
     await screen.findByText('Blatt.txt');

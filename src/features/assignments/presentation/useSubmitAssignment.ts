@@ -9,6 +9,8 @@ import { useSubmissionMutation } from '../data/assignmentMutations';
 import { useUnsentContentCount } from '../data/useUnsentContentCount';
 import { useAssignmentsTranslation } from './useAssignmentsTranslation';
 
+export type SubmitControls = ReturnType<typeof useSubmitAssignment>;
+
 /** Hands in as soon as the server has every upload and document edit of the submission. */
 export function useSubmitAssignment({ id, rootNodeId }: Submission) {
   const t = useAssignmentsTranslation();

@@ -10,13 +10,21 @@ import { spacing } from '@/infrastructure/theme';
 
 import { useSubmissionMutation } from '../../data/assignmentMutations';
 import { useAssignmentsTranslation } from '../useAssignmentsTranslation';
-import { useSubmitAssignment } from '../useSubmitAssignment';
+import type { SubmitControls } from '../useSubmitAssignment';
 
 interface SubmissionProps {
   submission: Submission;
 }
 
-export function SubmitFooter({ submission, isClosed }: SubmissionProps & { isClosed: boolean }) {
+interface DraftProps extends SubmissionProps {
+  controls: SubmitControls;
+}
+
+export function SubmitFooter({
+  submission,
+  controls,
+  isClosed,
+}: DraftProps & { isClosed: boolean }) {
   const t = useAssignmentsTranslation();
   const Actions = submission.state === 'submitted' ? WithdrawButton : DraftActions;
   return (
@@ -24,19 +32,18 @@ export function SubmitFooter({ submission, isClosed }: SubmissionProps & { isClo
       {isClosed ? (
         <Banner isInline tone="neutral" icon="lock" message={t('work.closed')} />
       ) : (
-        <Actions submission={submission} />
+        <Actions submission={submission} controls={controls} />
       )}
     </Footer>
   );
 }
 
-function DraftActions({ submission }: SubmissionProps) {
+function DraftActions({ submission, controls }: DraftProps) {
   const t = useAssignmentsTranslation();
   const tCommon = useCommonTranslation();
   const isOnline = useIsOnline();
   const [isCreateSheetOpen, setIsCreateSheetOpen] = useState(false);
-  const { unsentCount, isWaiting, isSending, submitAssignment, cancelWaiting } =
-    useSubmitAssignment(submission);
+  const { unsentCount, isWaiting, isSending, submitAssignment, cancelWaiting } = controls;
 
   if (isWaiting) {
     return (
