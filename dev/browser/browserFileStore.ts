@@ -1,7 +1,11 @@
+import { once } from 'es-toolkit';
+
 import type { FileStore, FileTransfer } from '@/infrastructure/storage/FileStore';
 
 /** Cache Storage keeps large blobs across reloads, as a phone keeps files across restarts. */
-const openCache = () => caches.open('files');
+const openCache = once(() => caches.open('files'));
+/** Each cache call is a round trip to another process, so the blob handles are kept in memory. */
+const getBlobsByPath = once(loadBlobsByPath);
 const pathsByUri = new Map<string, string>();
 
 export function getFileName(uri: string): string {
@@ -52,7 +56,7 @@ export const browserFileStore: FileStore = {
     const { offset = 0, length = Number.MAX_SAFE_INTEGER } = upload.range ?? {};
     const blob = await readBlob(upload.path);
     const request = await sendRequest(upload.method, upload, blob?.slice(offset, offset + length));
-    return { status: request.status, body: await request.response.text() };
+    return { status: request.status, body: request.responseText };
   },
 
   async download(download) {
@@ -77,26 +81,35 @@ async function fetchBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
-async function readBlob(path: string): Promise<Blob | undefined> {
+async function loadBlobsByPath(): Promise<Map<string, Blob>> {
   const cache = await openCache();
-  return (await cache.match(buildCacheKey(path)))?.blob();
+  const blobsByPath = new Map<string, Blob>();
+  for (const request of await cache.keys()) {
+    const path = new URL(request.url).searchParams.get('path');
+    const response = await cache.match(request);
+    if (path && response) blobsByPath.set(path, await response.blob());
+  }
+  return blobsByPath;
+}
+
+async function readBlob(path: string): Promise<Blob | undefined> {
+  return (await getBlobsByPath()).get(path);
 }
 
 async function writeBlob(path: string, blob: Blob): Promise<void> {
   const cache = await openCache();
   await cache.put(buildCacheKey(path), new Response(blob));
+  (await getBlobsByPath()).set(path, blob);
 }
 
 async function deleteBlob(path: string): Promise<void> {
   const cache = await openCache();
   await cache.delete(buildCacheKey(path));
+  (await getBlobsByPath()).delete(path);
 }
 
 async function listFilePaths(directoryPath: string): Promise<string[]> {
-  const cache = await openCache();
-  return (await cache.keys())
-    .map((request) => new URL(request.url).searchParams.get('path') ?? '')
-    .filter((path) => path.startsWith(`${directoryPath}/`));
+  return [...(await getBlobsByPath()).keys()].filter((path) => path.startsWith(`${directoryPath}/`));
 }
 
 /** Uses XMLHttpRequest, because `fetch` reports no upload progress. */
@@ -105,7 +118,7 @@ function sendRequest(method: string, transfer: FileTransfer, body?: Blob): Promi
     transfer.signal.throwIfAborted();
     const request = new XMLHttpRequest();
     request.open(method, transfer.url);
-    request.responseType = 'blob';
+    request.responseType = method === 'GET' ? 'blob' : 'text';
     for (const [name, value] of Object.entries(transfer.headers)) {
       request.setRequestHeader(name, value);
     }
