@@ -8,7 +8,7 @@ import type { Node, User } from '@/infrastructure/api/generated/schema';
 import { useSession } from '@/infrastructure/api/session';
 
 import { applyOperations, buildUnsentNodes, overlayChildren } from '../domain/queueOverlay';
-import { useOperations } from './queueHooks';
+import { useNodeOperations, useOperations } from './queueHooks';
 import { type SyncRuntime, useSyncRuntime } from './syncContext';
 
 /**
@@ -54,7 +54,7 @@ export function useLocalNode<ServerNode extends Node>(
 ): ServerNode | Node | undefined {
   const { user } = useSession();
   const { nodeCache, offlineNodes } = useSyncRuntime();
-  const operations = useOperations();
+  const operations = useNodeOperations(nodeId);
   const offlineNode = useStore(offlineNodes.records.store, (tree) => tree.get(nodeId)?.node);
   const loadedNode = useSyncExternalStore(
     nodeCache.subscribe,

@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useApiConnection } from '@/infrastructure/api/client';
 import { useServices } from '@/infrastructure/device/services';
@@ -13,6 +14,14 @@ export function useQueueActions(): QueueActions {
 
 export function useOperations(): readonly Operation[] {
   return useStore(useSyncRuntime().queue.store, (state) => state.operations);
+}
+
+/** Unlike `useOperations`, it causes no render when the operations of other nodes change. */
+export function useNodeOperations(nodeId: string): readonly Operation[] {
+  return useStore(
+    useSyncRuntime().queue.store,
+    useShallow(({ operations }) => operations.filter((operation) => operation.nodeId === nodeId)),
+  );
 }
 
 /** True while a node exists only in the queue, so that the server would answer 404 for it. */

@@ -11,6 +11,9 @@ import {
 
 type Author = Pick<User, 'id' | 'displayName'>;
 
+/** An unsent node keeps its identity while its operation does, so its row is not rendered again. */
+const unsentNodesByOperation = new WeakMap<Operation, Node>();
+
 /** Lays the queue over a folder's list. Returns undefined if nothing is known of the folder. */
 export function overlayChildren(
   folderId: string,
@@ -22,14 +25,18 @@ export function overlayChildren(
   const unsentChildren = unsentNodes.filter((node) => node.parentId === folderId);
   const isUnsentFolder = unsentNodes.some((node) => node.id === folderId);
   if (!nodes && !isUnsentFolder && unsentChildren.length === 0) return undefined;
-  return insertNodes(nodes ?? [], unsentChildren).map((node) => applyOperations(node, operations));
+  const changes = operations.filter((operation) => !createsNode(operation));
+  return insertNodes(nodes ?? [], unsentChildren).map((node) => applyOperations(node, changes));
 }
 
 /** Returns the nodes that exist only in the queue so far. */
 export function buildUnsentNodes(operations: readonly Operation[], author: Author): Node[] {
-  return operations.flatMap((operation) =>
-    operation.type !== 'rename' && createsNode(operation) ? buildUnsentNode(operation, author) : [],
-  );
+  return operations.flatMap((operation) => {
+    if (operation.type === 'rename' || !createsNode(operation)) return [];
+    const node = unsentNodesByOperation.get(operation) ?? buildUnsentNode(operation, author);
+    unsentNodesByOperation.set(operation, node);
+    return node;
+  });
 }
 
 /** Shows queued renames and replacements. A node without any keeps its identity. */
