@@ -4,6 +4,7 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 import type { UserStorage } from '../storage/UserStorage';
 import { changesQueryData } from './queryClient';
 import { PERSISTED_KEY_ROOTS } from './queryKeys';
+import { waitForRefreshDelay } from './refreshQueries';
 
 /** Raise it when a response changes so that the app cannot show older data. */
 const FORMAT_VERSION = '1';
@@ -33,13 +34,21 @@ export async function persistQueries(
   await persister.restoreQueries(queryClient);
   await queryClient.invalidateQueries();
 
+  const changedQueries = new Set<Query>();
+  async function scheduleWrite(query: Query): Promise<void> {
+    changedQueries.add(query);
+    await waitForRefreshDelay(queryClient);
+    if (changedQueries.delete(query)) await persister.persistQuery(query);
+  }
+
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
     const query: Query = event.query;
     if (!changesQueryData(event) || !PERSISTED_KEY_ROOTS.includes(query.queryKey[0])) return;
     if (event.type === 'removed' || query.state.data === undefined) {
+      changedQueries.delete(query);
       void storage.removeItem(`${KEY_PREFIX}-${query.queryHash}`);
-    } else {
-      void persister.persistQuery(query);
+    } else if (!changedQueries.has(query)) {
+      void scheduleWrite(query);
     }
   });
   signal.addEventListener('abort', unsubscribe);

@@ -4,9 +4,14 @@ import { delay } from 'es-toolkit';
 const scheduledQueries = new WeakSet<Query>();
 const refreshDelays = new WeakMap<QueryClient, number>();
 
-/** Makes `refreshQueries` collect its calls for `delayMs` before it refetches. */
+/** Makes refetches, polls and writes of the query cache wait for `delayMs`, which batches them. */
 export function setRefreshDelay(queryClient: QueryClient, delayMs: number): void {
   refreshDelays.set(queryClient, delayMs);
+}
+
+export async function waitForRefreshDelay(queryClient: QueryClient): Promise<void> {
+  const delayMs = refreshDelays.get(queryClient);
+  if (delayMs) await delay(delayMs);
 }
 
 /**
@@ -22,8 +27,7 @@ export function refreshQueries(queryClient: QueryClient, queryKey: QueryKey = []
 
 async function refetchWhenIdle(queryClient: QueryClient, query: Query): Promise<void> {
   scheduledQueries.add(query);
-  const delayMs = refreshDelays.get(queryClient);
-  if (delayMs) await delay(delayMs);
+  await waitForRefreshDelay(queryClient);
   await Promise.allSettled([query.promise]);
   scheduledQueries.delete(query);
   await queryClient.refetchQueries({ queryKey: query.queryKey, exact: true, type: 'active' });

@@ -3,6 +3,7 @@ import { chunk } from 'es-toolkit';
 import { isAccessError } from '@/infrastructure/api/ApiError';
 import { BackgroundTask } from '@/infrastructure/api/BackgroundTask';
 import { unwrapResponse } from '@/infrastructure/api/client';
+import { waitForRefreshDelay } from '@/infrastructure/api/refreshQueries';
 import type { Session } from '@/infrastructure/api/session';
 
 import type { SyncRuntime } from './syncContext';
@@ -28,9 +29,10 @@ export function watchAccess(session: Session, runtime: SyncRuntime): void {
 }
 
 async function removeUnreadableNodes(
-  { connection }: Session,
+  { connection, queryClient }: Session,
   { nodeCache, downloads, offlineNodes }: SyncRuntime,
 ): Promise<void> {
+  await waitForRefreshDelay(queryClient);
   const storedIds = new Set([
     ...nodeCache.listEntryNodeIds(),
     ...downloads.records.getIds(),

@@ -4,7 +4,7 @@ import { BackgroundTask } from '@/infrastructure/api/BackgroundTask';
 import { unwrapResponse } from '@/infrastructure/api/client';
 import type { Node } from '@/infrastructure/api/generated/schema';
 import { queryKeys } from '@/infrastructure/api/queryKeys';
-import { refreshQueries } from '@/infrastructure/api/refreshQueries';
+import { refreshQueries, waitForRefreshDelay } from '@/infrastructure/api/refreshQueries';
 import type { Session } from '@/infrastructure/api/session';
 import type { LiveUpdates } from '@/infrastructure/live/LiveUpdates';
 import { RecordStore } from '@/infrastructure/storage/RecordStore';
@@ -75,6 +75,7 @@ export class ScanTracker {
       .filter((upload) => isPending(upload) || upload.node.scanState === 'error');
     let pendingCount = 0;
     for (const upload of openUploads) {
+      await waitForRefreshDelay(this.session.queryClient);
       const node = await fetchReadableNode(this.session, upload.node.id);
       await this.storeScanState(upload, node);
       if (node?.scanState === 'pending' && ++pendingCount >= MAX_PENDING_COUNT_PER_POLL) break;
