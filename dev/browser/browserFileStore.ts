@@ -99,7 +99,9 @@ async function readBlob(path: string): Promise<Blob | undefined> {
 async function writeBlob(path: string, blob: Blob): Promise<void> {
   const cache = await openCache();
   await cache.put(buildCacheKey(path), new Response(blob));
-  (await getBlobsByPath()).set(path, blob);
+  // `blob` may refer to a picked file, which the user can still change or delete.
+  const storedCopy = await cache.match(buildCacheKey(path));
+  if (storedCopy) (await getBlobsByPath()).set(path, await storedCopy.blob());
 }
 
 async function deleteBlob(path: string): Promise<void> {
@@ -109,7 +111,9 @@ async function deleteBlob(path: string): Promise<void> {
 }
 
 async function listFilePaths(directoryPath: string): Promise<string[]> {
-  return [...(await getBlobsByPath()).keys()].filter((path) => path.startsWith(`${directoryPath}/`));
+  return [...(await getBlobsByPath()).keys()].filter((path) =>
+    path.startsWith(`${directoryPath}/`),
+  );
 }
 
 /** Uses XMLHttpRequest, because `fetch` reports no upload progress. */
