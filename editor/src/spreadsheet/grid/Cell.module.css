@@ -7,7 +7,9 @@
   position: absolute;
   inset: 0;
   display: flex;
+  /* Unlike the fallback `hidden`, `clip` does not make every cell a scroll container. */
   overflow: hidden;
+  overflow: clip;
   white-space: pre;
 }
 

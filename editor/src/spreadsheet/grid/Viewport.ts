@@ -4,8 +4,10 @@ import type { GridLayout } from './GridLayout';
 
 /** Frozen lines that would cover more of a small screen than this scroll like the others. */
 const MAX_FROZEN_FRACTION = 0.6;
-/** The rendered area moves in steps of this many pixels, and extends one step past the screen. */
-export const SCROLL_STEP = 192;
+/** The rendered area moves in steps of this many pixels, which bounds the new cells per frame. */
+export const SCROLL_STEP = 96;
+/** The rendered area extends at least this many pixels past the screen. */
+const OVERSCAN = 192;
 
 /** Pixels along the rows (vertically) and along the columns (horizontally). */
 export type Lengths = Record<Dimension, number>;
@@ -43,10 +45,12 @@ export class Viewport {
   getRenderedArea(steps: Lengths): Area {
     const findFirst = (dimension: Dimension): number =>
       this.layout[dimension].findIndex(
-        this.frozenSize[dimension] + Math.max(0, steps[dimension] - 1) * SCROLL_STEP,
+        this.frozenSize[dimension] + Math.max(0, steps[dimension] * SCROLL_STEP - OVERSCAN),
       );
     const findLast = (dimension: Dimension): number =>
-      this.layout[dimension].findIndex((steps[dimension] + 2) * SCROLL_STEP + this.size[dimension]);
+      this.layout[dimension].findIndex(
+        (steps[dimension] + 1) * SCROLL_STEP + OVERSCAN + this.size[dimension],
+      );
     return {
       top: findFirst('row'),
       left: findFirst('column'),

@@ -55,9 +55,9 @@ export class Axis {
 
   /** Returns undefined for a line that is deleted, unknown or beyond the end of the sheet. */
   findIndex(lineId: string): number | undefined {
-    const isUnlisted =
-      getWholePart(lineId) > this.listedCount && !lineId.includes('.') && isLineId(lineId);
-    const index = isUnlisted ? getWholePart(lineId) + this.offset : this.indexes.get(lineId);
+    const wholePart = getWholePart(lineId);
+    const isUnlisted = wholePart > this.listedCount && lineId === String(wholePart);
+    const index = isUnlisted ? wholePart + this.offset : this.indexes.get(lineId);
     return index !== undefined && index <= this.maxIndex ? index : undefined;
   }
 

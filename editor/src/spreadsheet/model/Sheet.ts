@@ -167,9 +167,12 @@ export class Sheet {
     if (countCells(area) < MAX_COLUMN) {
       return listPositions(area).filter((position) => map.has(this.getKey(position)));
     }
-    return [...map.keys()]
-      .flatMap((key) => this.findPosition(key) ?? [])
-      .filter((position) => containsPosition(area, position));
+    const positions: Position[] = [];
+    map.forEach((_value, key) => {
+      const position = this.findPosition(key);
+      if (position && containsPosition(area, position)) positions.push(position);
+    });
+    return positions;
   }
 
   /** Returns a form of `area` that follows later insertions and deletions. */
