@@ -50,7 +50,10 @@ export function useCurrentUser(): User {
 }
 
 /** Returns the source for an image or a WebView that loads an API path as the signed-in user. */
-export function useAuthorizedSource(path: string): { uri: string; headers: Record<string, string> } {
+export function useAuthorizedSource(path: string): {
+  uri: string;
+  headers: Record<string, string>;
+} {
   const { apiUrl } = useServices();
   const { token } = useSession();
   return { uri: apiUrl + path, headers: { Authorization: `Bearer ${token}` } };

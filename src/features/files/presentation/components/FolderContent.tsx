@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 
 import { CheckIcon, EmptyState, QueryList, useActionRunner, useBackHandler } from '@/components';
 import { useUploadPicker } from '@/features/uploads/presentation/useUploadPicker';
@@ -33,9 +33,11 @@ export function FolderContent({ folderId, header, onRefresh }: FolderContentProp
   useBackHandler(clearSelection, isSelecting && isFocused);
 
   function toggleSelection({ id }: Node) {
-    const nextIds = new Set(selectedIds);
-    if (!nextIds.delete(id)) nextIds.add(id);
-    setSelectedIds(nextIds);
+    setSelectedIds((ids) => {
+      const nextIds = new Set(ids);
+      if (!nextIds.delete(id)) nextIds.add(id);
+      return nextIds;
+    });
   }
 
   async function selectAll() {
@@ -44,7 +46,7 @@ export function FolderContent({ folderId, header, onRefresh }: FolderContentProp
   }
 
   function renderRow(node: Node) {
-    if (!isSelecting) return <NodeRow node={node} onSelect={() => toggleSelection(node)} />;
+    if (!isSelecting) return <FolderRow node={node} onSelect={toggleSelection} />;
     const isChecked = selectedIds.has(node.id);
     return (
       <NodeRow
@@ -80,6 +82,16 @@ export function FolderContent({ folderId, header, onRefresh }: FolderContentProp
     </>
   );
 }
+
+interface FolderRowProps {
+  node: Node;
+  onSelect: (node: Node) => void;
+}
+
+/** The list calls `renderRow` for every visible row when one changes; `memo` skips the others. */
+const FolderRow = memo(function FolderRow({ node, onSelect }: FolderRowProps) {
+  return <NodeRow node={node} onSelect={() => onSelect(node)} />;
+});
 
 function EmptyFolder({ folderId }: { folderId: string }) {
   const t = useFilesTranslation();
