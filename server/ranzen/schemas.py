@@ -12,7 +12,8 @@ from pydantic.alias_generators import to_camel
 UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 
 # A query parameter for which `?name=` means the same as leaving it out.
-OptionalId = Annotated[UUID | None, BeforeValidator(lambda value: None if value == "" else value)]
+EMPTY_AS_NONE = BeforeValidator(lambda value: None if value == "" else value)
+OptionalId = Annotated[UUID | None, EMPTY_AS_NONE]
 
 
 def reject_unstorable_text(value: object) -> None:

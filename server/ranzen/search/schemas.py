@@ -1,11 +1,12 @@
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from ranzen.nodes.schemas import Node
 from ranzen.pagination import PageQuery
-from ranzen.schemas import ApiModel, RequestModel
+from ranzen.schemas import EMPTY_AS_NONE, ApiModel, OptionalId, RequestModel
 from ranzen.search.snippets import TextRange
 
 MAX_QUERY_LENGTH = 255
@@ -26,10 +27,10 @@ class SearchType(StrEnum):
 class SearchQuery(PageQuery):
     q: str = Field(default="", max_length=MAX_QUERY_LENGTH)
     """Every term must occur in the name, a tag or the content. Can be empty with a filter."""
-    type: SearchType | None = None
-    space_id: UUID | None = None
+    type: Annotated[SearchType | None, EMPTY_AS_NONE] = None
+    space_id: OptionalId = None
     tag: str | None = Field(default=None, max_length=MAX_QUERY_LENGTH)
-    owner_id: UUID | None = None
+    owner_id: OptionalId = None
 
 
 class Snippet(ApiModel):

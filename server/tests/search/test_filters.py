@@ -22,6 +22,12 @@ def test_filters_by_type(teacher):
     assert names == {type_: [name] for type_, name in expected_names.items()}
 
 
+def test_empty_filter_values_are_ignored(teacher):
+    upload_file(teacher, "a.md")
+
+    assert search_names(teacher, "a", type="", spaceId="", tag="", ownerId="") == ["a.md"]
+
+
 def test_filters_by_space(people, teacher):
     space = people.create_space(teacher)
     create_folder(teacher, "Blatt im Raum", space.root_node_id)
