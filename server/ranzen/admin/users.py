@@ -95,6 +95,8 @@ def sign_out_user(context: ServiceContext, actor: Actor, user_id: UUID) -> None:
 
 def delete_user_storage(context: ServiceContext, actor: Actor, user_id: UUID) -> None:
     [(user, drive, scope)] = _lock_accounts(context, actor, [user_id])
+    # The lock keeps a sync or sign-in from reactivating the user during the deletion.
+    context.session.refresh(user, with_for_update={"key_share": True})
     if user.active:
         raise UserActiveError(f"user_id={user_id} is active")
     details = AuditDetails(name=user.display_name, size_bytes=drive.used_bytes)
@@ -105,13 +107,14 @@ def delete_user_storage(context: ServiceContext, actor: Actor, user_id: UUID) ->
 def _lock_accounts(
     context: ServiceContext, actor: Actor, user_ids: Collection[UUID]
 ) -> list[tuple[User, Drive, AdminScope]]:
+    """Lock the users' drives. The directory sync locks the users themselves, in another order."""
     school_ids = select(SchoolMembership.school_id).where(SchoolMembership.user_id == User.id)
     rows = context.session.execute(
         select(User, Drive, func.array(school_ids.scalar_subquery()))
         .join(Drive, Drive.owner_id == User.id)
         .where(build_id_filter(User.id, user_ids))
         .order_by(Drive.id)
-        .with_for_update(key_share=True)
+        .with_for_update(of=Drive, key_share=True)
     ).all()
     if missing_ids := set(user_ids) - {user.id for user, _, _ in rows}:
         raise NotFoundError(f"user_id={min(missing_ids)} does not exist")
