@@ -1,16 +1,20 @@
 """Runs a parser of untrusted files in a child process with a time and a memory limit."""
 
-import gc
 import os
 import pickle
-import resource
-import subprocess
-import sys
-from collections.abc import Callable
+import socket
+import time
+from collections.abc import Callable, Sequence
+from contextlib import suppress
+from functools import cache
 from typing import TypeVar, TypeVarTuple, cast
+
+from ranzen.fork_server import ForkServer
 
 ResultT = TypeVar("ResultT")
 ArgumentsT = TypeVarTuple("ArgumentsT")
+
+RECEIVE_BUFFER_BYTES = 262_144
 
 
 class SubprocessLimitError(Exception):
@@ -23,27 +27,21 @@ def run_with_limits(
     timeout_seconds: float,
     memory_limit_bytes: int,
 ) -> ResultT:
-    """Return `function(*arguments)` from a new interpreter, or raise what it raised.
+    """Return `function(*arguments)` from a new process, or raise what it raised.
 
-    The function, its arguments and its result are pickled. The child imports the function's
-    module on every call, so that module should import neither Flask nor SQLAlchemy.
+    The function, its arguments and its result are pickled. The fork server imports the function's
+    module once, so that module should import its parsers at the top, and neither Flask nor
+    SQLAlchemy.
     """
+    call = pickle.dumps(memory_limit_bytes) + pickle.dumps((function, arguments))
     try:
-        process = subprocess.run(
-            [sys.executable, "-m", __name__, str(memory_limit_bytes)],
-            input=pickle.dumps((function, arguments)),
-            capture_output=True,
-            timeout=timeout_seconds,
-            check=True,
-            # The child inherits none of the server's secrets.
-            env={"PYTHONPATH": os.pathsep.join(sys.path), "MALLOC_ARENA_MAX": "1"},
-        )
-    except subprocess.TimeoutExpired as error:
+        outcome, returncode = _run_child(function.__module__, call, timeout_seconds)
+    except TimeoutError as error:
         raise SubprocessLimitError(f"exceeded timeout_seconds={timeout_seconds}") from error
-    except subprocess.CalledProcessError as error:
-        raise SubprocessLimitError(f"exited with returncode={error.returncode}") from error
+    if returncode != "0" or not outcome:
+        raise SubprocessLimitError(f"exited with returncode={returncode or None}")
 
-    result, exception = pickle.loads(process.stdout)
+    result, exception = pickle.loads(outcome)
     if isinstance(exception, MemoryError):
         raise SubprocessLimitError(f"exceeded memory_limit_bytes={memory_limit_bytes}")
     if exception is not None:
@@ -51,21 +49,51 @@ def run_with_limits(
     return cast(ResultT, result)
 
 
-def _run_child(memory_limit_bytes: int) -> None:
-    # Parsers allocate millions of acyclic objects, which the default threshold scans repeatedly.
-    gc.set_threshold(200_000)
-    # macOS refuses a limit on the address space.
-    if sys.platform == "linux":
-        resource.setrlimit(resource.RLIMIT_AS, (memory_limit_bytes, memory_limit_bytes))
-    with os.fdopen(os.dup(sys.stdout.fileno()), "wb") as result_stream:
-        # Whatever a library prints must not corrupt the pickled result.
-        os.dup2(sys.stderr.fileno(), sys.stdout.fileno())
-        try:
-            function, arguments = pickle.load(sys.stdin.buffer)
-            pickle.dump((function(*arguments), None), result_stream)
-        except Exception as exception:
-            pickle.dump((None, exception), result_stream)
+def preload_module(module_name: str) -> None:
+    """Import `module_name` in the background, ahead of the first call of one of its functions."""
+    _send_request(module_name)
 
 
-if __name__ == "__main__":
-    _run_child(int(sys.argv[1]))
+def _run_child(module_name: str, call: bytes, timeout_seconds: float) -> tuple[bytearray, str]:
+    deadline = time.monotonic() + timeout_seconds
+    data_socket, child_data_socket = socket.socketpair()
+    status_socket, child_status_socket = socket.socketpair()
+    with data_socket, status_socket:
+        with child_data_socket, child_status_socket:
+            _send_request(module_name, [child_data_socket, child_status_socket])
+        data_socket.settimeout(timeout_seconds)
+        # A child that stops reading has left the reason in its outcome or its return code.
+        with suppress(ConnectionError):
+            data_socket.sendall(call)
+        return _receive_all(data_socket, deadline), _receive_all(status_socket, deadline).decode()
+
+
+def _receive_all(source_socket: socket.socket, deadline: float) -> bytearray:
+    content = bytearray()
+    with suppress(ConnectionResetError):
+        while True:
+            remaining_seconds = deadline - time.monotonic()
+            if remaining_seconds <= 0:
+                raise TimeoutError
+            source_socket.settimeout(remaining_seconds)
+            if not (chunk := source_socket.recv(RECEIVE_BUFFER_BYTES)):
+                break
+            content += chunk
+    return content
+
+
+def _send_request(module_name: str, sockets: Sequence[socket.socket] = ()) -> None:
+    fork_server = _get_fork_server(os.getpid())
+    try:
+        fork_server.send_request(module_name, sockets)
+    except OSError:
+        # The fork server was killed, for example by the kernel for lack of memory.
+        _get_fork_server.cache_clear()
+        fork_server.stop_process()
+        _get_fork_server(os.getpid()).send_request(module_name, sockets)
+
+
+@cache
+def _get_fork_server(_process_id: int) -> ForkServer:
+    """Each process has its own, also one that Celery or gunicorn has forked."""
+    return ForkServer()

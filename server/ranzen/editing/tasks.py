@@ -1,17 +1,25 @@
 from datetime import timedelta
 from uuid import UUID
 
+from celery.signals import worker_process_init
 from sqlalchemy import delete, exists, select
 
 from ranzen.clock import get_current_time
 from ranzen.context import ServiceContext
+from ranzen.editing import conversion
 from ranzen.editing.document_state import compact_state
 from ranzen.editing.generations import delete_generations, load_generation
 from ranzen.editing.models import EditSession, Generation
 from ranzen.editing.saving import save_document
 from ranzen.jobs import Queue, define_job
+from ranzen.subprocess_limits import preload_module
 
 EDIT_SESSION_RETENTION = timedelta(days=7)
+
+
+@worker_process_init.connect
+def preload_office_formats(**_signal_arguments: object) -> None:
+    preload_module(conversion.__name__)
 
 
 @define_job(interval=timedelta(seconds=15))
