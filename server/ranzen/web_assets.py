@@ -1,5 +1,6 @@
 """Serves the build output of the `editor` workspace, and finds the files of each page in it."""
 
+import re
 from dataclasses import dataclass
 
 from flask import Flask
@@ -9,12 +10,17 @@ from whitenoise import WhiteNoise
 from ranzen.web import get_runtime
 
 STATIC_URL_PREFIX = "/static/"
+# The faces of nearly every page and document. One that arrives late causes a second layout.
+PRELOADED_FONT_PATH = re.compile(
+    r"assets/(outfit-latin-[46]00-normal|carlito-latin-(400|700-normal)).*\.woff2"
+)
 
 
 class ManifestChunk(BaseModel):
     file: str
     css: list[str] = []
     imports: list[str] = []
+    assets: list[str] = []
 
 
 MANIFEST_ADAPTER = TypeAdapter(dict[str, ManifestChunk])
@@ -26,6 +32,7 @@ class PageAssets:
     # The script's static imports, for `<link rel="modulepreload">`.
     module_urls: list[str]
     stylesheet_urls: list[str]
+    font_urls: list[str]
 
 
 def init_app(app: Flask, *, autorefresh: bool = False) -> None:
@@ -47,7 +54,11 @@ def get_page_assets(page_name: str) -> PageAssets:
     chunks = _list_chunks(manifest, entry_key, visited_keys=set())
     *module_urls, script_url = (STATIC_URL_PREFIX + chunk.file for chunk in chunks)
     stylesheet_urls = [STATIC_URL_PREFIX + path for chunk in chunks for path in chunk.css]
-    return PageAssets(script_url, module_urls, stylesheet_urls)
+    asset_paths = (path for chunk in chunks for path in chunk.assets)
+    font_urls = [
+        STATIC_URL_PREFIX + path for path in asset_paths if PRELOADED_FONT_PATH.fullmatch(path)
+    ]
+    return PageAssets(script_url, module_urls, stylesheet_urls, font_urls)
 
 
 def _list_chunks(

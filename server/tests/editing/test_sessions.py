@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+import lxml.html
 import pytest
 import time_machine
 
@@ -47,6 +48,13 @@ def test_page_escapes_the_file_name(teacher, node_id):
     update_node(teacher, node_id, name='"><img src=x>.docx')
 
     assert "<img" not in EditorClient(teacher, node_id).page.text
+
+
+def test_page_preloads_only_common_fonts(teacher, node_id):
+    page = lxml.html.fromstring(EditorClient(teacher, node_id).page.text)
+
+    font_urls = page.xpath("//link[@as='font']/@href")
+    assert font_urls == ["/static/assets/outfit-latin-400-normal-a.woff2"]
 
 
 def test_edit_session_refuses_other_file_types(teacher):

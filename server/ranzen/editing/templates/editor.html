@@ -13,6 +13,9 @@
     <link rel="modulepreload" href="{{ url }}">
     {% endfor %}
     <script type="module" src="{{ assets.script_url }}"></script>
+    {% for url in assets.font_urls %}
+    <link rel="preload" as="font" type="font/woff2" crossorigin href="{{ url }}">
+    {% endfor %}
   </head>
   <body>
     <div id="root" data-config="{{ config.model_dump_json() }}"></div>
