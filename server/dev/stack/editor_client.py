@@ -29,6 +29,11 @@ def read_page_config(html: str) -> Any:
     return json.loads(lxml.html.fromstring(html).get_element_by_id("root").attrib["data-config"])
 
 
+def decode_frame(frame: str) -> Any:
+    """Return the Socket.IO packet of a WebSocket frame, or None if it has none."""
+    return packet.Packet(encoded_packet=frame[1:]) if frame[0] == ENGINE_MESSAGE else None
+
+
 def get_first_paragraph(document: Doc[Any]) -> Any:
     return document.get("body", type=XmlFragment).children[0]
 
@@ -78,14 +83,13 @@ class SocketEditor:
     def send_update(self, update: str) -> None:
         self._send_packet(packet.Packet(packet.EVENT, ["update", update], NAMESPACE, id=1))
 
-    def receive_packet(self) -> Any:
-        """Read one frame, and return its Socket.IO packet or None."""
+    def receive_frame(self) -> str:
         frame = str(self.socket.recv())
         if not frame:
             raise websocket.WebSocketConnectionClosedException
         if frame == ENGINE_PING:
             self.socket.send(ENGINE_PONG)
-        return packet.Packet(encoded_packet=frame[1:]) if frame[0] == ENGINE_MESSAGE else None
+        return frame
 
     def close(self) -> None:
         self.socket.shutdown()  # type: ignore[no-untyped-call]
@@ -112,7 +116,7 @@ class SocketEditor:
 
     def _wait_for_packet(self, packet_type: int) -> Any:
         while True:
-            received = self.receive_packet()
+            received = decode_frame(self.receive_frame())
             if received is None:
                 continue
             if received.packet_type == packet_type:
