@@ -11,6 +11,7 @@ from functools import cache
 COMBINING_MARKS = re.compile("[\u0300-\u036f]")
 TRANSCRIBED_UMLAUT = re.compile("([aou])e+")
 WORD = re.compile(r"[^\W_]+")
+LIKE_METACHARACTERS = re.compile(r"[%_\\]")
 MAX_WORD_LENGTH = 80
 # Covers the Latin, Greek and Cyrillic letters, superscripts and subscripts.
 LAST_FOLDED_CODE_POINT = 0x209F
@@ -32,6 +33,11 @@ def list_index_words(text: str) -> set[str]:
     """
     words = {word for word in WORD.findall(remove_diacritics(text)) if len(word) <= MAX_WORD_LENGTH}
     return words | {TRANSCRIBED_UMLAUT.sub(r"\1", word) for word in words}
+
+
+def build_infix_pattern(text: str) -> str:
+    """Return a LIKE pattern for the strings that contain `text`."""
+    return "%" + LIKE_METACHARACTERS.sub(r"\\\g<0>", text) + "%"
 
 
 def build_spelling_pattern(folded_text: str) -> str:

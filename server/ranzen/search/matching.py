@@ -1,6 +1,5 @@
 """Turns a search term into conditions on `SearchChunk`, and the values of their parameters."""
 
-import re
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from enum import Enum, auto
@@ -9,24 +8,21 @@ from sqlalchemy import ColumnElement, Text, and_, any_, bindparam, cast, false, 
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 
 from ranzen.context import ServiceContext
-from ranzen.search.folding import build_spelling_pattern
+from ranzen.search.folding import build_infix_pattern, build_spelling_pattern, fold_text
 from ranzen.search.models import SearchChunk
 from ranzen.search.terms import SearchTerm
 from ranzen.search.vocabulary import (
     FREQUENT_CHUNK_COUNT,
+    MIN_STEM_INFIX_LENGTH,
     RARE_CHUNK_COUNT,
     WordExpansion,
     expand_word,
-    load_stem,
 )
 
 MIN_PREFIX_LENGTH = 3
 MIN_INFIX_LENGTH = 4
-# A shorter stem, such as `wint` for `Winter`, occurs inside too many unrelated words.
-MIN_STEM_INFIX_LENGTH = 5
 STATEMENT_CACHE_SIZE = 128
 TRIGRAM_LENGTH = 3
-LIKE_METACHARACTERS = re.compile(r"[%_\\]")
 
 
 class TermFrequency(Enum):
@@ -48,6 +44,15 @@ class TermTemplate:
     """Whether the index of names and tags can find the term."""
     frequency: TermFrequency
 
+    @property
+    def is_frequent(self) -> bool:
+        return self.frequency is TermFrequency.FREQUENT
+
+    @property
+    def needs_chunk_filter(self) -> bool:
+        """False if `build_index_filter` alone finds exactly the matching chunks."""
+        return self.is_frequent or not self.is_single_word
+
     def get_parameter_name(self, suffix: str) -> str:
         return f"term_{self.term_index}_{suffix}"
 
@@ -64,9 +69,8 @@ class TermTemplate:
         return has_words & SearchChunk.text.regexp_match(self.bind_text("spelling_pattern"))
 
     def build_index_filter(self) -> ColumnElement[bool]:
-        """Match the same chunks through the index. Not for a frequent term."""
-        has_word = self._build_tsquery_filter("index_words")
-        return has_word if self.is_single_word else has_word & self.build_chunk_filter()
+        """Match the chunks with the term's rarest word through the index. Not if it is frequent."""
+        return self._build_tsquery_filter("index_words")
 
     def _build_word_filter(self, word_index: int) -> ColumnElement[bool]:
         substring = self.bind_text(f"substring_{word_index}")
@@ -83,7 +87,8 @@ class TermTemplate:
 class TermMatcher:
     folded_text: str
     """What a name or tag must contain: the term, or its stem if that is long enough."""
-    inflections: Sequence[str]
+    irregular_inflections: Sequence[str]
+    """Those that do not start with `folded_text`. Each slows the compilation of highlights."""
     template: TermTemplate
     values_by_suffix: Mapping[str, object]
 
@@ -98,7 +103,7 @@ class _WordMatcher:
 
 def build_term_matcher(context: ServiceContext, term: SearchTerm, term_index: int) -> TermMatcher:
     words = [_build_word_matcher(context, word) for word in dict.fromkeys(term.words)]
-    expansions = [word.expansion for word in words] or [WordExpansion([], 0, [])]
+    expansions = [word.expansion for word in words] or [WordExpansion("", [], 0, [])]
     rarest_word = min(expansions, key=lambda expansion: expansion.chunk_count)
     template = TermTemplate(
         term_index,
@@ -109,9 +114,8 @@ def build_term_matcher(context: ServiceContext, term: SearchTerm, term_index: in
     )
 
     folded_text = words[0].folded_text if term.is_single_word else term.folded_text
-    escaped_text = LIKE_METACHARACTERS.sub(r"\\\g<0>", folded_text)
     values: dict[str, object] = {
-        "like_pattern": f"%{escaped_text}%",
+        "like_pattern": build_infix_pattern(folded_text),
         "spelling_pattern": build_spelling_pattern(folded_text),
         "index_words": _quote_words(rarest_word.all_words),
     }
@@ -119,7 +123,8 @@ def build_term_matcher(context: ServiceContext, term: SearchTerm, term_index: in
         values[f"substring_{word_index}"] = word.substring
         values[f"inflections_{word_index}"] = _quote_words(word.expansion.inflections)
     inflections = words[0].expansion.inflections if term.is_single_word else []
-    return TermMatcher(folded_text, inflections, template, values)
+    irregular = [word for word in inflections if not fold_text(word).startswith(folded_text)]
+    return TermMatcher(folded_text, irregular, template, values)
 
 
 def get_templates(matchers: Sequence[TermMatcher]) -> tuple[TermTemplate, ...]:
@@ -136,16 +141,17 @@ def get_term_parameters(matchers: Sequence[TermMatcher]) -> dict[str, object]:
 
 def _build_word_matcher(context: ServiceContext, word: str) -> _WordMatcher:
     """Match the inflections of `word`, and words that contain it or, if short, start with it."""
-    stem = load_stem(context, word)
-    text = stem if len(stem) >= MIN_STEM_INFIX_LENGTH else word
     # As text, a tsvector lists its words in quotes. `word` holds only letters and digits.
     if len(word) >= MIN_INFIX_LENGTH:
-        like_pattern, substring = f"%{text}%", text
+        like_pattern, substring = f"%{word}%", word
     elif len(word) >= MIN_PREFIX_LENGTH:
         like_pattern, substring = f"{word}%", f"'{word}"
     else:
         like_pattern, substring = word, f"'{word}'"
-    return _WordMatcher(text, substring, expand_word(context, stem, like_pattern))
+    expansion = expand_word(context, word, like_pattern)
+    if len(expansion.stem) >= MIN_STEM_INFIX_LENGTH:
+        return _WordMatcher(expansion.stem, expansion.stem, expansion)
+    return _WordMatcher(word, substring, expansion)
 
 
 def _classify_frequency(chunk_count: int) -> TermFrequency:

@@ -40,7 +40,11 @@ def describe_results(
     nodes = describe_rows(context, scope.actor, rows)
     locations = load_locations(context, scope, {row.id: row.ancestor_ids for row in rows})
     label_pattern = compile_highlight_pattern(matcher.folded_text for matcher in matchers)
-    words = (word for matcher in matchers for word in (matcher.folded_text, *matcher.inflections))
+    words = (
+        word
+        for matcher in matchers
+        for word in (matcher.folded_text, *matcher.irregular_inflections)
+    )
     content_pattern = compile_highlight_pattern(words, MIN_INFIX_LENGTH)
     return [
         SearchResult(

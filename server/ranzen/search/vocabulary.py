@@ -2,6 +2,7 @@
 
 from collections import Counter
 from dataclasses import dataclass
+from functools import cache
 
 from sqlalchemy import (
     Integer,
@@ -15,53 +16,71 @@ from sqlalchemy import (
     literal,
     literal_column,
     select,
+    true,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY, insert
 
 from ranzen.context import ServiceContext
+from ranzen.pagination import AnySelect
 from ranzen.search.models import SearchChunk, SearchWord
 
 # From this many chunks on, testing the user's own files is cheaper than reading the index.
 FREQUENT_CHUNK_COUNT = 3000
 # Below this many chunks, looking up the node of each is cheaper than reading the user's nodes.
 RARE_CHUNK_COUNT = 500
+# A shorter stem, such as `wint` for `Winter`, occurs inside too many unrelated words.
+MIN_STEM_INFIX_LENGTH = 5
 PRUNE_BATCH_SIZE = 5000
 # An advisory lock: indexing shares it, and pruning holds it alone.
 VOCABULARY_LOCK_KEY = func.hashtextextended(SearchWord.__tablename__, 0)
 
-_STEM_QUERY = select(func.ts_lexize(literal_column("'german_stem'"), bindparam("word", type_=Text)))
-_HAS_STEM = SearchWord.stem == bindparam("stem")
-_MATCHES = (
-    select(SearchWord.word, SearchWord.chunk_count)
-    .where(_HAS_STEM | SearchWord.word.like(bindparam("pattern")))
-    .subquery()
-)
-_CHUNK_COUNT = func.coalesce(func.sum(_MATCHES.c.chunk_count), 0)
-_EXPANSION_QUERY = select(
-    func.array(select(SearchWord.word).where(_HAS_STEM).scalar_subquery()),
-    _CHUNK_COUNT,
-    case((_CHUNK_COUNT < FREQUENT_CHUNK_COUNT, func.array_agg(_MATCHES.c.word))),
-)
-
 
 @dataclass(frozen=True)
 class WordExpansion:
+    stem: str
     inflections: list[str]
     chunk_count: int
+    """Past `FREQUENT_CHUNK_COUNT`, this is only a lower bound."""
     all_words: list[str]
     """The inflections and the words that match the pattern. Empty if they are frequent."""
 
 
-def load_stem(context: ServiceContext, word: str) -> str:
-    stems: list[str] = context.session.scalars(_STEM_QUERY, {"word": word}).one()
+def expand_word(context: ServiceContext, word: str, like_pattern: str) -> WordExpansion:
+    """Find the inflections of `word`, and the words that match `like_pattern`.
+
+    A stem of at least `MIN_STEM_INFIX_LENGTH` characters replaces the pattern, as an infix.
+    """
+    parameters = {"word": word, "pattern": like_pattern}
+    row = context.session.execute(_build_expansion_statement(), parameters).one()
+    return WordExpansion(row.stem, row.inflections or [], row.chunk_count, row.all_words or [])
+
+
+@cache
+def _build_expansion_statement() -> AnySelect:
+    word = bindparam("word", type_=Text)
+    stems = func.ts_lexize(literal_column("'german_stem'"), word, type_=ARRAY(Text))
     # The stemmer returns nothing for a stop word.
-    return stems[0] if stems else word
-
-
-def expand_word(context: ServiceContext, stem: str, like_pattern: str) -> WordExpansion:
-    parameters = {"stem": stem, "pattern": like_pattern}
-    inflections, chunk_count, words = context.session.execute(_EXPANSION_QUERY, parameters).one()
-    return WordExpansion(inflections, chunk_count, words or [])
+    stem = func.coalesce(stems[1], word)
+    pattern = case(
+        (func.length(stem) >= MIN_STEM_INFIX_LENGTH, "%" + stem + "%"),
+        else_=bindparam("pattern", type_=Text),
+    )
+    words = select(
+        func.array_agg(SearchWord.word).label("words"),
+        func.coalesce(func.sum(SearchWord.chunk_count), 0).label("chunk_count"),
+    )
+    inflections = words.where(SearchWord.stem == stem).subquery()
+    # Frequent inflections settle the plan, so their many compounds are not read.
+    matches = words.where(
+        inflections.c.chunk_count < FREQUENT_CHUNK_COUNT,
+        (SearchWord.stem == stem) | SearchWord.word.like(pattern),
+    ).lateral()
+    return select(
+        stem.label("stem"),
+        inflections.c.words.label("inflections"),
+        func.greatest(inflections.c.chunk_count, matches.c.chunk_count).label("chunk_count"),
+        case((matches.c.chunk_count < FREQUENT_CHUNK_COUNT, matches.c.words)).label("all_words"),
+    ).join_from(inflections, matches, true())
 
 
 def extend_vocabulary(context: ServiceContext, chunk_counts: Counter[str]) -> None:

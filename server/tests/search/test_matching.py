@@ -202,3 +202,18 @@ def test_query_past_a_limit_returns_422(teacher, query):
     response = teacher.client.get("/search", query_string={"q": query})
 
     assert get_error(response) == (422, "validation_failed")
+
+
+def test_page_that_names_fill_exactly_is_the_last_without_content_matches(teacher, upload_text):
+    upload_text("Algebra.txt", "Algebra")
+
+    page = get_json(teacher.client.get("/search?q=algebra&limit=1"))
+
+    assert (len(page["items"]), page["nextCursor"]) == (1, None)
+
+
+def test_content_fills_up_a_page_of_names(teacher, upload_text):
+    for name in ("alt.txt", "neu.txt", "Algebra.txt"):
+        upload_text(name, "Algebra")
+
+    assert search_names(teacher, "algebra", limit=2) == ["Algebra.txt", "neu.txt"]
