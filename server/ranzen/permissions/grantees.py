@@ -2,53 +2,52 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, false, select
+from sqlalchemy import Boolean, any_, bindparam, select
 
 from ranzen.accounts.actor import Actor
 from ranzen.accounts.models import Group, Role, SchoolMembership, User
 from ranzen.context import ServiceContext
+from ranzen.database import ID_ARRAY
 from ranzen.errors import NotFoundError, PermissionDeniedError
+from ranzen.permissions.expressions import USER_ID_PARAMETER
 from ranzen.permissions.memberships import select_space_ids
 from ranzen.sharing.models import GranteeType
 from ranzen.spaces.models import Space
 
+# The conditions below take their values from `get_reach_parameters`.
+ACTOR_SCHOOL_IDS = bindparam("actor_school_ids", type_=ID_ARRAY)
+_MEMBERSHIPS = select(SchoolMembership).where(SchoolMembership.user_id == User.id)
+_IS_OWN_SCHOOL = SchoolMembership.school_id == any_(ACTOR_SCHOOL_IDS)
+_IS_COLLEAGUE = bindparam("is_actor_staff", type_=Boolean) & (SchoolMembership.role != Role.STUDENT)
 
-def build_same_school_filter(actor: Actor) -> ColumnElement[bool]:
-    return _build_membership_filter(SchoolMembership.school_id.in_(actor.school_ids))
-
-
-def build_reachable_user_filter(actor: Actor) -> ColumnElement[bool]:
-    """Match the people of the actor's schools and, for staff, the staff of all schools."""
-    is_colleague = SchoolMembership.role != Role.STUDENT if actor.is_staff else false()
-    return _build_membership_filter(SchoolMembership.school_id.in_(actor.school_ids) | is_colleague)
-
-
-def build_reachable_group_filter(actor: Actor) -> ColumnElement[bool]:
-    return Group.school_id.in_(actor.school_ids)
+IS_SAME_SCHOOL_USER = User.active & _MEMBERSHIPS.where(_IS_OWN_SCHOOL).exists()
+# The people of the actor's schools and, for staff, the staff of all schools.
+IS_REACHABLE_USER = User.active & _MEMBERSHIPS.where(_IS_OWN_SCHOOL | _IS_COLLEAGUE).exists()
+IS_REACHABLE_GROUP = Group.school_id == any_(ACTOR_SCHOOL_IDS)
+IS_REACHABLE_SPACE = Space.id.in_(select_space_ids(USER_ID_PARAMETER))
 
 
-def build_reachable_space_filter(actor: Actor) -> ColumnElement[bool]:
-    return Space.id.in_(select_space_ids(actor.user_id))
+def get_reach_parameters(actor: Actor) -> dict[str, object]:
+    return {
+        "user_id": actor.user_id,
+        "actor_school_ids": actor.school_ids,
+        "is_actor_staff": actor.is_staff,
+    }
 
 
 def require_reachable_grantee(
     context: ServiceContext, actor: Actor, grantee_type: GranteeType, grantee_id: UUID
 ) -> None:
     if grantee_type is GranteeType.USER:
-        statement = select(build_reachable_user_filter(actor)).where(User.id == grantee_id)
+        statement = select(IS_REACHABLE_USER).where(User.id == grantee_id)
     elif grantee_type is GranteeType.CLASS:
-        statement = select(build_reachable_group_filter(actor)).where(Group.id == grantee_id)
+        statement = select(IS_REACHABLE_GROUP).where(Group.id == grantee_id)
     else:
-        statement = select(build_reachable_space_filter(actor)).where(Space.id == grantee_id)
-    is_reachable = context.session.scalar(statement)
+        statement = select(IS_REACHABLE_SPACE).where(Space.id == grantee_id)
+    is_reachable = context.session.scalar(statement, get_reach_parameters(actor))
     if is_reachable is None:
         raise NotFoundError(f"grantee_id={grantee_id} of type={grantee_type} does not exist")
     if not is_reachable:
         raise PermissionDeniedError(
             f"user_id={actor.user_id} may not grant access to grantee_id={grantee_id}"
         )
-
-
-def _build_membership_filter(condition: ColumnElement[bool]) -> ColumnElement[bool]:
-    memberships = select(SchoolMembership).where(SchoolMembership.user_id == User.id, condition)
-    return User.active & memberships.exists()

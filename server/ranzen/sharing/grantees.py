@@ -2,6 +2,7 @@
 
 from collections.abc import Collection, Iterator, Sequence
 from datetime import datetime
+from functools import cache
 from itertools import groupby
 from uuid import UUID
 
@@ -9,6 +10,9 @@ from sqlalchemy import (
     ColumnElement,
     Select,
     SQLColumnExpression,
+    all_,
+    any_,
+    bindparam,
     func,
     select,
 )
@@ -25,25 +29,25 @@ from ranzen.accounts.models import (
     get_highest_role,
 )
 from ranzen.context import ServiceContext
-from ranzen.database import build_id_filter
-from ranzen.pagination import AnyRow
+from ranzen.database import ID_ARRAY, build_id_filter
+from ranzen.pagination import AnyRow, AnySelect
+from ranzen.permissions.grantees import ACTOR_SCHOOL_IDS, IS_REACHABLE_GROUP, get_reach_parameters
 from ranzen.permissions.memberships import select_space_users
 from ranzen.sharing.models import GranteeType
 from ranzen.sharing.schemas import Grantee
 from ranzen.spaces.models import Space
 
+_GRANTEE_IDS = bindparam("grantee_ids", type_=ID_ARRAY)
+
 
 def describe_grantees(
     context: ServiceContext, actor: Actor, grantee_ids: Collection[UUID]
 ) -> dict[UUID, Grantee]:
-    if not grantee_ids:
-        return {}
-    grantees = [
-        *_describe_users(context, actor, grantee_ids),
-        *_describe_groups(context, actor, grantee_ids),
-        *_describe_spaces(context, grantee_ids),
-    ]
-    return {grantee.id: grantee for grantee in grantees}
+    grantees: dict[UUID, Grantee] = {}
+    for describe in (_describe_users, _describe_groups, _describe_spaces):
+        if remaining_ids := list(set(grantee_ids) - grantees.keys()):
+            grantees |= {grantee.id: grantee for grantee in describe(context, actor, remaining_ids)}
+    return grantees
 
 
 def count_space_users(context: ServiceContext, space_ids: Collection[UUID]) -> dict[UUID, int]:
@@ -77,28 +81,29 @@ def select_active_group_members() -> Select[UUID]:
     )
 
 
-def _describe_users(
-    context: ServiceContext, actor: Actor, user_ids: Collection[UUID]
-) -> Iterator[Grantee]:
+@cache
+def _build_user_statement() -> AnySelect:
     class_name = (
         select(func.min(Group.name))
         .join(GroupMembership)
-        .where(
-            GroupMembership.user_id == User.id,
-            Group.kind == GroupKind.CLASS,
-            Group.school_id.in_(actor.school_ids),
-        )
+        .where(GroupMembership.user_id == User.id, Group.kind == GroupKind.CLASS)
+        .where(IS_REACHABLE_GROUP)
         .scalar_subquery()
     )
-    rows = context.session.execute(
+    return (
         select(User.id, User.display_name, User.active, class_name.label("class_name"))
         .add_columns(SchoolMembership.role, SchoolMembership.school_id, School.name)
         .join_from(User, SchoolMembership)
         .join(School)
-        .where(build_id_filter(User.id, user_ids))
+        .where(User.id == any_(_GRANTEE_IDS))
         # A school that the actor is also at comes first.
-        .order_by(User.id, School.id.not_in(actor.school_ids), School.name)
+        .order_by(User.id, School.id != all_(ACTOR_SCHOOL_IDS), School.name)
     )
+
+
+def _describe_users(context: ServiceContext, actor: Actor, ids: list[UUID]) -> Iterator[Grantee]:
+    parameters = {"grantee_ids": ids, **get_reach_parameters(actor)}
+    rows = context.session.execute(_build_user_statement(), parameters)
     for _, memberships in groupby(rows, key=lambda row: row.id):
         yield _describe_user(actor, list(memberships))
 
@@ -117,14 +122,17 @@ def _describe_user(actor: Actor, memberships: Sequence[AnyRow]) -> Grantee:
     )
 
 
-def _describe_groups(
-    context: ServiceContext, actor: Actor, group_ids: Collection[UUID]
-) -> Iterator[Grantee]:
+@cache
+def _build_group_statement() -> AnySelect:
     member_count = select_active_group_members().with_only_columns(func.count()).scalar_subquery()
-    statement = select(Group, School.name, member_count).join(School)
-    for group, school_name, count in context.session.execute(
-        statement.where(build_id_filter(Group.id, group_ids))
-    ):
+    return (
+        select(Group, School.name, member_count).join(School).where(Group.id == any_(_GRANTEE_IDS))
+    )
+
+
+def _describe_groups(context: ServiceContext, actor: Actor, ids: list[UUID]) -> Iterator[Grantee]:
+    rows = context.session.execute(_build_group_statement(), {"grantee_ids": ids})
+    for group, school_name, count in rows:
         yield Grantee(
             id=group.id,
             type=GranteeType.CLASS,
@@ -135,8 +143,8 @@ def _describe_groups(
         )
 
 
-def _describe_spaces(context: ServiceContext, space_ids: Collection[UUID]) -> Iterator[Grantee]:
-    statement = select(Space).where(build_id_filter(Space.id, space_ids))
+def _describe_spaces(context: ServiceContext, _: Actor, ids: list[UUID]) -> Iterator[Grantee]:
+    statement = select(Space).where(build_id_filter(Space.id, ids))
     spaces = context.session.scalars(statement).all()
     counts = count_space_users(context, [space.id for space in spaces])
     for space in spaces:

@@ -8,7 +8,7 @@ from ranzen.accounts.actor import Actor, load_actor
 from ranzen.accounts.models import Group, SchoolMembership, User
 from ranzen.context import ServiceContext
 from ranzen.live.events import Topic, publish_change
-from ranzen.permissions.grantees import build_reachable_user_filter, build_same_school_filter
+from ranzen.permissions.grantees import IS_REACHABLE_USER, IS_SAME_SCHOOL_USER, get_reach_parameters
 from ranzen.sharing.models import Share
 from ranzen.sharing.service import end_share
 from ranzen.spaces.models import SpaceMember, SpaceSchool
@@ -36,7 +36,7 @@ def _end_space_memberships(context: ServiceContext, actor: Actor, former_school_
 
 
 def _end_shares(context: ServiceContext, actor: Actor, former_school_id: UUID) -> None:
-    user_ids = _select_former_user_ids(actor, former_school_id)
+    user_ids = _select_former_user_ids(former_school_id)
     is_received = (Share.grantee_user_id == actor.user_id) & Share.created_by_id.in_(user_ids)
     is_given = (Share.created_by_id == actor.user_id) & or_(
         Share.grantee_user_id.in_(user_ids),
@@ -44,7 +44,7 @@ def _end_shares(context: ServiceContext, actor: Actor, former_school_id: UUID) -
         Share.grantee_space_id.in_(_select_former_space_ids(actor, former_school_id)),
     )
     statement = select(Share).where(Share.revoked_at.is_(None), is_received | is_given)
-    for share in context.session.scalars(statement).all():
+    for share in context.session.scalars(statement, get_reach_parameters(actor)).all():
         end_share(context, share)
 
 
@@ -57,7 +57,7 @@ def _select_former_space_ids(actor: Actor, former_school_id: UUID) -> Select[UUI
     )
 
 
-def _select_former_user_ids(actor: Actor, former_school_id: UUID) -> Select[UUID]:
+def _select_former_user_ids(former_school_id: UUID) -> Select[UUID]:
     """Select the enclosing Share's people whom the actor knew through the former school.
 
     Staff of third schools remain, because a share with them never depended on a common school.
@@ -69,8 +69,8 @@ def _select_former_user_ids(actor: Actor, former_school_id: UUID) -> Select[UUID
         select(User.id)
         .where(
             User.id.in_([Share.created_by_id, Share.grantee_user_id]),
-            ~build_same_school_filter(actor),
-            is_at_former_school | ~build_reachable_user_filter(actor),
+            ~IS_SAME_SCHOOL_USER,
+            is_at_former_school | ~IS_REACHABLE_USER,
         )
         .correlate(Share)
     )
