@@ -2,11 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi/createFakeApi';
 import { FakeApiError } from '../../../dev/fakeApi/FakeApiError';
-import { advanceTime, renderScreen } from '../../../dev/testing/renderApp';
+import { advanceTime, renderApp, renderScreen } from '../../../dev/testing/renderApp';
 import {
   fillField,
   pressButtons,
   pressControl,
+  renameNode,
   setNetwork,
   waitForBackgroundWork,
 } from '../../../dev/testing/userActions';
@@ -38,6 +39,16 @@ async function closeEditorWithUnsentEdit(fileName) {
   fireEvent(editor, 'message', JSON.stringify(message));
   api.failNext('post', '/nodes/{id}/document-updates', new FakeApiError(500, 'internal_error'));
   await pressButtons('Back', 'Back');
+}
+
+/** Starts on a device that has an unsent edit of `nodeId` stored, and has never listed that node. */
+async function renderWithUnsentEdit(nodeId, error) {
+  const { device } = await renderApp({ api, role: 'student' });
+  screen.unmount();
+  const edit = { formatVersion: 1, nodeId, fileName: 'a.docx', generationId: 'g', update: 'AAA=' };
+  device.storedValues.set(`unsent/${api.users.student.id}/edits/page-1`, JSON.stringify(edit));
+  api.failNext('post', '/nodes/{id}/document-updates', error);
+  await renderScreen('Assignment', { assignmentId: assignment.id }, { api, device });
 }
 
 describe('student', () => {
@@ -74,7 +85,7 @@ describe('student', () => {
 
     await pressControl('Hand in');
 
-    expect(screen.getByText('Hands in as soon as 1 upload is done.')).toBeOnTheScreen();
+    expect(screen.getByText('Hands in as soon as 1 change is sent.')).toBeOnTheScreen();
     await advanceTime(60_000);
     expect(await screen.findByText('2 files')).toBeOnTheScreen();
   });
@@ -96,6 +107,50 @@ describe('student', () => {
     expect(findRequest('post', '/submissions/{id}/submit')).toBeUndefined();
     await screen.findByText(/^Handed in on /);
     expect(api.editor.receivedUpdates).toHaveLength(1);
+  });
+
+  it('hands in only after a queued rename has arrived', async () => {
+    await renderAssignment('student');
+    api.failNext('patch', '/nodes/{id}', new FakeApiError(500, 'internal_error'));
+    await renameNode('Blatt.txt', 'Lösung.txt');
+
+    await pressControl('Hand in');
+
+    await screen.findByText(/^Handed in on /);
+    const [submission] = api.assignments.submissions.values();
+    expect(submission.files).toMatchObject([{ relativePath: 'Lösung.txt' }]);
+  });
+
+  it('waits for an unsent edit of a file whose path is not cached', async () => {
+    const { rootNodeId } = api.assignments.openSubmission(assignment);
+    const folder = api.addNode({ parentId: rootNodeId, name: 'Teil 1', kind: 'folder' });
+    const subfolder = api.addNode({ parentId: folder.id, name: 'Texte', kind: 'folder' });
+    const file = api.addNode({ parentId: subfolder.id, name: 'a.docx' });
+    await renderWithUnsentEdit(file.id, new FakeApiError(409, 'conflict'));
+
+    await pressControl('Hand in');
+    await waitForBackgroundWork();
+
+    expect(screen.getByText('Hands in as soon as 1 change is sent.')).toBeOnTheScreen();
+  });
+
+  it('does not wait for an unsent edit of an uncached file elsewhere', async () => {
+    const parentId = api.users.student.rootNodeId;
+    const folder = api.addNode({ parentId, name: 'Privat', kind: 'folder' });
+    const file = api.addNode({ parentId: folder.id, name: 'a.docx' });
+    await renderWithUnsentEdit(file.id, new FakeApiError(409, 'conflict'));
+
+    await pressControl('Hand in');
+
+    expect(await screen.findByText(/^Handed in on /)).toBeOnTheScreen();
+  });
+
+  it('does not wait for an unsent edit of a file that is no longer readable', async () => {
+    await renderWithUnsentEdit('deleted-node', new FakeApiError(404, 'not_found'));
+
+    await pressControl('Hand in');
+
+    expect(await screen.findByText(/^Handed in on /)).toBeOnTheScreen();
   });
 
   it('completes a waiting hand-in while the comments are open', async () => {

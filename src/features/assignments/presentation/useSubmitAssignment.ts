@@ -6,19 +6,19 @@ import { useChildrenQuery } from '@/features/files/data/nodeQueries';
 import type { Submission } from '@/infrastructure/api/generated/schema';
 
 import { useSubmissionMutation } from '../data/assignmentMutations';
-import { useUnsentContentCount } from '../data/useUnsentContentCount';
+import { useUnsentChangeCount } from '../data/useUnsentChangeCount';
 import { useAssignmentsTranslation } from './useAssignmentsTranslation';
 
 export type SubmitControls = ReturnType<typeof useSubmitAssignment>;
 
-/** Hands in as soon as the server has every upload and document edit of the submission. */
+/** Hands in as soon as the server has every change to the submission. */
 export function useSubmitAssignment({ id, rootNodeId }: Submission) {
   const t = useAssignmentsTranslation();
   const navigation = useNavigation();
   const runAction = useActionRunner();
   const { confirmAction } = useDialog();
   const mutation = useSubmissionMutation('submit');
-  const unsentCount = useUnsentContentCount(rootNodeId);
+  const unsentCount = useUnsentChangeCount(rootNodeId);
   const isEmpty = useChildrenQuery(rootNodeId).data?.length === 0;
   const [isRequested, setIsRequested] = useState(false);
   const isWaiting = isRequested && unsentCount > 0;

@@ -1,7 +1,8 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useLocalChildren, useLocalNode } from '@/features/sync/data/localNodes';
 import { useIsUnsentNode } from '@/features/sync/data/queueHooks';
+import type { ApiClient } from '@/infrastructure/api/ApiConnection';
 import { isAccessError } from '@/infrastructure/api/ApiError';
 import {
   cursorPagination,
@@ -29,14 +30,20 @@ const SORT_PARAMETERS = {
 /** A node that is known only from a list or from the operation queue lacks the detail fields. */
 export type LocalNodeDetail = Node & Partial<NodeDetail>;
 
+export function buildNodeQueryOptions(api: ApiClient, id: string) {
+  return queryOptions({
+    queryKey: queryKeys.node(id),
+    queryFn: ({ signal }) =>
+      unwrapResponse(api.GET('/nodes/{id}', { params: { path: { id } }, signal })),
+  });
+}
+
 /** Until the server answers, and offline, `data` is what the device knows of the node. */
 export function useNodeQuery(id: string) {
   const api = useApi();
   const isUnsent = useIsUnsentNode(id);
   const { data, error, fetchStatus, refetch } = useQuery({
-    queryKey: queryKeys.node(id),
-    queryFn: ({ signal }) =>
-      unwrapResponse(api.GET('/nodes/{id}', { params: { path: { id } }, signal })),
+    ...buildNodeQueryOptions(api, id),
     enabled: !isUnsent,
   });
   const node: LocalNodeDetail | undefined = useLocalNode(id, data);

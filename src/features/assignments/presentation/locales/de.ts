@@ -88,12 +88,12 @@ export const de = {
     emptyTitle: 'Ohne Dateien abgeben?',
     emptyMessage: 'Du hast noch keine Datei hinzugefügt.',
     waiting: {
-      one: 'Wird abgegeben, sobald 1 Upload fertig ist.',
-      other: 'Wird abgegeben, sobald %{count} Uploads fertig sind.',
+      one: 'Wird abgegeben, sobald 1 Änderung gesendet ist.',
+      other: 'Wird abgegeben, sobald %{count} Änderungen gesendet sind.',
     },
     leaveTitle: 'Noch nicht abgegeben',
     leaveMessage:
-      'Wenn du jetzt gehst, laufen die Uploads weiter. Abgeben musst du dann noch einmal.',
+      'Wenn du jetzt gehst, werden deine Änderungen weiter gesendet. Abgeben musst du dann noch einmal.',
     leave: 'Trotzdem gehen',
     offline: 'Zum Abgeben brauchst du eine Verbindung. Dateien kannst du schon hinzufügen.',
     withdraw: 'Abgabe zurückziehen',
