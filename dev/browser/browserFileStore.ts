@@ -53,9 +53,10 @@ export const browserFileStore: FileStore = {
   },
 
   async upload(upload) {
-    const { offset = 0, length = Number.MAX_SAFE_INTEGER } = upload.range ?? {};
+    const { range } = upload;
     const blob = await readBlob(upload.path);
-    const request = await sendRequest(upload.method, upload, blob?.slice(offset, offset + length));
+    const body = range ? blob?.slice(range.offset, range.offset + range.length) : blob;
+    const request = await sendRequest(upload.method, upload, body);
     return { status: request.status, body: request.responseText };
   },
 

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { throttle } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
 
 import { sendUpload } from '@/features/uploads/data/sendUpload';
 import type { ApiConnection } from '@/infrastructure/api/ApiConnection';
@@ -12,23 +13,23 @@ import type { SendOutcome } from '../domain/OperationQueue';
 import type { UploadFiles } from './UploadFiles';
 
 const RETRYABLE_CLIENT_ERROR_CODES = ['rate_limited', 'upload_interrupted', 'parts_missing'];
-
-export interface UploadProgress {
-  operationId: string;
-  sentBytes: number;
-}
+const PROGRESS_INTERVAL_MS = 250;
 
 /** Turns an operation into API requests, and their result into an outcome for the queue. */
 export class OperationSender {
-  readonly progress: StoreApi<UploadProgress | null> = createStore<UploadProgress | null>(
-    () => null,
+  /** Sent bytes by operation id: of the active upload, and of applied ones still in the queue. */
+  readonly progress = createStore<ReadonlyMap<string, number>>(() => new Map());
+  private readonly sentBytesById = new Map<string, number>();
+  private readonly publishProgress = throttle(
+    () => this.progress.setState(new Map(this.sentBytesById), true),
+    PROGRESS_INTERVAL_MS,
   );
+  private readonly unshownResults: { operation: Operation; node: Node }[] = [];
 
   constructor(
     private readonly connection: ApiConnection,
     private readonly uploadFiles: UploadFiles,
-    /** Runs before the operation leaves the queue, so that the node never disappears from view. */
-    private readonly onApplied: (operation: Operation, node: Node) => Promise<void>,
+    private readonly showResult: (operation: Operation, node: Node) => Promise<void>,
   ) {}
 
   async sendOperation(operation: Operation, signal: AbortSignal): Promise<SendOutcome> {
@@ -38,14 +39,25 @@ export class OperationSender {
     }
     try {
       const node = await this.sendRequests(operation, signal);
-      await this.onApplied(operation, node);
+      this.unshownResults.push({ operation, node });
       const result = { nodeId: node.id, name: node.name, versionId: node.latestVersionId };
       return { type: 'applied', result };
     } catch (error) {
+      this.clearProgress([operation.id]);
       if (!(error instanceof ApiError)) throw error;
       return classifyError(error);
-    } finally {
-      this.progress.setState(null, true);
+    }
+  }
+
+  /** Shows the results since the last call. They start together, so that they share one render. */
+  async showResults(): Promise<void> {
+    const results = this.unshownResults.splice(0);
+    await Promise.all(results.map(({ operation, node }) => this.showResult(operation, node)));
+  }
+
+  clearProgress(operationIds: string[]): void {
+    for (const id of operationIds) {
+      if (this.sentBytesById.delete(id)) this.publishProgress();
     }
   }
 
@@ -64,8 +76,10 @@ export class OperationSender {
         return unwrapResponse(client.PATCH('/nodes/{id}', { ...options, params, body }));
       }
       case 'upload': {
-        const onProgress = (sentBytes: number) =>
-          this.progress.setState({ operationId: operation.id, sentBytes }, true);
+        const onProgress = (sentBytes: number) => {
+          this.sentBytesById.set(operation.id, sentBytes);
+          this.publishProgress();
+        };
         onProgress(0);
         const path = this.uploadFiles.getPath(operation.id);
         return sendUpload(this.connection, operation, { path, signal, onProgress });

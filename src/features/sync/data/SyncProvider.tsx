@@ -44,12 +44,14 @@ async function startSync(services: AppServices, session: Session): Promise<SyncR
 
   const uploadFiles = new UploadFiles(services.fileStore, unsentStorage);
   const sender = new OperationSender(connection, uploadFiles, async (operation, node) => {
-    await nodeCache.storeNode(node);
-    await offlineNodes.storeNode(node);
+    // Nothing is awaited first, since a later result of the same batch may belong in this folder.
     if (operation.type === 'createFolder') nodeCache.storeEmptyFolder(node.id);
-    if (operation.type === 'upload') {
-      await scanTracker.trackUpload(node, { isConflictCopy: node.id !== operation.nodeId });
-    }
+    const isConflictCopy = node.id !== operation.nodeId;
+    await Promise.all([
+      nodeCache.storeNode(node),
+      offlineNodes.storeNode(node),
+      operation.type === 'upload' && scanTracker.trackUpload(node, { isConflictCopy }),
+    ]);
   });
   const queue = await openQueue(session, sender, uploadFiles);
   queue.store.subscribe(({ operations }) => {

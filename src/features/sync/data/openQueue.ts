@@ -18,6 +18,7 @@ export async function openQueue(
     readQueue: () => unsentStorage.getItem(QUEUE_KEY),
     writeQueue: (text) => unsentStorage.setItem(QUEUE_KEY, text),
     sendOperation: (operation, sendSignal) => sender.sendOperation(operation, sendSignal),
+    showResults: () => sender.showResults(),
     computeRetryDelay: computeBackoffDelay,
     signal,
   });
@@ -26,9 +27,11 @@ export async function openQueue(
 
   queue.store.subscribe(({ operations }, previousState) => {
     const remainingIds = new Set(operations.map((operation) => operation.id));
-    for (const { id, type } of previousState.operations) {
-      if (type === 'upload' && !remainingIds.has(id)) void uploadFiles.removeFile(id);
-    }
+    const removedUploadIds = previousState.operations
+      .filter(({ id, type }) => type === 'upload' && !remainingIds.has(id))
+      .map(({ id }) => id);
+    sender.clearProgress(removedUploadIds);
+    for (const id of removedUploadIds) void uploadFiles.removeFile(id);
   });
   subscribeToResume(() => void queue.replay(), signal);
   void queue.replay();

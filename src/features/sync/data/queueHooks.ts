@@ -34,6 +34,6 @@ export function useIsUnsentNode(nodeId: string): boolean {
 /** Returns the bytes sent so far while the operation is being uploaded, and null otherwise. */
 export function useSentBytes(operationId: string | undefined): number | null {
   return useStore(useSyncRuntime().sender.progress, (progress) =>
-    progress && progress.operationId === operationId ? progress.sentBytes : null,
+    operationId ? (progress.get(operationId) ?? null) : null,
   );
 }

@@ -93,7 +93,7 @@ class Simulation {
     onlineManager.setOnline(true);
   }
 
-  /** Lets the replay advance by part of a request, so that the next step can interrupt it. */
+  /** Lets the replay advance by part of a request or a few of them, so that the next step can interrupt it. */
   async runMicrotasks({ microtaskCount }) {
     for (let count = 0; count < microtaskCount; count++) await Promise.resolve();
   }
@@ -159,7 +159,7 @@ const stepArbitrary = fc.record({
     'lostResponse',
     new FakeApiError(503, 'service_unavailable'),
   ),
-  microtaskCount: fc.nat(60),
+  microtaskCount: fc.oneof(fc.nat(60), fc.nat(600)),
 });
 
 it('applies every operation once and in order despite lost requests, lost responses and restarts', async () => {

@@ -1,5 +1,10 @@
 import { serializeQueue } from './operation';
-import { MAX_OPERATION_COUNT, OperationQueue, QueueFullError } from './OperationQueue';
+import {
+  MAX_OPERATION_COUNT,
+  OperationQueue,
+  QueueFullError,
+  RESULT_BATCH_DURATION_MS,
+} from './OperationQueue';
 
 const REFUSED = { type: 'refused', refusal: { code: 'permission_denied', details: {} } };
 const FAILED = { type: 'failed', refusal: { code: 'internal_error', details: {} } };
@@ -48,7 +53,7 @@ const buildApplied = (nodeId, name, versionId = null) => ({
 
 /** Loads a stored queue. Sends get the given outcomes in turn, and are applied after that. */
 async function loadQueue(operations, outcomes = []) {
-  const storage = { text: serializeQueue(operations), isFull: false };
+  const storage = { text: serializeQueue(operations), isFull: false, writeCount: 0 };
   const sent = [];
   const controller = new AbortController();
   const queue = new OperationQueue({
@@ -56,11 +61,13 @@ async function loadQueue(operations, outcomes = []) {
     writeQueue: async (text) => {
       if (storage.isFull) throw new Error('The disk is full.');
       storage.text = text;
+      storage.writeCount++;
     },
     sendOperation: async (operation, signal) => {
       sent.push({ ...operation, signal });
       return outcomes.shift() ?? buildApplied(operation.nodeId, operation.name);
     },
+    showResults: async () => {},
     computeRetryDelay: (retryCount) => 1000 * 2 ** retryCount,
     signal: controller.signal,
   });
@@ -136,6 +143,53 @@ describe('replay', () => {
     await queue.replay();
 
     expect(sent).toEqual([]);
+  });
+});
+
+describe('results', () => {
+  it('of operations on different nodes are stored in one write', async () => {
+    const { queue, storage } = await loadQueue([buildFolder('a'), buildUpload('b', 'a')]);
+
+    await queue.replay();
+
+    expect(storage).toMatchObject({ text: serializeQueue([]), writeCount: 1 });
+  });
+
+  it('are stored while a later operation is still being sent', async () => {
+    const { queue } = await loadQueue(
+      [buildUpload('small'), buildUpload('large')],
+      [buildApplied('small', 'small'), new Promise(() => {})],
+    );
+
+    void queue.replay();
+    await jest.advanceTimersByTimeAsync(RESULT_BATCH_DURATION_MS);
+
+    expect(listIds(queue.operations)).toEqual(['large']);
+  });
+
+  it('that cannot be stored hold back the next operation on their node', async () => {
+    const { queue, storage, sent, controller } = await loadQueue([
+      buildFolder('a'),
+      buildRename('a', 'a', 'b'),
+    ]);
+    storage.isFull = true;
+
+    await queue.replay();
+    await jest.advanceTimersByTimeAsync(10_000);
+    controller.abort();
+
+    expect(listIds(sent)).toEqual(['a']);
+  });
+
+  it('are stored once the disk has room again', async () => {
+    const { queue, storage } = await loadQueue([buildFolder('a')]);
+    storage.isFull = true;
+    await queue.replay();
+
+    storage.isFull = false;
+    await jest.runAllTimersAsync();
+
+    expect(storage.text).toBe(serializeQueue([]));
   });
 });
 

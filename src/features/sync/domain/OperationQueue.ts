@@ -20,6 +20,8 @@ import {
 export const MAX_OPERATION_COUNT = 1500;
 /** An operation that fails this often in a row is set aside, so that it blocks no other. */
 const MAX_FAILURE_COUNT = 5;
+/** The results of this period share one write and one render, while the replay goes on. */
+export const RESULT_BATCH_DURATION_MS = 500;
 
 export class QueueFullError extends Error {
   readonly code = 'queue_full';
@@ -42,6 +44,8 @@ export interface QueueDependencies {
   readQueue: () => Promise<string | null>;
   writeQueue: (text: string) => Promise<void>;
   sendOperation: (operation: Operation, signal: AbortSignal) => Promise<SendOutcome>;
+  /** Runs before applied operations leave the queue, so that no node disappears from view. */
+  showResults: () => Promise<void>;
   computeRetryDelay: (retryCount: number) => number;
   /** Once it aborts, the queue neither sends nor writes. */
   signal: AbortSignal;
@@ -57,6 +61,9 @@ export class OperationQueue {
   private lastUpdate: Promise<unknown> = Promise.resolve();
   private activeSend: { operationId: string; controller: AbortController } | undefined;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  /** Applied, but still in the stored queue. A restart sends them again with the same keys. */
+  private readonly unstoredResults: (Operation & { result: OperationResult })[] = [];
+  private storeTimer: ReturnType<typeof setTimeout> | undefined;
   private isReplaying = false;
   private retryCount = 0;
   private failureCount = 0;
@@ -64,6 +71,7 @@ export class OperationQueue {
   constructor(private readonly dependencies: QueueDependencies) {
     dependencies.signal.addEventListener('abort', () => {
       clearTimeout(this.retryTimer);
+      clearTimeout(this.storeTimer);
       this.activeSend?.controller.abort();
     });
   }
@@ -108,23 +116,33 @@ export class OperationQueue {
     clearTimeout(this.retryTimer);
     this.isReplaying = true;
     try {
-      let operation = this.findSendableOperation();
-      while (operation) {
-        await this.processOperation(operation);
-        const nextOperation = this.findSendableOperation();
-        if (nextOperation?.id === operation.id) break;
+      while (this.hasSendableOperation() && (await this.runReplayStep())) {
         this.retryCount = 0;
         this.failureCount = 0;
-        operation = nextOperation;
       }
     } finally {
       this.isReplaying = false;
-      if (this.findSendableOperation()) this.scheduleRetry();
+      if (this.hasSendableOperation()) this.scheduleRetry();
     }
   }
 
-  private findSendableOperation(): Operation | undefined {
-    return this.dependencies.signal.aborted ? undefined : findNextOperation(this.operations);
+  private hasSendableOperation(): boolean {
+    return !this.dependencies.signal.aborted && findNextOperation(this.operations) !== undefined;
+  }
+
+  /** Resolves to false if the step has to be repeated after a delay. */
+  private async runReplayStep(): Promise<boolean> {
+    const operation = this.findUnappliedOperation();
+    // `completeOperation` rewrites the later operations on a node, so they wait for it.
+    const isRebased = !this.unstoredResults.some(({ nodeId }) => nodeId === operation?.nodeId);
+    if (!operation || !isRebased) return this.storeResults();
+    await this.processOperation(operation);
+    return this.findUnappliedOperation()?.id !== operation.id;
+  }
+
+  private findUnappliedOperation(): Operation | undefined {
+    const appliedIds = new Set(this.unstoredResults.map(({ id }) => id));
+    return findNextOperation(this.operations.filter(({ id }) => !appliedIds.has(id)));
   }
 
   private async processOperation(operation: Operation): Promise<void> {
@@ -132,16 +150,37 @@ export class OperationQueue {
     this.activeSend = { operationId: operation.id, controller };
     const outcome = await this.dependencies.sendOperation(operation, controller.signal);
     this.activeSend = undefined;
-    // If the outcome cannot be stored, the operation stays and is sent again with the same key.
-    await Promise.allSettled([this.storeOutcome(operation, outcome)]);
-  }
-
-  private async storeOutcome(operation: Operation, outcome: SendOutcome): Promise<void> {
     if (outcome.type === 'unanswered') return;
     if (outcome.type === 'applied') {
-      await this.update((operations) => completeOperation(operations, operation, outcome.result));
+      this.unstoredResults.push({ ...operation, result: outcome.result });
+      this.storeTimer ??= setTimeout(() => void this.storeResults(), RESULT_BATCH_DURATION_MS);
     } else if (outcome.type === 'refused' || ++this.failureCount >= MAX_FAILURE_COUNT) {
-      await this.update((operations) => setRefusal(operations, operation.id, outcome.refusal));
+      // If the refusal cannot be stored, the operation is sent again with the same key.
+      await Promise.allSettled([
+        this.update((operations) => setRefusal(operations, operation.id, outcome.refusal)),
+      ]);
+    }
+  }
+
+  /** Removes the applied operations in one write. Resolves to false if that fails. */
+  private async storeResults(): Promise<boolean> {
+    clearTimeout(this.storeTimer);
+    this.storeTimer = undefined;
+    try {
+      await this.runExclusively(async () => {
+        const batch = [...this.unstoredResults];
+        await this.dependencies.showResults();
+        await this.storeOperations(
+          batch.reduce(
+            (operations, applied) => completeOperation(operations, applied, applied.result),
+            this.operations,
+          ),
+        );
+        this.unstoredResults.splice(0, batch.length);
+      });
+      return true;
+    } catch {
+      return false;
     }
   }
 
@@ -150,17 +189,30 @@ export class OperationQueue {
     this.retryTimer = setTimeout(() => void this.replay(), delayMs);
   }
 
-  /** Applies one change at a time, and shows it only after it has been stored. */
   private update(
     transition: (operations: readonly Operation[]) => readonly Operation[],
   ): Promise<void> {
-    const update = this.lastUpdate.then(async () => {
-      if (this.dependencies.signal.aborted) throw new Error('The operation queue is stopped.');
-      const operations = transition(this.operations);
-      await this.dependencies.writeQueue(serializeQueue(operations));
-      this.store.setState({ operations });
+    return this.runExclusively(() => this.storeOperations(transition(this.operations)));
+  }
+
+  /** Runs one change at a time. */
+  private runExclusively(applyChange: () => Promise<void>): Promise<void> {
+    const update = this.lastUpdate.then(() => {
+      this.assertRunning();
+      return applyChange();
     });
     this.lastUpdate = Promise.allSettled([update]);
     return update;
+  }
+
+  /** Shows `operations` only after they have been stored. */
+  private async storeOperations(operations: readonly Operation[]): Promise<void> {
+    this.assertRunning();
+    await this.dependencies.writeQueue(serializeQueue(operations));
+    this.store.setState({ operations });
+  }
+
+  private assertRunning(): void {
+    if (this.dependencies.signal.aborted) throw new Error('The operation queue is stopped.');
   }
 }
