@@ -1,7 +1,7 @@
-"""Scans a file, and each member of a ZIP archive on its own.
+"""Scans a file, and each member of an archive on its own.
 
 clamd answers OK for ZIP64 archives without reading their members. An archive's headers can
-hide that format, so every ZIP archive is unpacked.
+hide that format, so every ZIP archive is unpacked, and every other container that can hold one.
 """
 
 import mmap
@@ -12,16 +12,26 @@ import zipfile
 import zlib
 from dataclasses import dataclass
 from itertools import islice
-from tempfile import TemporaryFile
+from pathlib import Path
+from tempfile import NamedTemporaryFile, TemporaryDirectory
 from typing import BinaryIO
 
 from ranzen.adapters.virus_scanner import VirusScanner
+from ranzen.scanning.containers import (
+    ContainerType,
+    UnpackingError,
+    detect_container_type,
+    unpack_container,
+)
+from ranzen.subprocess_limits import SubprocessLimitError, run_with_limits
 from ranzen.versions.models import ScanReason
 
 MAX_UNPACKED_BYTES = 2_000_000_000
 MAX_MEMBER_COUNT = 20_000
 MAX_ARCHIVE_DEPTH = 8
 CHUNK_SIZE_BYTES = 1024 * 1024
+UNPACKING_TIMEOUT_SECONDS = 600
+UNPACKING_MEMORY_LIMIT_BYTES = 2_000_000_000
 
 ZIP_ENCRYPTED_FLAG = 0x1
 ZIP64_VERSION = 45
@@ -52,7 +62,7 @@ INCOMPLETE_SCAN = Threat(ScanReason.SCAN_INCOMPLETE)
 
 
 def find_threat(scanner: VirusScanner, file: BinaryIO) -> Threat | None:
-    """Return why `file`, which is on disk, must be blocked."""
+    """Return why `file`, whose `name` is its path, must be blocked."""
     return _Inspection(scanner, MAX_UNPACKED_BYTES, MAX_MEMBER_COUNT).inspect_file(file, depth=0)
 
 
@@ -68,15 +78,46 @@ class _Inspection:
         file.seek(0)
         if signature := self.scanner.scan_stream(file):
             return _classify_signature(signature)
+        container_type = detect_container_type(file)
+        if container_type and (threat := self._inspect_container(file, container_type, depth + 1)):
+            return threat
         try:
             if zipfile.is_zipfile(file):
-                return self._inspect_archive(file, depth + 1)
+                return self._inspect_zip(file, depth + 1)
         except DAMAGED_ARCHIVE_ERRORS:
             pass
         # The scanner's verdict stands for a damaged archive, unless it cannot read the format.
         return INCOMPLETE_SCAN if starts_as_zip64 else None
 
-    def _inspect_archive(self, file: BinaryIO, depth: int) -> Threat | None:
+    def _inspect_container(
+        self, file: BinaryIO, container_type: ContainerType, depth: int
+    ) -> Threat | None:
+        if depth > MAX_ARCHIVE_DEPTH:
+            return INCOMPLETE_SCAN
+        with TemporaryDirectory(prefix="ranzen-") as output_directory:
+            try:
+                run_with_limits(
+                    unpack_container,
+                    Path(file.name),
+                    container_type,
+                    Path(output_directory),
+                    self.remaining_bytes,
+                    self.remaining_member_count,
+                    timeout_seconds=UNPACKING_TIMEOUT_SECONDS,
+                    memory_limit_bytes=UNPACKING_MEMORY_LIMIT_BYTES,
+                )
+            except (UnpackingError, SubprocessLimitError):
+                return INCOMPLETE_SCAN
+            member_paths = list(Path(output_directory).iterdir())
+            self.remaining_member_count -= len(member_paths)
+            self.remaining_bytes -= sum(path.stat().st_size for path in member_paths)
+            for member_path in member_paths:
+                with member_path.open("rb") as member_file:
+                    if threat := self.inspect_file(member_file, depth):
+                        return threat
+        return None
+
+    def _inspect_zip(self, file: BinaryIO, depth: int) -> Threat | None:
         # Counted first, because zipfile loads the whole directory into memory.
         self.remaining_member_count -= _count_directory_entries(file)
         if depth > MAX_ARCHIVE_DEPTH or self.remaining_member_count < 0:
@@ -95,7 +136,10 @@ class _Inspection:
     ) -> Threat | None:
         if member.flag_bits & ZIP_ENCRYPTED_FLAG:
             return Threat(ScanReason.ENCRYPTED_ARCHIVE)
-        with TemporaryFile() as member_file:
+        with (
+            NamedTemporaryFile(prefix="ranzen-") as temporary_file,
+            Path(temporary_file.name).open("w+b") as member_file,
+        ):
             if _extract_member(archive, member, member_file):
                 return self.inspect_file(member_file, depth)
         # The scanner's verdict covers a member only in the classic format, which it reads itself.

@@ -1,14 +1,24 @@
+import gzip
 import zipfile
-from tempfile import TemporaryFile
+from tempfile import NamedTemporaryFile
 
 import pytest
 
 from dev.fake_virus_scanner import EICAR
 from ranzen.scanning import inspection
-from tests.support.archives import create_encrypted_zip, create_zip
+from tests.support.archives import (
+    create_container,
+    create_encrypted_zip,
+    create_random_bytes,
+    create_zip,
+)
 
 INFECTED_MEMBERS = {"eicar.txt": EICAR + b" " * 40}
 CLEAN_MEMBERS = {"a.txt": b"a" * 100, "b.txt": b"b" * 100, "empty.txt": b""}
+CONTAINER_TYPES = [
+    *[(name, None) for name in ("ustar", "pax", "v7tar", "7zip", "cpio", "iso9660", "xar")],
+    *[("ustar", name) for name in ("gzip", "bzip2", "xz", "zstd")],
+]
 
 
 class ShallowScanner:
@@ -19,7 +29,7 @@ class ShallowScanner:
 
 
 def find_reason(content):
-    with TemporaryFile() as file:
+    with NamedTemporaryFile() as file:
         file.write(content)
         threat = inspection.find_threat(ShallowScanner(), file)
     return threat and threat.reason
@@ -71,3 +81,55 @@ def test_archive_past_a_limit_is_not_clean(monkeypatch, limit, value):
     monkeypatch.setattr(inspection, limit, value)
 
     assert find_reason(create_zip(CLEAN_MEMBERS)) == "scan_incomplete"
+
+
+@pytest.mark.parametrize("container_type", CONTAINER_TYPES, ids=str)
+def test_virus_in_a_zip64_archive_inside_another_container_is_found(container_type):
+    members = {
+        "inner.zip": create_zip(INFECTED_MEMBERS, is_zip64=True),
+        # Moves the inner archive away from the file's end, where zipfile would find it.
+        "padding.bin": create_random_bytes(100_000),
+    }
+
+    assert find_reason(create_container(members, *container_type)) == "virus"
+
+
+@pytest.mark.parametrize("container_type", CONTAINER_TYPES, ids=str)
+def test_clean_container_has_no_threat(container_type):
+    members = {**CLEAN_MEMBERS, "Übung.zip": create_zip(CLEAN_MEMBERS, is_zip64=True)}
+
+    assert find_reason(create_container(members, *container_type)) is None
+
+
+def test_container_inside_a_zip_archive_is_unpacked():
+    assert find_reason(nest_in_zips(gzip.compress(EICAR + b" " * 40), 1)) == "virus"
+
+
+def test_compressed_empty_file_has_no_threat():
+    assert find_reason(gzip.compress(b"")) is None
+
+
+def test_text_that_starts_like_a_container_has_no_threat():
+    assert find_reason(b"070701 ist keine Postleitzahl") is None
+
+
+@pytest.mark.parametrize(
+    "container_type", [("7zip", None), ("ustar", "gzip"), ("ustar", "xz")], ids=str
+)
+def test_truncated_container_is_not_clean(container_type):
+    assert find_reason(create_container(CLEAN_MEMBERS, *container_type)[:20]) == "scan_incomplete"
+
+
+def test_container_that_is_nested_too_deep_is_not_clean():
+    content = b"text"
+    for _ in range(inspection.MAX_ARCHIVE_DEPTH + 1):
+        content = create_container({"inner.7z": content}, "7zip")
+
+    assert find_reason(content) == "scan_incomplete"
+
+
+@pytest.mark.parametrize(("limit", "value"), [("MAX_UNPACKED_BYTES", 199), ("MAX_MEMBER_COUNT", 2)])
+def test_container_past_a_limit_is_not_clean(monkeypatch, limit, value):
+    monkeypatch.setattr(inspection, limit, value)
+
+    assert find_reason(create_container(CLEAN_MEMBERS, "7zip")) == "scan_incomplete"

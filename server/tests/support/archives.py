@@ -2,6 +2,8 @@ import io
 import random
 import zipfile
 
+import libarchive
+
 ENCRYPTED_FLAG = 0x1
 LOCAL_FLAG_OFFSET = 6
 DIRECTORY_FLAG_OFFSET = 8
@@ -26,3 +28,12 @@ def create_encrypted_zip():
     content[LOCAL_FLAG_OFFSET] |= ENCRYPTED_FLAG
     content[content.rindex(b"PK\x01\x02") + DIRECTORY_FLAG_OFFSET] |= ENCRYPTED_FLAG
     return bytes(content)
+
+
+def create_container(members, format_name, filter_name=None):
+    """`format_name` and `filter_name` are libarchive's, such as `ustar` and `gzip`."""
+    output = io.BytesIO()
+    with libarchive.custom_writer(output.write, format_name, filter_name) as archive:
+        for name, content in members.items():
+            archive.add_file_from_memory(name, len(content), content)
+    return output.getvalue()
