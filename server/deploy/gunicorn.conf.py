@@ -6,6 +6,9 @@ import os
 
 bind = f"127.0.0.1:{os.environ.get('PORT', '8000')}"
 workers = int(os.environ.get("WEB_CONCURRENCY", os.cpu_count() or 1))
+# Each worker listens on its own socket, and Linux spreads connections evenly over them. With one
+# shared socket, most long-lived connections end up in the same worker.
+reuse_port = True
 
 worker_class = "gevent"
 # The worker patches the standard library and then imports the application. If psycopg were

@@ -14,7 +14,7 @@ from ranzen.clock import get_current_time
 
 CONNECT_TIMEOUT_SECONDS = 5
 TCP_TIMEOUT_MILLISECONDS = 30_000
-ID_ARRAY = ARRAY(sa.Uuid())
+ID_ARRAY = ARRAY(sa.Uuid(), dimensions=1)
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreatedAt = Annotated[datetime, mapped_column(default=get_current_time)]
@@ -40,7 +40,7 @@ class Base(DeclarativeBase):
             length=32,
             values_callable=lambda members: [member.value for member in members],
         ),
-        list[str]: ARRAY(sa.Text),
+        list[str]: ARRAY(sa.Text, dimensions=1),
         list[UUID]: ID_ARRAY,
         dict[str, Any]: JSONB,
     }
@@ -64,6 +64,8 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> sa.Engine:
         pool_size=pool_size,
         max_overflow=pool_size,
         pool_pre_ping=True,
+        # Statements are prepared per connection, so reusing the last one finds more of them.
+        pool_use_lifo=True,
         # Parameters hold file names and tokens, which must not reach the log with an exception.
         hide_parameters=True,
         connect_args={

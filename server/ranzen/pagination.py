@@ -60,7 +60,7 @@ class PagedStatement:
         )
 
     def fetch_page(
-        self, session: Session, query: PageQuery, **parameters: object
+        self, session: Session | sa.Connection, query: PageQuery, **parameters: object
     ) -> tuple[Sequence[AnyRow], str | None]:
         """Return the rows of one page and the cursor of the next."""
         statement = self._first_page

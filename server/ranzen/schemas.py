@@ -11,6 +11,9 @@ from pydantic.alias_generators import to_camel
 # PostgreSQL stores neither NUL nor unpaired surrogates, and JSON can carry both.
 UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 
+# Values that orjson serializes, under their JSON names.
+JsonObject = dict[str, Any]
+
 # A query parameter for which `?name=` means the same as leaving it out.
 EMPTY_AS_NONE = BeforeValidator(lambda value: None if value == "" else value)
 OptionalId = Annotated[UUID | None, EMPTY_AS_NONE]

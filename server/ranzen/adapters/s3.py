@@ -6,6 +6,7 @@ from contextlib import contextmanager, suppress
 from typing import TYPE_CHECKING, Any, BinaryIO
 
 import boto3
+from botocore.awsrequest import AWSRequest
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
 from botocore.response import StreamingBody
@@ -40,6 +41,7 @@ class S3ObjectStore:
                 s3={"addressing_style": "path"},
             ),
         )
+        self.client.meta.events.register("before-sign.s3", _remove_expect_header)
         self._encryption: dict[str, Any] = (
             {"ServerSideEncryption": "AES256"} if settings.s3_server_side_encryption else {}
         )
@@ -160,6 +162,11 @@ class _ObjectReader(io.RawIOBase):
     def close(self) -> None:
         self._body.close()
         super().close()
+
+
+def _remove_expect_header(request: AWSRequest, **_event: object) -> None:
+    """Waiting for "100 Continue" costs a round trip, and no body exceeds one part."""
+    del request.headers["Expect"]
 
 
 @contextmanager

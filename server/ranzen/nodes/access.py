@@ -17,10 +17,9 @@ from ranzen.permissions import Capability, compute_capabilities
 _LOAD_NODE = (
     select(Node).where(Node.id == bindparam("node_id")).execution_options(populate_existing=True)
 )
-_NODE_DRIVE_IDS = select(Node.drive_id).where(
-    Node.id == any_(bindparam("node_ids", type_=ID_ARRAY))
-)
-_LOCK_NODE_DRIVES = LOCK_DRIVES.where(Drive.id.in_(_NODE_DRIVE_IDS))
+_HAS_NODE_ID = Node.id == any_(bindparam("node_ids", type_=ID_ARRAY))
+_LOAD_NODES = select(Node).where(_HAS_NODE_ID).execution_options(populate_existing=True)
+_LOCK_NODE_DRIVES = LOCK_DRIVES.where(Drive.id.in_(select(Node.drive_id).where(_HAS_NODE_ID)))
 
 
 def require_node(
@@ -49,8 +48,11 @@ def require_locked_node(
     context: ServiceContext, actor: Actor, node_id: UUID, capability: Capability
 ) -> Node:
     """Like `require_node`, for a write: the node's drive stays locked until the commit."""
-    lock_node_drives(context, [node_id])
-    return require_node(context, actor, node_id, capability)
+    node = lock_node_drives(context, [node_id]).get(node_id)
+    if node is None or not is_available(node, actor.user_id):
+        raise create_not_found_error(node_id)
+    require_capability(context, actor, node, capability)
+    return node
 
 
 def require_capability(
@@ -82,16 +84,16 @@ def get_node_drive(context: ServiceContext, node: Node) -> Drive:
     return context.session.get_one(Drive, node.drive_id)
 
 
-def lock_node_drives(context: ServiceContext, node_ids: Sequence[UUID]) -> None:
-    """Like `lock_drive`, for the drives that hold the nodes."""
+def lock_node_drives(context: ServiceContext, node_ids: Sequence[UUID]) -> dict[UUID, Node]:
+    """Like `lock_drive`, for the drives that hold the nodes. Return the existing nodes by id."""
     parameters = {"node_ids": list(node_ids)}
     while True:
         drives = context.session.scalars(_LOCK_NODE_DRIVES, parameters).all()
         context.retain_rows(*drives)
         # A node may have moved to another drive while this transaction waited.
-        current_drive_ids = context.session.scalars(_NODE_DRIVE_IDS, parameters)
-        if {drive.id for drive in drives}.issuperset(current_drive_ids):
-            return
+        nodes = context.session.scalars(_LOAD_NODES, parameters).all()
+        if {drive.id for drive in drives}.issuperset(node.drive_id for node in nodes):
+            return {node.id: node for node in nodes}
 
 
 def is_available(node: Node, user_id: UUID) -> bool:

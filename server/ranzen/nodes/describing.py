@@ -1,11 +1,13 @@
 """Turns nodes into their API form, with a number of queries that does not grow with the rows."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Callable, Collection, Sequence
 from functools import cache
-from typing import NamedTuple
+from operator import itemgetter
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from pydantic import TypeAdapter
+from pydantic.alias_generators import to_camel
 from sqlalchemy import ColumnElement, Subquery, Uuid, bindparam, case, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import aliased
@@ -20,6 +22,7 @@ from ranzen.nodes.access import create_not_found_error
 from ranzen.nodes.models import Node, NodeKind, build_availability_filter
 from ranzen.pagination import AnyRow, AnySelect
 from ranzen.permissions import build_is_shared_expression, compute_capabilities
+from ranzen.schemas import JsonObject
 from ranzen.spaces.models import Space
 from ranzen.versions.models import IS_NOT_CLEAN_VERSION, ScanState, Version
 
@@ -35,6 +38,8 @@ IS_ROOT = Node.parent_id.is_(None).label("is_root")
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 _NODE_LIST_ADAPTER = TypeAdapter(list[schemas.Node])
+_COLUMN_FIELD_NAMES = [name for name in schemas.Node.model_fields if name != "capabilities"]
+_JSON_NAMES = [to_camel(name) for name in _COLUMN_FIELD_NAMES]
 
 
 class _Location(NamedTuple):
@@ -71,24 +76,32 @@ def select_node_rows(actor: Actor) -> AnySelect:
 def describe_rows(
     context: ServiceContext, actor: Actor, rows: Sequence[AnyRow]
 ) -> list[schemas.Node]:
+    return _NODE_LIST_ADAPTER.validate_python(build_node_objects(context, actor, rows))
+
+
+def build_node_objects(
+    context: ServiceContext, actor: Actor, rows: Sequence[AnyRow]
+) -> list[JsonObject]:
+    """Return the fields of `schemas.Node` under their JSON names, without building models."""
     if not rows:
         return []
-    column_names = rows[0]._fields
-    items = [dict(zip(column_names, row, strict=True)) for row in rows]
-    locations = [
-        _Location(
-            item["id"], item["drive_id"], item["ancestor_ids"], item["owner_id"], item["kind"]
-        )
-        for item in items
-    ]
+    get_location = _create_column_getter(rows[0], _Location._fields)
+    get_fields = _create_column_getter(rows[0], _COLUMN_FIELD_NAMES)
+    locations = [_Location._make(get_location(row)) for row in rows]
     parents = _locate_parents(locations)
     capabilities = compute_capabilities(context, actor, [*parents, *locations])
     hidden_parent_ids = [parent.id for parent in parents if not capabilities[parent.id].can_view]
-    for item in items:
-        item["capabilities"] = capabilities[item["id"]]
-        if item["parent_id"] in hidden_parent_ids:
-            item["parent_id"] = None
-    return _NODE_LIST_ADAPTER.validate_python(items)
+    nodes = [dict(zip(_JSON_NAMES, get_fields(row), strict=True)) for row in rows]
+    for node in nodes:
+        node["capabilities"] = capabilities[node["id"]].json_object
+        if node["parentId"] in hidden_parent_ids:
+            node["parentId"] = None
+    return nodes
+
+
+def _create_column_getter(row: AnyRow, names: Sequence[str]) -> Callable[[AnyRow], tuple[Any, ...]]:
+    """Reading a row by index is several times faster than by name."""
+    return itemgetter(*map(row._fields.index, names))
 
 
 def _locate_parents(locations: list[_Location]) -> list[_Location]:

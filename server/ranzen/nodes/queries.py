@@ -17,13 +17,14 @@ from ranzen.nodes.describing import (
     DISPLAY_NAME,
     IS_ROOT,
     VIEWER_ID,
+    build_node_objects,
     build_node_row_statement,
     describe_node,
-    describe_rows,
 )
 from ranzen.nodes.models import Node, build_availability_filter
-from ranzen.pagination import Page, PagedStatement
+from ranzen.pagination import PagedStatement
 from ranzen.permissions import Capability, build_visibility_filter, list_visible_ancestor_ids
+from ranzen.schemas import JsonObject
 
 SORT_COLUMNS = {
     schemas.NodeSort.NAME: (Node.name,),
@@ -42,12 +43,13 @@ _COMMENT_COUNT = select(func.count()).where(Comment.node_id == bindparam("node_i
 
 def list_children(
     context: ServiceContext, actor: Actor, query: schemas.NodeListQuery
-) -> Page[schemas.Node]:
+) -> JsonObject:
+    """Return the JSON form of `Page[schemas.Node]`. Models would double the time of a long list."""
     parent = require_node(context, actor, query.parent_id or actor.root_node_id, Capability.VIEW)
     rows, next_cursor = _build_child_statement(query.sort, query.order).fetch_page(
-        context.session, query, parent_id=parent.id, viewer_id=actor.user_id
+        context.session.connection(), query, parent_id=parent.id, viewer_id=actor.user_id
     )
-    return Page[schemas.Node](items=describe_rows(context, actor, rows), next_cursor=next_cursor)
+    return {"items": build_node_objects(context, actor, rows), "nextCursor": next_cursor}
 
 
 def get_node_detail(context: ServiceContext, actor: Actor, node_id: UUID) -> schemas.NodeDetail:

@@ -3,7 +3,7 @@ from http import HTTPStatus
 from ranzen.nodes import copying, creating, queries, schemas, updating
 from ranzen.nodes.describing import describe_node
 from ranzen.pagination import Page
-from ranzen.schemas import IdPath
+from ranzen.schemas import IdPath, JsonObject
 from ranzen.web import create_blueprint, get_actor, get_context
 from ranzen.web.idempotency import ignore_idempotency_key
 
@@ -11,7 +11,7 @@ blueprint = create_blueprint("nodes", __name__)
 
 
 @blueprint.get("/nodes", responses={200: Page[schemas.Node]})
-def list_nodes(query: schemas.NodeListQuery) -> Page[schemas.Node]:
+def list_nodes(query: schemas.NodeListQuery) -> JsonObject:
     """List a folder's children, folders first."""
     return queries.list_children(get_context(), get_actor(), query)
 

@@ -62,6 +62,11 @@ def insert_node(
     """Add a folder, or a file that still lacks its first version."""
     node = build_child_node(get_node_drive(context, parent), parent, creator_id, node_id)
     node.name = find_available_name(context, parent.id, name, is_file=is_file)
+    return add_node(context, node, is_file=is_file)
+
+
+def add_node(context: ServiceContext, node: Node, *, is_file: bool) -> Node:
+    """Like `insert_node`, for a node from `build_child_node` that has an available name."""
     if is_file:
         assign_file_type(node)
     else:

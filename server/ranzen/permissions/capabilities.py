@@ -1,11 +1,11 @@
 """The table of rights: which actions each access level allows."""
 
 from enum import IntEnum, StrEnum
-from functools import cache
+from functools import cache, cached_property
 
 from pydantic import ConfigDict
 
-from ranzen.schemas import ApiModel
+from ranzen.schemas import ApiModel, JsonObject
 
 
 class AccessLevel(IntEnum):
@@ -52,6 +52,10 @@ class Capabilities(ApiModel):
 
     def allows(self, capability: Capability) -> bool:
         return bool(getattr(self, capability))
+
+    @cached_property
+    def json_object(self) -> JsonObject:
+        return self.model_dump()
 
 
 @cache

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 
 from ranzen.adapters.object_store import ObjectStoreError
 from ranzen.adapters.virus_scanner import VirusScannerError
@@ -28,6 +28,10 @@ REQUEUE_BATCH_SIZE = 500
 # For this long, the uploader sees that a replacement was blocked.
 BLOCKED_VERSION_RETENTION = timedelta(days=7)
 
+_LOAD_VERSION = (
+    select(Version).filter_by(id=bindparam("version_id")).execution_options(populate_existing=True)
+)
+
 
 def schedule_scan(
     context: ServiceContext, version: Version, delay: timedelta = timedelta()
@@ -50,9 +54,9 @@ def scan_version(context: ServiceContext, version_id: UUID) -> None:
         logger.warning("scan_failed", version_id=str(version_id), error=repr(error))
         report = None
 
-    lock_node_drives(context, [version.node_id])
+    nodes = lock_node_drives(context, [version.node_id])
     if version := _load_unscanned_version(context, version_id):
-        _apply_report(context, version, report)
+        _apply_report(context, nodes[version.node_id], version, report)
 
 
 @define_job(interval=timedelta(seconds=5))
@@ -93,14 +97,15 @@ def purge_blocked_versions(context: ServiceContext) -> None:
 
 
 def _load_unscanned_version(context: ServiceContext, version_id: UUID) -> Version | None:
-    version = context.session.get(Version, version_id, populate_existing=True)
+    version = context.session.scalar(_LOAD_VERSION, {"version_id": version_id})
     if version is None or version.scan_state in (ScanState.CLEAN, ScanState.BLOCKED):
         return None
     return version
 
 
-def _apply_report(context: ServiceContext, version: Version, report: ScanReport | None) -> None:
-    node = context.session.get_one(Node, version.node_id, populate_existing=True)
+def _apply_report(
+    context: ServiceContext, node: Node, version: Version, report: ScanReport | None
+) -> None:
     if report is None:
         _record_failure(context, node, version)
     elif report.threat is not None:

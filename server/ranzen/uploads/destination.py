@@ -21,7 +21,7 @@ from ranzen.nodes.errors import NameConflictError
 from ranzen.nodes.file_types import add_document_extension
 from ranzen.nodes.models import Node
 from ranzen.nodes.names import CONFLICT_SUFFIX, OnConflict, add_name_suffix
-from ranzen.nodes.tree import find_child_by_name
+from ranzen.nodes.tree import find_available_name, find_child_by_name
 from ranzen.permissions import Capability
 from ranzen.uploads.schemas import UploadTarget
 from ranzen.versions.models import IS_STORED_VERSION, Version
@@ -31,6 +31,7 @@ from ranzen.versions.models import IS_STORED_VERSION, Version
 class NewFile:
     parent: Node
     name: str
+    """No other child of `parent` has this name."""
     node_id: UUID | None
 
 
@@ -72,7 +73,12 @@ def resolve_destination(context: ServiceContext, actor: Actor, target: UploadTar
     if sibling and is_replaceable and target.on_conflict is OnConflict.REPLACE:
         require_capability(context, actor, sibling, Capability.EDIT)
         return _resolve_replacement(context, actor, target, sibling)
-    return NewFile(parent, target.name, target.id)
+    name = (
+        find_available_name(context, parent.id, target.name, is_file=True)
+        if sibling
+        else target.name
+    )
+    return NewFile(parent, name, target.id)
 
 
 def lock_destination(
@@ -98,6 +104,7 @@ def _resolve_replacement(
         parent = context.session.get_one(Node, actor.root_node_id)
     name = add_document_extension(node.name, node.document_type)
     name = add_name_suffix(name, CONFLICT_SUFFIX, is_file=True)
+    name = find_available_name(context, parent.id, name, is_file=True)
     return NewFile(parent, name, None if target.id == node.id else target.id)
 
 

@@ -14,8 +14,9 @@ from ranzen.drives.quota import (
 )
 from ranzen.drives.service import lock_drive
 from ranzen.errors import PayloadTooLargeError
+from ranzen.nodes.access import get_node_drive
 from ranzen.nodes.models import Node
-from ranzen.nodes.tree import insert_node
+from ranzen.nodes.tree import add_node, build_child_node
 from ranzen.scanning.firewall import enforce_firewall
 from ranzen.uploads.body import RequestBodyReader, UploadInterruptedError
 from ranzen.uploads.destination import (
@@ -114,7 +115,15 @@ def complete_upload(
     if isinstance(destination, NewVersion):
         node = destination.node
     else:
-        parent, name, node_id = destination.parent, destination.name, destination.node_id
-        node = insert_node(context, parent, name, actor.user_id, is_file=True, node_id=node_id)
+        node = _add_file(context, actor, destination, version.size_bytes)
+        version.number = 1
     add_version(context, node, version)
     return node
+
+
+def _add_file(context: ServiceContext, actor: Actor, file: NewFile, size_bytes: int) -> Node:
+    drive = get_node_drive(context, file.parent)
+    node = build_child_node(drive, file.parent, actor.user_id, file.node_id)
+    node.name = file.name
+    node.size_bytes = size_bytes
+    return add_node(context, node, is_file=True)

@@ -17,7 +17,7 @@ _LAST_NUMBER = select(func.max(Version.number)).where(Version.node_id == bindpar
 
 
 def add_version(context: ServiceContext, node: Node, version: Version) -> Version:
-    """Charge and number a new version. All new content takes this path."""
+    """Charge a new version, and number it if it has no number. All content takes this path."""
     drive = get_node_drive(context, node)
     try:
         charge_quota(context, drive, version.size_bytes)
@@ -28,7 +28,7 @@ def add_version(context: ServiceContext, node: Node, version: Version) -> Versio
         drive.used_bytes += version.size_bytes
 
     version.id = uuid4()
-    version.number = (context.session.scalar(_LAST_NUMBER, {"node_id": node.id}) or 0) + 1
+    version.number = version.number or _compute_next_number(context, node)
     version.node_id = node.id
     if node.current_version_id is None:
         node.size_bytes = version.size_bytes
@@ -41,6 +41,10 @@ def add_version(context: ServiceContext, node: Node, version: Version) -> Versio
     publish_usage_change(context, drive, node)
     context.session.flush()
     return version
+
+
+def _compute_next_number(context: ServiceContext, node: Node) -> int:
+    return (context.session.scalar(_LAST_NUMBER, {"node_id": node.id}) or 0) + 1
 
 
 def promote_version(context: ServiceContext, node: Node, version: Version) -> None:

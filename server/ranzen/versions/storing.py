@@ -5,7 +5,7 @@ from io import BytesIO
 from uuid import UUID
 
 from ranzen.context import ServiceContext
-from ranzen.nodes.access import create_not_found_error, load_node, lock_node_drives
+from ranzen.nodes.access import create_not_found_error, lock_node_drives
 from ranzen.nodes.models import Node
 from ranzen.nodes.tree import insert_node
 from ranzen.objects.keys import generate_version_key
@@ -56,8 +56,7 @@ def _insert_file(context: ServiceContext, parent: Node, name: str, version: Vers
 
 
 def _lock_node(context: ServiceContext, node: Node) -> Node:
-    lock_node_drives(context, [node.id])
-    locked_node = load_node(context, node.id)
+    locked_node = lock_node_drives(context, [node.id]).get(node.id)
     if locked_node is None:
         raise create_not_found_error(node.id)
     return locked_node

@@ -3,6 +3,7 @@
 from http import HTTPStatus
 from typing import Any
 
+import orjson
 from flask import Response
 from flask.json.provider import DefaultJSONProvider
 from flask_openapi import OpenAPI
@@ -49,6 +50,9 @@ class Application(OpenAPI):
                 return Response(status=HTTPStatus.NO_CONTENT)
             case BaseModel():
                 return Response(rv.model_dump_json(), mimetype="application/json")
+            case dict():
+                body = orjson.dumps(rv, option=orjson.OPT_UTC_Z)
+                return Response(body, mimetype="application/json")
             case (BaseModel() as model, int(status)):
                 return super().make_response((self.make_response(model), status))
         return super().make_response(rv)

@@ -3,7 +3,8 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import event
 
-from ranzen.pagination import encode_cursor
+from ranzen.nodes import schemas
+from ranzen.pagination import Page, encode_cursor
 from tests.support.files import (
     create_folder,
     create_folder_chain,
@@ -20,6 +21,16 @@ from tests.support.files import (
 
 def test_new_drive_is_empty(teacher):
     assert teacher.client.get("/nodes?parentId=").json == {"items": [], "nextCursor": None}
+
+
+def test_listing_equals_the_serialized_page_model(teacher):
+    create_folder(teacher, "Übungen")
+    post_upload(teacher, "Blatt.docx")
+
+    response = teacher.client.get("/nodes")
+
+    page = Page[schemas.Node].model_validate(response.json)
+    assert response.json == page.model_dump(mode="json")
 
 
 def test_folders_come_first_in_german_natural_order(teacher):
