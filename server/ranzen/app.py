@@ -29,7 +29,6 @@ MAX_SOCKET_MESSAGE_BYTES = 21_000_000
 def create_app(settings: Settings, adapters: Adapters) -> Application:
     configure_logging(settings.log_level)
     app = Application()
-    app.config["SECRET_KEY"] = settings.secret_key.get_secret_value()
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count

@@ -3,6 +3,7 @@
 from collections.abc import Callable, Hashable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
+from functools import partial
 
 import structlog
 from flask_socketio import SocketIO
@@ -70,26 +71,37 @@ class ServiceContext:
 
     def commit(self) -> None:
         """Commit, return the connection to the pool and run the commit effects."""
+        run_effects = self.commit_with_deferred_effects()
+        run_effects()
+
+    def commit_with_deferred_effects(self) -> Callable[[], None]:
+        """Commit, and return the function that runs the commit effects."""
         self.session.commit()
-        self._run_effects(list(self._commit_effects.values()))
+        return self._end_transaction(list(self._commit_effects.values()))
 
     def rollback(self) -> None:
         self.session.rollback()
-        self._run_effects(self._rollback_effects)
+        run_effects = self._end_transaction(self._rollback_effects)
+        run_effects()
 
     def close(self) -> None:
         """Discard whatever is not committed."""
         self.session.close()
-        self._run_effects(self._rollback_effects)
+        run_effects = self._end_transaction(self._rollback_effects)
+        run_effects()
 
-    def _run_effects(self, effects: list[Effect]) -> None:
+    def _end_transaction(self, effects: list[Effect]) -> Callable[[], None]:
         self._commit_effects = {}
         self._rollback_effects = []
         self._retained_rows.clear()
-        for effect in effects:
-            try:
-                effect()
-            except Exception:
-                # The transaction's outcome stands. Periodic jobs and refetching clients make up
-                # for a lost job or event.
-                logger.exception("transaction_effect_failed")
+        return partial(_run_effects, effects)
+
+
+def _run_effects(effects: list[Effect]) -> None:
+    for effect in effects:
+        try:
+            effect()
+        except Exception:
+            # The transaction's outcome stands. Periodic jobs and refetching clients make up for a
+            # lost job or event.
+            logger.exception("transaction_effect_failed")

@@ -5,6 +5,7 @@ from functools import partial
 from uuid import uuid4
 
 import pytest
+from flask.testing import FlaskClient
 from socketio import Manager
 from sqlalchemy import text
 
@@ -27,6 +28,13 @@ pytest_plugins = [
     "tests.support.pages",
     "tests.support.live_updates",
 ]
+
+
+class ClosingClient(FlaskClient):
+    """Reads and closes each response, as a server does. Closing sends its jobs and events."""
+
+    def open(self, *args, buffered=True, **kwargs):
+        return super().open(*args, buffered=buffered, **kwargs)
 
 
 @pytest.fixture(scope="session")
@@ -60,6 +68,7 @@ def adapters(settings):
 def session_app(settings, adapters):
     app = create_app(settings, adapters)
     app.testing = True
+    app.test_client_class = ClosingClient
     yield app
     get_runtime(app).engine.dispose()
 

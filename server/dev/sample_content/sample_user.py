@@ -24,7 +24,7 @@ class SampleUser:
 
     def call_api(self, method: str, path: str, **options: Any) -> dict[str, str]:
         response = self._app.test_client().open(
-            path, method=method, headers=self._headers, **options
+            path, method=method, headers=self._headers, buffered=True, **options
         )
         if response.status_code >= 400:
             raise RuntimeError(f"{method} {path} failed: {response.text}")

@@ -40,7 +40,8 @@ class Application(OpenAPI):
     def dispatch_request(self) -> Response:
         call_view = super().dispatch_request
         response = dispatch_once(lambda: self.make_response(call_view()))
-        get_context().commit()
+        # The client does not wait for Redis: jobs and events follow the response.
+        response.call_on_close(get_context().commit_with_deferred_effects())
         return response
 
     def make_response(self, rv: Any) -> Response:

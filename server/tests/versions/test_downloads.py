@@ -7,7 +7,7 @@ CONTENT = b"0123456789"
 
 
 def get_content(user, node, **headers):
-    return user.client.get(f"/nodes/{node['id']}/content", headers=headers, buffered=True)
+    return user.client.get(f"/nodes/{node['id']}/content", headers=headers)
 
 
 @pytest.fixture

@@ -56,6 +56,13 @@ def test_json_body_above_1_mb_is_refused_with_the_limit(teacher):
     assert response.json["details"] == {"maxBytes": 1_000_000}
 
 
+def test_jobs_are_sent_after_the_response(teacher, job_queue):
+    with teacher.client.post("/uploads?name=a.txt", data=b"content", buffered=False):
+        assert not job_queue.messages
+
+    assert job_queue.messages
+
+
 def test_object_store_outage_returns_503(teacher, object_store, monkeypatch):
     monkeypatch.setattr(object_store, "put_object", Mock(side_effect=ObjectStoreError("timeout")))
 
