@@ -5,7 +5,7 @@ from sqlalchemy import delete, select, union
 from ranzen.clock import get_current_time
 from ranzen.context import ServiceContext
 from ranzen.jobs import Queue, define_job
-from ranzen.objects.keys import get_display_image_key, get_thumbnail_key
+from ranzen.objects.keys import get_display_image_key, get_sanitized_copy_key, get_thumbnail_key
 from ranzen.objects.models import ObjectDeletion
 from ranzen.versions.models import IS_STORED_VERSION, Version
 
@@ -33,7 +33,12 @@ def delete_due_objects(context: ServiceContext) -> None:
             object_store.abort_multipart_upload(object_key, multipart_upload_id)
     keys = _exclude_referenced_keys(context, {deletion.object_key for deletion in deletions})
     object_store.delete_objects(
-        [*keys, *map(get_thumbnail_key, keys), *map(get_display_image_key, keys)]
+        [
+            *keys,
+            *map(get_thumbnail_key, keys),
+            *map(get_display_image_key, keys),
+            *map(get_sanitized_copy_key, keys),
+        ]
     )
     if len(deletions) >= BATCH_SIZE:
         delete_due_objects.enqueue(context)

@@ -2,7 +2,7 @@
 
 import io
 
-from PIL import ExifTags, Image, ImageOps
+from PIL import ExifTags, Image, ImageDraw, ImageOps
 
 from ranzen.ooxml.office_format import Resource
 from ranzen.ooxml.package import Package
@@ -13,6 +13,9 @@ DECODED_FORMATS = ("PNG", "JPEG", "GIF", "BMP", "TIFF", "WEBP")
 DECODING_ERRORS = (OSError, ValueError, SyntaxError, Image.DecompressionBombError)
 UPRIGHT_ORIENTATION = 1
 JPEG_QUALITY = 90
+# One import serves visitors of both languages.
+PLACEHOLDER_TEXT = "Bild im Link ausgeblendet\nPicture hidden on this link"
+PLACEHOLDER_SIZE = (600, 400)
 
 
 def read_image_resource(package: Package, part_name: str) -> Resource | None:
@@ -45,6 +48,16 @@ def crop_image(content: bytes, insets: list[float]) -> Resource | None:
             return _encode_image(image.convert("RGBA").crop(box), "PNG")
     except DECODING_ERRORS:
         return None
+
+
+def draw_placeholder() -> Resource:
+    """Return the notice that replaces a picture which a public link must not deliver."""
+    image = Image.new("RGB", PLACEHOLDER_SIZE, "#e9ecef")
+    center = (image.width / 2, image.height / 2)
+    ImageDraw.Draw(image).multiline_text(
+        center, PLACEHOLDER_TEXT, "#1c2a4e", anchor="mm", spacing=16, align="center", font_size=40
+    )
+    return _encode_image(image, "PNG")
 
 
 def _convert_image(content: bytes, *, applies_orientation: bool) -> Resource | None:

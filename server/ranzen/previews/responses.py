@@ -2,10 +2,12 @@ from flask import Response, request
 
 from ranzen.context import ServiceContext
 from ranzen.errors import NotFoundError
-from ranzen.objects.keys import get_thumbnail_key
+from ranzen.objects.keys import get_sanitized_copy_key, get_thumbnail_key
 from ranzen.previews.display_images import ensure_display_image
+from ranzen.previews.tasks import request_sanitized_copy
 from ranzen.versions.models import Version
 from ranzen.web import get_runtime
+from ranzen.web.downloads import build_download_response
 
 
 def build_thumbnail_response(version: Version) -> Response:
@@ -16,6 +18,22 @@ def build_thumbnail_response(version: Version) -> Response:
 
 def build_display_image_response(context: ServiceContext, version: Version) -> Response:
     return _build_image_response(version, ensure_display_image(context, version))
+
+
+def build_sanitized_copy_response(
+    context: ServiceContext, version: Version, name: str, mime: str
+) -> Response:
+    size_bytes = request_sanitized_copy(context, version)
+    if not size_bytes:
+        raise NotFoundError(f"version_id={version.id} has no sanitized copy")
+    return build_download_response(
+        object_key=get_sanitized_copy_key(version.object_key),
+        size_bytes=size_bytes,
+        etag=f"{version.id}-sanitized",
+        name=name,
+        mime=mime,
+        is_inline=True,
+    )
 
 
 def _build_image_response(version: Version, object_key: str) -> Response:

@@ -10,7 +10,7 @@ from ranzen.context import ServiceContext
 from ranzen.nodes.models import Node, NodeKind, build_availability_filter
 from ranzen.pagination import PageQuery, fetch_page
 from ranzen.public_links.schemas import PublicNode, PublicPreviewType
-from ranzen.sharing.models import Share
+from ranzen.sharing.models import Share, SharePermission
 
 PREVIEW_TYPES_BY_MIME_PREFIX = {
     "application/json": PublicPreviewType.TEXT,
@@ -20,6 +20,15 @@ PREVIEW_TYPES_BY_MIME_PREFIX = {
     "text/": PublicPreviewType.TEXT,
     "video/": PublicPreviewType.VIDEO,
 }
+# The browser draws these itself.
+MEDIA_PREVIEW_TYPES = (
+    PublicPreviewType.IMAGE,
+    PublicPreviewType.PDF,
+    PublicPreviewType.AUDIO,
+    PublicPreviewType.VIDEO,
+)
+# A rendering would lose their animation or sharpness.
+UNCONVERTED_IMAGE_MIMES = frozenset({"image/gif", "image/svg+xml"})
 
 
 def get_preview_type(node: Node) -> PublicPreviewType | None:
@@ -29,6 +38,17 @@ def get_preview_type(node: Node) -> PublicPreviewType | None:
         if node.mime.startswith(prefix):
             return preview_type
     return None
+
+
+def is_photo(node: Node) -> bool:
+    is_image = get_preview_type(node) is PublicPreviewType.IMAGE
+    return is_image and node.mime not in UNCONVERTED_IMAGE_MIMES
+
+
+def needs_sanitized_copy(link: Share, node: Node) -> bool:
+    """A download link offers the original anyway, and a photo is always rendered anew."""
+    is_media = get_preview_type(node) in MEDIA_PREVIEW_TYPES
+    return is_media and not is_photo(node) and link.permission is not SharePermission.DOWNLOAD
 
 
 def get_expiry_date(link: Share) -> date:

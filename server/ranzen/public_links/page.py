@@ -10,6 +10,7 @@ from ranzen.editing.pages import render_public_page
 from ranzen.errors import ApiError
 from ranzen.nodes.models import Node
 from ranzen.pagination import PageQuery
+from ranzen.previews.tasks import request_sanitized_copy
 from ranzen.previews.text import read_text_preview
 from ranzen.public_links import access, content
 from ranzen.public_links.errors import InvalidPasswordError
@@ -89,8 +90,7 @@ def show_preview(token: str, node_id: UUID) -> Response:
 @blueprint.get("/<uuid:node_id>/media")
 @allow_anonymous
 def send_media(token: str, node_id: UUID) -> Response:
-    _, node = _authorize_node(token, node_id)
-    return build_media_response(get_context(), node)
+    return build_media_response(get_context(), *_authorize_node(token, node_id))
 
 
 @blueprint.get("/<uuid:node_id>/download")
@@ -132,6 +132,10 @@ def _describe_node(link: Share, node: Node) -> dict[str, Any]:
     if preview_type is PublicPreviewType.TEXT:
         version = require_current_version(context, node)
         variables["text_preview"] = read_text_preview(context, version)
+    elif content.needs_sanitized_copy(link, node):
+        size_bytes = request_sanitized_copy(context, require_current_version(context, node))
+        if not size_bytes:
+            variables["copy_state"] = "pending" if size_bytes is None else "withheld"
     elif not node.is_file:
         query = PageQuery.model_construct(cursor=request.args.get("cursor"))
         variables["children"], variables["next_cursor"] = content.list_children(

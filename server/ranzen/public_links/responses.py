@@ -6,17 +6,18 @@ from ranzen.context import ServiceContext
 from ranzen.errors import NotFoundError, PermissionDeniedError
 from ranzen.nodes.file_types import add_document_extension
 from ranzen.nodes.models import Node
-from ranzen.previews.responses import build_display_image_response
+from ranzen.previews.responses import build_display_image_response, build_sanitized_copy_response
 from ranzen.public_links.archive import build_folder_archive
-from ranzen.public_links.content import get_preview_type
-from ranzen.public_links.schemas import PublicPreviewType
+from ranzen.public_links.content import (
+    MEDIA_PREVIEW_TYPES,
+    get_preview_type,
+    is_photo,
+    needs_sanitized_copy,
+)
 from ranzen.sharing.models import Share, SharePermission
 from ranzen.versions.history import require_current_version, require_download_version
 from ranzen.versions.responses import build_content_response
 from ranzen.web.zip_response import build_zip_response
-
-# No camera writes these, and a rendering would lose their animation or sharpness.
-UNCONVERTED_IMAGE_MIMES = frozenset({"image/gif", "image/svg+xml"})
 
 
 def build_link_download(context: ServiceContext, link: Share, node: Node) -> Response:
@@ -29,13 +30,14 @@ def build_link_download(context: ServiceContext, link: Share, node: Node) -> Res
     return build_content_response(require_download_version(context, node), name, node.mime)
 
 
-def build_media_response(context: ServiceContext, node: Node) -> Response:
-    """Send what the browser draws itself. A view link releases the bytes of no other file."""
-    preview_type = get_preview_type(node)
-    if preview_type in (None, PublicPreviewType.TEXT, PublicPreviewType.OFFICE):
+def build_media_response(context: ServiceContext, link: Share, node: Node) -> Response:
+    """Send what the browser draws itself. A view link never releases an original."""
+    if get_preview_type(node) not in MEDIA_PREVIEW_TYPES:
         raise NotFoundError(f"mime={node.mime} is not previewed from its bytes")
     version = require_current_version(context, node)
-    if preview_type is PublicPreviewType.IMAGE and node.mime not in UNCONVERTED_IMAGE_MIMES:
+    if is_photo(node):
         # The original of a child's photo can hold the location of their home.
         return build_display_image_response(context, version)
+    if needs_sanitized_copy(link, node):
+        return build_sanitized_copy_response(context, version, node.name, node.mime)
     return build_content_response(version, node.name, node.mime, is_inline=True)

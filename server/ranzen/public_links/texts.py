@@ -21,6 +21,11 @@ TEXTS = {
         "no_preview": "Für diese Datei gibt es keine Vorschau.",
         "no_preview_download": "Lade sie herunter, um sie zu öffnen.",
         "no_preview_view": "Bitte die Person, die den Link geschickt hat, um einen Download-Link.",
+        "preview_pending": "Die Vorschau wird vorbereitet. Sie erscheint hier von selbst.",
+        "preview_withheld": (
+            "Diese Datei wird nicht angezeigt, weil sich verborgene Angaben wie Name oder"
+            " Aufnahmeort nicht aus ihr entfernen lassen."
+        ),
         "truncated": "Die Vorschau zeigt nur den Anfang der Datei.",
         "password_title": "Dieser Link ist geschützt",
         "password_message": "Gib das Passwort ein, das du zu diesem Link bekommen hast.",
@@ -56,6 +61,11 @@ TEXTS = {
         "no_preview": "There is no preview for this file.",
         "no_preview_download": "Download it to open it.",
         "no_preview_view": "Ask the person who sent the link for a download link.",
+        "preview_pending": "The preview is being prepared. It will appear here by itself.",
+        "preview_withheld": (
+            "This file is not shown, because hidden details such as a name or location cannot be"
+            " removed from it."
+        ),
         "truncated": "The preview shows only the beginning of the file.",
         "password_title": "This link is protected",
         "password_message": "Enter the password that you received for this link.",

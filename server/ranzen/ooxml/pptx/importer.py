@@ -5,7 +5,6 @@ from typing import Any
 
 from pycrdt import Doc, Map
 
-from ranzen.ooxml.cropping import apply_picture_crops
 from ranzen.ooxml.elements import remove_children, remove_element
 from ranzen.ooxml.office_format import ImportedDocument
 from ranzen.ooxml.package import Element, Package
@@ -19,6 +18,7 @@ from ranzen.ooxml.pptx.placeholders import create_layout_placeholders
 from ranzen.ooxml.pptx.shape_reader import ShapeReader, is_shape_hidden
 from ranzen.ooxml.pptx.shape_templates import create_shape_templates
 from ranzen.ooxml.pptx.shared_types import SharedMap, SharedText, write_map
+from ranzen.ooxml.public_pictures import sanitize_pictures
 
 DEFAULT_SLIDE_WIDTH = 960
 DEFAULT_SLIDE_HEIGHT = 720
@@ -29,7 +29,7 @@ def import_package(content: bytes, *, is_public: bool = False) -> ImportedDocume
     package = Package(content)
     package.validate_structure()
     if is_public:
-        apply_picture_crops(package)
+        sanitize_pictures(package)
     importer = _Importer(Deck(package), is_public=is_public)
     document: Doc[Any] = Doc()
     slides, design = document.get("slides", type=Map), document.get("design", type=Map)

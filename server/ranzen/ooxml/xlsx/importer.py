@@ -6,6 +6,7 @@ from pycrdt import Doc, Map
 
 from ranzen.ooxml.cropping import apply_picture_crops
 from ranzen.ooxml.office_format import ImportedDocument
+from ranzen.ooxml.public_pictures import sanitize_pictures
 from ranzen.ooxml.xlsx.formulas import FormulaEncoder
 from ranzen.ooxml.xlsx.reading.workbook import WorkbookReader
 from ranzen.ooxml.xlsx.source import SourceWorkbook
@@ -29,8 +30,11 @@ SHEET_MAP_NAMES = (
 def import_package(content: bytes, *, is_public: bool = False) -> ImportedDocument:
     source = SourceWorkbook(content)
     source.validate_structure()
-    # The page draws pictures whole, so editors need this too.
-    apply_picture_crops(source.package)
+    if is_public:
+        sanitize_pictures(source.package)
+    else:
+        # The page draws pictures whole, so editors need this too.
+        apply_picture_crops(source.package)
     reader = WorkbookReader(source, _create_chart_encoder(source, is_public))
     settings, sheets = reader.read_settings(), reader.read_sheets()
     if is_public:

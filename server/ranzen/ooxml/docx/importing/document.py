@@ -4,7 +4,6 @@ from typing import Any
 
 from pycrdt import Doc, Map, XmlFragment
 
-from ranzen.ooxml.cropping import apply_picture_crops
 from ranzen.ooxml.docx.importing.blocks import read_blocks
 from ranzen.ooxml.docx.importing.context import ImportContext, encode_preview
 from ranzen.ooxml.docx.importing.inlines import read_part_preview
@@ -12,6 +11,7 @@ from ranzen.ooxml.docx.markup import find_child, get_toggle, get_value
 from ranzen.ooxml.docx.source import SourceDocument
 from ranzen.ooxml.office_format import ImportedDocument
 from ranzen.ooxml.package import Element
+from ranzen.ooxml.public_pictures import sanitize_pictures
 from ranzen.ooxml.rich_text import Node, omit_none, write_nodes
 
 BODY_KEY = "body"
@@ -21,7 +21,7 @@ DEFINITIONS_KEY = "definitions"
 def import_package(content: bytes, *, is_public: bool = False) -> ImportedDocument:
     source = SourceDocument(content)
     if is_public:
-        apply_picture_crops(source.package)
+        sanitize_pictures(source.package)
     context = ImportContext(source, source.main_part, is_public, read_blocks)
     blocks = read_blocks(context, source.body)
     definitions = {

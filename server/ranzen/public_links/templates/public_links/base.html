@@ -4,6 +4,11 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>{% block title %}{% endblock %} – Ranzen</title>
+    {% if copy_state == "pending" %}
+    {# A WebView sends its header only with the first request, so the address carries the token. #}
+    {% set url = url_for(request.endpoint, accessToken=access_token or none, language=language, theme=request.args.get("theme"), **request.view_args) %}
+    <meta http-equiv="refresh" content="5; url={{ url }}" />
+    {% endif %}
     <link rel="icon" href="data:," />
     {% for url in assets.stylesheet_urls %}
     <link rel="stylesheet" href="{{ url }}" />

@@ -1,5 +1,6 @@
 {% set media_url = build_url("send_media", node.id, accessToken=access_token or none) %}
 {% set label = texts.preview.format(name=node.name) %}
+{% if not copy_state %}
 <div class="preview">
   {% if preview_type == "image" %}
   <img src="{{ media_url }}" alt="{{ label }}" />
@@ -16,10 +17,15 @@
   <{{ preview_type }} src="{{ media_url }}" aria-label="{{ label }}" controls controlslist="nodownload" preload="metadata"></{{ preview_type }}>
   {% endif %}
 </div>
-<div class="state" id="no-preview" {% if preview_type %}hidden{% endif %}>
+{% endif %}
+<div class="state" id="no-preview" {% if preview_type and not copy_state %}hidden{% endif %}>
   <span class="tile large" data-icon="{{ get_icon_name(node) }}"></span>
   <p>
-    {{ texts.no_preview }}
+    {% if copy_state == "pending" %}
+    {{ texts.preview_pending }}
+    {% else %}
+    {{ texts.preview_withheld if copy_state else texts.no_preview }}
     {{ texts.no_preview_download if can_download else texts.no_preview_view }}
+    {% endif %}
   </p>
 </div>

@@ -1,0 +1,1 @@
+"""Removes metadata from untrusted files, so it runs only through `run_with_limits`."""
