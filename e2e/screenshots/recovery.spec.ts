@@ -1,0 +1,35 @@
+import { de } from '../../src/infrastructure/localization/locales/de';
+import { en } from '../../src/infrastructure/localization/locales/en';
+import { captureScreenshot } from '../support/screenshots';
+import { expect, test } from '../support/TextEditor';
+
+test('crash screen', async ({ createAccount, openApp, language }) => {
+  const student = await createAccount('student');
+  const page = await openApp(student);
+
+  const queueKey = `unsent/${student.user.id}/queue`;
+  await page.evaluate((key) => localStorage.setItem(key, '{"formatVersion":0}'), queueKey);
+  await page.reload();
+
+  await expect(page.getByText({ de, en }[language].states.crashTitle)).toBeVisible();
+  await captureScreenshot(page, 'crash');
+});
+
+test('text whose paragraph a co-editor has removed', async ({ createTextDocument }) => {
+  const document = await createTextDocument();
+  const teacher = await document.open({ canDisconnect: true });
+  const student = await document.openAsStudent('edit');
+  await teacher.body.tap();
+  await teacher.typeText('Wandertag\nTreffpunkt');
+  await expect(student.body).toHaveText('WandertagTreffpunkt');
+
+  await teacher.session.disconnect();
+  await teacher.typeText(' ist um 8 Uhr am Haupteingang. Bitte seid pünktlich.');
+  await student.selectText('Treffpunkt', 'start');
+  await student.page.keyboard.press('Backspace');
+  await student.session.waitForSaveState('saved');
+  await teacher.session.reconnect();
+
+  await expect(teacher.page.getByRole('dialog')).toBeVisible();
+  await captureScreenshot(teacher.page, 'editor-discarded-text');
+});
