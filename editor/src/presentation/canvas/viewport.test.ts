@@ -21,6 +21,14 @@ it('zooms beyond the width of a text box whose text would be unreadable', () => 
   expect(zoomToText({ x: 0, y: 0, ...SLIDE }, 13, CANVAS).scale).toBe(1);
 });
 
+it('keeps the whole slide in view on a tablet while its text is readable', () => {
+  const canvas = { width: 672, height: 1000 };
+
+  const viewport = zoomToText({ x: 80, y: 200, width: 500, height: 400 }, 32, canvas);
+
+  expect(constrainViewport(viewport, SLIDE, canvas).scale).toBe(0.5);
+});
+
 it('pans only along the axis on which the caret is out of view', () => {
   const viewport = { scale: 1, center: { x: 200, y: 360 } };
 

@@ -7,6 +7,8 @@ const MAX_SCALE = 4;
 /** The range of on-screen font sizes, in pixels, in which text is edited. */
 const MIN_EDITED_FONT_SIZE = 13;
 const MAX_EDITED_FONT_SIZE = 24;
+/** From this canvas width on, text is enlarged only until it is readable, which crops less. */
+const WIDE_CANVAS_WIDTH = 560;
 
 export interface Viewport {
   /** Screen pixels per slide pixel. */
@@ -37,7 +39,9 @@ export function constrainViewport(viewport: Viewport, slide: Size, canvas: Size)
 /** Shows the whole width of `area` unless its text, of `fontSize` pixels, would be unreadable. */
 export function zoomToText(area: Rectangle, fontSize: number, canvas: Size): Viewport {
   const widthScale = (canvas.width - 2 * MARGIN) / area.width;
-  const scale = clamp(widthScale, MIN_EDITED_FONT_SIZE / fontSize, MAX_EDITED_FONT_SIZE / fontSize);
+  const maxFontSize =
+    canvas.width < WIDE_CANVAS_WIDTH ? MAX_EDITED_FONT_SIZE : MIN_EDITED_FONT_SIZE;
+  const scale = clamp(widthScale, MIN_EDITED_FONT_SIZE / fontSize, maxFontSize / fontSize);
   return { scale, center: getCenter(area) };
 }
 

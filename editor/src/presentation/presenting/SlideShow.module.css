@@ -61,13 +61,14 @@
   display: flex;
   align-items: center;
   border-radius: var(--radius-control);
-  background: rgb(0 0 0 / 60%);
+  background: rgb(0 0 0 / 85%);
   color: var(--color-secondary-text);
   font-size: var(--font-size-secondary);
 }
 
 @media (min-aspect-ratio: 16/9) {
   .controls {
+    left: 0;
     flex-direction: column;
   }
 }
