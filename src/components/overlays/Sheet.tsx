@@ -16,6 +16,9 @@ import { SheetScrollView } from './SheetScrollView';
 
 const MAX_SHEET_WIDTH = 560;
 const TALL_SNAP_POINTS = ['100%'];
+/** In a window of this height, a tablet in portrait, a full-height sheet would be mostly empty. */
+const HIGH_WINDOW_HEIGHT = 1000;
+const HIGH_WINDOW_SNAP_POINTS = ['75%'];
 const ANIMATION_CONFIG = { duration: 220 };
 
 export interface SheetProps extends PropsWithChildren {
@@ -23,7 +26,7 @@ export interface SheetProps extends PropsWithChildren {
   subtitle?: string;
   leading?: ReactNode;
   onClose: () => void;
-  /** Takes the full height, for content whose height changes, such as search results. */
+  /** Takes a fixed height, for content whose height changes, such as search results. */
   isTall?: boolean;
   /** Stays below the scrolling content of a tall sheet. */
   footer?: ReactNode;
@@ -46,7 +49,8 @@ export function Sheet({
   const t = useCommonTranslation();
   const { confirmDiscard } = useDialog();
   const safeArea = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const tallSnapPoints = height >= HIGH_WINDOW_HEIGHT ? HIGH_WINDOW_SNAP_POINTS : TALL_SNAP_POINTS;
   const bottomPadding = { paddingBottom: safeArea.bottom + spacing.lg };
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
@@ -67,7 +71,7 @@ export function Sheet({
         accessibilityLabel={null}
         animatedIndex={animatedIndex}
         animationConfigs={ANIMATION_CONFIG}
-        snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+        snapPoints={isTall ? tallSnapPoints : undefined}
         enableDynamicSizing={!isTall}
         enablePanDownToClose={!hasUnsavedChanges}
         enableOverDrag={false}
@@ -131,6 +135,6 @@ const useStyles = createStyleHook((colors) => ({
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: -spacing.sm },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   footer: { padding: spacing.lg, borderTopWidth: 1, borderTopColor: colors.border },
 }));

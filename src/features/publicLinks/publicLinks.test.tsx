@@ -43,6 +43,22 @@ it('offers no download on a view link', async () => {
   expect(screen.queryByRole('button', { name: /Download/ })).toBeNull();
 });
 
+it('offers to download a folder with content', async () => {
+  await openLink({});
+
+  expect(await screen.findByRole('button', { name: 'Download all' })).toBeOnTheScreen();
+});
+
+it('offers no download of an empty folder', async () => {
+  const api = createFakeApi();
+  const token = api.publicLinks.addLink(api.addNode({ name: 'Fotos', kind: 'folder' }).id);
+
+  await renderScreen('PublicLink', { token }, { api, role: null });
+
+  await screen.findByText('This folder is empty.');
+  expect(screen.queryByRole('button', { name: /Download/ })).toBeNull();
+});
+
 it('counts the attempts that remain after a wrong password', async () => {
   await openLink({ password: PASSWORD });
 

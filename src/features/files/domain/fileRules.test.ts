@@ -1,6 +1,12 @@
 import { decodeText } from './decodeText';
 import { getEditableExtension, getFileType, getPreviewType } from './fileTypes';
-import { findNameError, getBaseName, getExtension, normalizeNodeName } from './nodeNames';
+import {
+  findNameError,
+  getBaseName,
+  getExtension,
+  normalizeNodeName,
+  shortenName,
+} from './nodeNames';
 import { addTags, findTagError } from './tags';
 
 describe('node names', () => {
@@ -14,6 +20,13 @@ describe('node names', () => {
     ['a\tb', 'invalidCharacter'],
   ])('refuses %j as %s', (name, expectedError) => {
     expect(findNameError(name)).toBe(expectedError);
+  });
+
+  it.each([
+    ['Elternbrief Wandertag.docx', 'Elternbrief Wandertag.docx'],
+    ['Lösungen zu allen Aufgaben der Klassenarbeit.txt', 'Lösungen zu allen Au…rbeit.txt'],
+  ])('shortens %s to %s', (name, expectedName) => {
+    expect(shortenName(name)).toBe(expectedName);
   });
 
   it('counts the length limit in characters', () => {

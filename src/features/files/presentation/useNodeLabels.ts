@@ -2,6 +2,7 @@ import type { Node } from '@/infrastructure/api/generated/schema';
 import { useSession } from '@/infrastructure/api/session';
 import { useFormatters } from '@/infrastructure/localization';
 
+import { shortenName } from '../domain/nodeNames';
 import { useFilesTranslation } from './useFilesTranslation';
 
 interface NodeLabels {
@@ -30,7 +31,7 @@ export function useNodeLabels(): NodeLabels {
     getSubject(nodes) {
       const [firstNode] = nodes;
       return firstNode && nodes.length === 1
-        ? t('quotedName', { name: firstNode.name })
+        ? t('quotedName', { name: shortenName(firstNode.name) })
         : t('itemCount', { count: nodes.length });
     },
   };

@@ -108,7 +108,7 @@ export const de = {
     emptyTitle: 'Noch keine Räume',
     emptyMessage: 'Lehrkräfte legen sie im Tab „Räume“ an.',
     unmanaged: 'Keine Leitung',
-    deletedAt: 'Gelöscht am %{date}',
+    deletedAt: 'Gelöscht: %{date}',
     assignManager: 'Leitung bestimmen',
     searchTeacher: 'Lehrkraft suchen',
     noTeachers: 'Keine Lehrkraft gefunden.',

@@ -106,7 +106,7 @@ export const en: typeof de = {
     emptyTitle: 'No spaces yet',
     emptyMessage: 'Teachers create them in the Spaces tab.',
     unmanaged: 'No manager',
-    deletedAt: 'Deleted on %{date}',
+    deletedAt: 'Deleted: %{date}',
     assignManager: 'Assign a manager',
     searchTeacher: 'Search teachers',
     noTeachers: 'No teacher found.',

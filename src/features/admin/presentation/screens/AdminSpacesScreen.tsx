@@ -86,11 +86,11 @@ interface SpaceProps {
 
 function SpaceRow({ space, onOpenSheet }: SpaceProps) {
   const t = useAdminTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDay } = useFormatters();
 
   function renderSubtitle() {
     if (space.deletedAt) {
-      const label = t('spaces.deletedAt', { date: formatDate(space.deletedAt) });
+      const label = t('spaces.deletedAt', { date: formatDay(space.deletedAt) });
       return <Badge tone="error" icon="delete" label={label} />;
     }
     if (space.managerNames.length === 0) {

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button, GroupedCard, IconTile, Logo, Screen, SwitchRow, Text } from '@/components';
@@ -15,6 +15,8 @@ const BENEFITS = [
   { key: 'collaboration', icon: 'groups' },
   { key: 'safety', icon: 'verified-user' },
 ] as const;
+/** A lower window needs the room to keep the sign-in button in view. */
+const MIN_HEIGHT_FOR_LARGE_LOGO = 700;
 
 export function SignInScreen(): ReactElement {
   const t = useAuthTranslation();
@@ -54,9 +56,10 @@ export function SignInScreen(): ReactElement {
 
 function Introduction(): ReactElement {
   const t = useAuthTranslation();
+  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_LARGE_LOGO;
   return (
-    <View style={styles.introduction}>
-      <Logo size={72} />
+    <View style={[styles.introduction, isCompact && styles.compactIntroduction]}>
+      <Logo size={isCompact ? 56 : 72} />
       <View>
         <Text role="heading" variant="screenTitle">
           Ranzen
@@ -102,6 +105,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
   },
   introduction: { flexGrow: 1, justifyContent: 'center', gap: 20, paddingVertical: spacing.xl },
+  compactIntroduction: { gap: spacing.md, paddingVertical: spacing.lg },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   actions: { gap: spacing.lg },
   signInButton: { minHeight: 56 },

@@ -50,8 +50,13 @@ export function Breadcrumbs({ folder, onSelect }: BreadcrumbsProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { marginTop: -6 },
-  path: { minHeight: sizes.touchTarget, alignItems: 'center', gap: spacing.xs },
+  bar: { marginTop: -6, marginHorizontal: -spacing.lg },
+  path: {
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
   link: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
 import { CardRow, EmptyState, QueryList, ScrollContent } from '@/components';
 import { FileIcon } from '@/features/files/presentation/components/FileIcon';
@@ -10,7 +11,12 @@ import { usePublicLinksTranslation } from '../usePublicLinksTranslation';
 import { LinkErrorState } from './LinkErrorState';
 import type { LinkNodeProps } from './LinkNodeView';
 
-export function LinkFolderList({ access, node: folder }: LinkNodeProps) {
+/** `footer` is shown only while the folder has content. */
+export function LinkFolderList({
+  access,
+  node: folder,
+  footer,
+}: LinkNodeProps & { footer: ReactNode }) {
   const t = usePublicLinksTranslation();
   const { formatByteCount } = useFormatters();
   const navigation = useNavigation();
@@ -24,21 +30,26 @@ export function LinkFolderList({ access, node: folder }: LinkNodeProps) {
     );
   }
   return (
-    <QueryList
-      query={query}
-      items={query.data ?? []}
-      getKey={({ id }) => id}
-      renderItem={(node) => (
-        <CardRow
-          title={node.name}
-          isFileName
-          subtitle={node.kind === 'folder' ? t('folder') : formatByteCount(node.sizeBytes)}
-          leading={<FileIcon name={node.name} kind={node.kind} />}
-          indicator="chevron"
-          onPress={() => navigation.dispatch(StackActions.push('PublicLinkNode', { access, node }))}
-        />
-      )}
-      emptyState={<EmptyState icon="folder" message={t('emptyFolder')} />}
-    />
+    <>
+      <QueryList
+        query={query}
+        items={query.data ?? []}
+        getKey={({ id }) => id}
+        renderItem={(node) => (
+          <CardRow
+            title={node.name}
+            isFileName
+            subtitle={node.kind === 'folder' ? t('folder') : formatByteCount(node.sizeBytes)}
+            leading={<FileIcon name={node.name} kind={node.kind} />}
+            indicator="chevron"
+            onPress={() =>
+              navigation.dispatch(StackActions.push('PublicLinkNode', { access, node }))
+            }
+          />
+        )}
+        emptyState={<EmptyState icon="folder" message={t('emptyFolder')} />}
+      />
+      {Boolean(query.data?.length) && footer}
+    </>
   );
 }

@@ -32,19 +32,25 @@ export function LinkNodeView({ access, node }: LinkNodeProps) {
     void openDownload({ ...file, url, headers: buildLinkHeaders(access) });
   }
 
-  const Content = isFolder ? LinkFolderList : LinkFilePreview;
+  const footer = canDownload && (
+    <Footer>
+      <Button
+        icon="download"
+        label={t(isFolder ? 'downloadAll' : 'download')}
+        onPress={downloadNode}
+      />
+    </Footer>
+  );
   return (
     <Screen>
       <Header title={node.name} subtitle={details.filter(Boolean).join(' · ')} />
-      <Content access={access} node={node} />
-      {canDownload && (
-        <Footer>
-          <Button
-            icon="download"
-            label={t(isFolder ? 'downloadAll' : 'download')}
-            onPress={downloadNode}
-          />
-        </Footer>
+      {isFolder ? (
+        <LinkFolderList access={access} node={node} footer={footer} />
+      ) : (
+        <>
+          <LinkFilePreview access={access} node={node} />
+          {footer}
+        </>
       )}
     </Screen>
   );
