@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Account } from '../support/Account';
+import { APP_URL } from '../support/addresses';
 import { EditorInApp } from '../support/EditorInApp';
 import { expect, test } from '../support/fixtures';
 
@@ -58,6 +59,32 @@ test('edits made without a connection survive the end of the app', async ({
   await page.reload();
 
   await expect(locateText((await openEditor(teacher, node.id)).page)).toHaveText('Nicht verloren');
+});
+
+test('offline text is offered in Files if its paragraph is gone when it is delivered', async ({
+  openApp,
+  openEditor,
+}) => {
+  const node = await teacher.createDocument('text', 'Aufsatz');
+  const coEditor = await openEditor(teacher, node.id);
+  await typeText(coEditor.page, 'Tiere\nHund');
+  await coEditor.waitForSaveState('saved');
+  const page = await openApp(teacher);
+  await page.routeWebSocket(/socket\.io/, (route) => route.close());
+  const editor = await EditorInApp.open(page, node.name);
+  await editor.frame.getByTestId('document-end').tap();
+  await expect(editor.text).toBeFocused();
+  await page.keyboard.type(' und Katze');
+  await editor.waitForAppMessages();
+  await coEditor.page.keyboard.press('Home');
+  await coEditor.page.keyboard.press('Backspace');
+  await expect(locateText(coEditor.page).locator('p')).toHaveCount(1);
+  await coEditor.waitForSaveState('saved');
+
+  await page.goto(APP_URL);
+  await page.getByRole('button', { name: 'Show', exact: true }).tap();
+
+  await expect(page.getByText('“Hund und Katze”')).toBeVisible();
 });
 
 test('comments are reachable while editing', async ({ openApp }) => {

@@ -38,9 +38,28 @@ test('text typed offline is offered for copying if its paragraph is gone', async
   await student.page.keyboard.press('Backspace');
   await student.session.waitForSaveState('saved');
   await teacher.session.reconnect();
-  await teacher.page.getByRole('button', { name: 'Copy text' }).tap();
+  await teacher.tapButtons('Show', 'Copy text');
 
   await expect.poll(() => teacher.session.clipboardText).toBe('Hund und Katze');
+});
+
+test('a character typed while a co-editor joins its paragraph is offered for copying', async ({
+  createTextDocument,
+}) => {
+  const document = await createTextDocument();
+  const teacher = await document.open({ canDisconnect: true });
+  const student = await document.openAsStudent('edit');
+  await teacher.body.tap();
+  await teacher.typeText('Tiere\nHund');
+  await expect(student.body).toHaveText('TiereHund');
+
+  teacher.session.losesOwnUpdates = true;
+  await teacher.typeText('e');
+  await student.selectText('Hund', 'start');
+  await student.page.keyboard.press('Backspace');
+  await teacher.tapButtons('Show', 'Copy text');
+
+  await expect.poll(() => teacher.session.clipboardText).toBe('Hunde');
 });
 
 test('a composed character survives a co-editor typing in the same paragraph', async ({

@@ -6,7 +6,7 @@ import type { Account } from './Account';
 
 export interface EditorOptions {
   mode?: 'live' | 'preview';
-  /** Routes the socket through the test, which `disconnect` and `losesBroadcasts` need. */
+  /** Routes the socket through the test, which `disconnect` and the `loses` flags need. */
   canDisconnect?: boolean;
 }
 
@@ -18,6 +18,8 @@ export class EditorPage {
   clipboardText = '';
   /** Drops co-editors' updates while the socket stays open, as a Redis restart does. */
   losesBroadcasts = false;
+  /** Drops this editor's updates, which makes a co-editor's next edit concurrent with them. */
+  losesOwnUpdates = false;
   private socketRoutes: WebSocketRoute[] = [];
   private outage = Promise.resolve();
   private endOutage = () => {};
@@ -69,6 +71,10 @@ export class EditorPage {
   private async routeSocket(route: WebSocketRoute) {
     await this.outage;
     const serverRoute = route.connectToServer();
+    route.onMessage((message) => {
+      const isUpdate = /^42\/editor,\d+\["update"/.test(String(message));
+      if (!isUpdate || !this.losesOwnUpdates) serverRoute.send(message);
+    });
     serverRoute.onMessage((message) => {
       if (String(message).startsWith('40/editor')) this.socketRoutes.push(route, serverRoute);
       const isBroadcast = String(message).startsWith('42/editor,["update"');

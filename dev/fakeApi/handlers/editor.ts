@@ -1,4 +1,4 @@
-import type { UnsentUpdate } from '@/infrastructure/api/generated/schema';
+import type { ItemId, UnsentUpdate } from '@/infrastructure/api/generated/schema';
 
 import { FAKE_API_URL, type FakeServer } from '../FakeServer';
 import type { FakeState } from '../FakeState';
@@ -8,8 +8,9 @@ const URL_LIFETIME_MS = 60_000;
 export function registerEditorHandlers(
   server: FakeServer,
   state: FakeState,
-): { receivedUpdates: UnsentUpdate[] } {
+): { receivedUpdates: UnsentUpdate[]; deletedTextIds: ItemId[] } {
   const receivedUpdates: UnsentUpdate[] = [];
+  const deletedTextIds: ItemId[] = [];
 
   server.handle('post', '/nodes/{id}/edit-session', ({ params, query }) => {
     const pageQuery = new URLSearchParams({
@@ -24,7 +25,8 @@ export function registerEditorHandlers(
   });
 
   server.handle('post', '/nodes/{id}/document-updates', ({ body }) => {
-    receivedUpdates.push(body);
+    receivedUpdates.push({ generationId: body.generationId, update: body.update });
+    return { deletedTextIds };
   });
 
   server.handle('post', '/nodes/{id}/document-images', ({ body }) => ({
@@ -33,5 +35,5 @@ export function registerEditorHandlers(
     height: 300,
   }));
 
-  return { receivedUpdates };
+  return { receivedUpdates, deletedTextIds };
 }

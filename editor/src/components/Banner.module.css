@@ -7,3 +7,10 @@
   color: var(--color-warning);
   font-size: 14px;
 }
+
+.action {
+  min-height: 44px;
+  margin: -10px calc(-1 * var(--space-md)) -10px auto;
+  padding: 0 var(--space-md);
+  font-weight: 700;
+}

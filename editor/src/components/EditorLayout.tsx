@@ -8,7 +8,7 @@ import { useEditorSession, useIsEditable, useSessionState } from '@/session/sess
 import type { SessionState } from '@/session/sessionStore';
 
 import { Banner } from './Banner';
-import { DiscardedTextDialog } from './DiscardedTextDialog';
+import { DiscardedTextBanner } from './DiscardedTextBanner';
 import { DocumentMenu } from './DocumentMenu';
 import { EditorHeader } from './EditorHeader';
 import styles from './EditorLayout.module.css';
@@ -62,7 +62,7 @@ export function EditorLayout(props: EditorLayoutProps): ReactNode {
         <DocumentMenu items={isEditable ? [redoItem, ...menuItems] : menuItems} />
       </EditorHeader>
       {notice && <Banner message={notice} />}
-      <DiscardedTextDialog />
+      <DiscardedTextBanner />
       <main className={styles.content}>{children}</main>
       {mode !== 'preview' && <footer className={styles.footer}>{footer}</footer>}
     </div>

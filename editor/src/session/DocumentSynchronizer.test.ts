@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 
-import { fromBase64 } from 'lib0/buffer';
+import { fromBase64, toBase64 } from 'lib0/buffer';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { applyUpdate, Doc, encodeStateAsUpdate, XmlText } from 'yjs';
 
@@ -29,6 +29,13 @@ class FakeSocket extends EventEmitter {
     this.sequence += 1;
     if (this.losesAcknowledgements) throw new Error('socket has been disconnected');
     return { sequence: this.sequence };
+  }
+
+  broadcastChange(changeDocument: (document: Doc) => void) {
+    this.serverDocument.once('update', (update) =>
+      this.emit('update', { sequence: ++this.sequence, update: toBase64(update) }),
+    );
+    changeDocument(this.serverDocument);
   }
 
   async sendStatus() {
@@ -103,7 +110,7 @@ it("clears the app's copy after the acknowledgement", async () => {
 
   await typeText('Hund');
 
-  expect(persistUnsentUpdate).toHaveBeenLastCalledWith(null);
+  expect(persistUnsentUpdate).toHaveBeenLastCalledWith(null, []);
 });
 
 it('catches up after a lost broadcast', async () => {
@@ -136,6 +143,49 @@ it.each([
     expect(store.getState().discardedTexts).toEqual(expectedTexts);
   },
 );
+
+async function startWithParagraph(content: string) {
+  const synchronizer = startSynchronizer();
+  const text = synchronizer.document.getMap('paragraphs').set('first', new XmlText(content));
+  await synchronizer.socket.sendStatus();
+  const receiveDeletion = () =>
+    synchronizer.socket.broadcastChange((document) =>
+      document.getMap('paragraphs').delete('first'),
+    );
+  return { ...synchronizer, text, receiveDeletion };
+}
+
+it('offers a paragraph that was deleted without its newest character', async () => {
+  const { socket, store, text, receiveDeletion } = await startWithParagraph('Hun');
+  socket.refusesUpdates = true;
+  text.insert(3, 'd');
+
+  receiveDeletion();
+
+  expect(store.getState().discardedTexts).toEqual(['Hund']);
+});
+
+it('does not offer a paragraph whose deleter had received all of it', async () => {
+  const { store, text, receiveDeletion } = await startWithParagraph('Hun');
+  text.insert(3, 'dt');
+  text.delete(4, 1);
+  await vi.advanceTimersByTimeAsync(0);
+
+  receiveDeletion();
+
+  expect(store.getState().discardedTexts).toEqual([]);
+});
+
+it('gives the app the paragraphs that the unsent edits type into', async () => {
+  const { document, socket, persistUnsentUpdate } = await startWithParagraph('Hund');
+  socket.connected = false;
+
+  const text = document.getMap('paragraphs').set('second', new XmlText('Katze'));
+
+  expect(persistUnsentUpdate.mock.lastCall?.[1]).toEqual([
+    { id: text._item?.id, content: 'Katze' },
+  ]);
+});
 
 it('refuses an edit above the size limit', async () => {
   const { store, typeText } = startSynchronizer();

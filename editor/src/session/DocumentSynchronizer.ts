@@ -1,5 +1,6 @@
+import type { EditedText } from '@app/features/editor/domain/bridgeMessages';
 import { fromBase64, toBase64 } from 'lib0/buffer';
-import { applyUpdate, encodeStateVector, type Doc } from 'yjs';
+import { encodeStateVector, type Doc } from 'yjs';
 
 import { EditedTexts } from './EditedTexts';
 import {
@@ -19,8 +20,8 @@ interface DocumentSynchronizerOptions {
   document: Doc;
   socket: EditorSocket;
   store: SessionStore;
-  /** Receives the unacknowledged edits as base64, or null if there are none. */
-  persistUnsentUpdate: (update: string | null) => void;
+  /** Receives the unacknowledged edits as base64, or null, and the texts that they type into. */
+  persistUnsentUpdate: (update: string | null, texts: EditedText[]) => void;
 }
 
 /** Keeps a Yjs document equal to the server's, across lost broadcasts and lost connections. */
@@ -29,7 +30,8 @@ export class DocumentSynchronizer {
   private readonly sender = new UpdateSender({
     transmitUpdate: (update) => this.transmitUpdate(update),
     onUnsentChange: (update) => {
-      this.options.persistUnsentUpdate(update && toBase64(update));
+      const texts = update ? this.editedTexts.listUnconfirmedTexts() : [];
+      this.options.persistUnsentUpdate(update && toBase64(update), texts);
       this.options.store.setState({ hasUnsentEdits: update !== null });
     },
   });
@@ -47,7 +49,7 @@ export class DocumentSynchronizer {
     document.on('update', this.handleDocumentUpdate);
     socket.on('status', (status) => this.handleStatus(status));
     socket.on('update', ({ sequence, update }) => {
-      applyUpdate(document, fromBase64(update), SERVER_ORIGIN);
+      this.offerDiscardedTexts(this.editedTexts.applyBroadcast(fromBase64(update)));
       this.tracker.addSequence(sequence);
     });
   }
@@ -64,8 +66,15 @@ export class DocumentSynchronizer {
     void this.sender.flushQueue();
     setTimeout(() => {
       if (!this.tracker.hasSequencesUpTo(sequence)) void this.fetchMissingUpdates();
-      else if (!this.options.store.getState().hasUnsentEdits) this.editedTexts.clear();
+      else if (!this.options.store.getState().hasUnsentEdits) this.editedTexts.confirmEdits();
     }, BROADCAST_GRACE_PERIOD_MS);
+  }
+
+  private offerDiscardedTexts(texts: string[]): void {
+    if (texts.length === 0) return;
+    this.options.store.setState(({ discardedTexts }) => ({
+      discardedTexts: [...discardedTexts, ...texts],
+    }));
   }
 
   // A request that fails is repeated at the next status, which arrives every few seconds.
@@ -83,18 +92,13 @@ export class DocumentSynchronizer {
   }
 
   private async fetchMissingUpdates(): Promise<void> {
-    const { document, socket, store } = this.options;
+    const { document, socket } = this.options;
     const response = await socket
       .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
       .emitWithAck('sync', encodeStateVector(document))
       .catch(() => null);
     if (!response || 'error' in response) return;
-    const deletedContent = this.editedTexts.collectDeletedContent(() =>
-      applyUpdate(document, new Uint8Array(response.update), SERVER_ORIGIN),
-    );
-    store.setState(({ discardedTexts }) => ({
-      discardedTexts: [...discardedTexts, ...deletedContent],
-    }));
+    this.offerDiscardedTexts(this.editedTexts.applyMissedUpdates(new Uint8Array(response.update)));
     this.tracker.addSequencesUpTo(response.sequence);
   }
 }

@@ -40,8 +40,13 @@ export class EditorSession {
         document,
         socket,
         store,
-        persistUnsentUpdate: (update) => sendToApp({ type: 'unsentUpdate', generationId, update }),
+        persistUnsentUpdate: (update, texts) =>
+          sendToApp({ type: 'unsentUpdate', generationId, update, texts }),
       }).start(result.sequence);
+      store.subscribe(({ discardedTexts }, previousState) => {
+        if (discardedTexts === previousState.discardedTexts) return;
+        sendToApp({ type: 'discardedText', text: discardedTexts.join('\n') });
+      });
       synchronizePresence(socket, this.awareness);
       socket.connect();
     }

@@ -12,7 +12,7 @@ export interface SessionState {
   isReconnecting: boolean;
   hasUnsentEdits: boolean;
   hasExportFailed: boolean;
-  /** The paragraphs that a co-editor removed while this user was typing in them offline. */
+  /** The paragraphs that a co-editor removed without having received what this user typed. */
   discardedTexts: string[];
   /** Replaces the editor with a message. */
   failure: Failure | null;

@@ -20,7 +20,7 @@ from ranzen.web.idempotency import ignore_idempotency_key
 blueprint = create_blueprint("editing", __name__, template_folder="templates")
 
 MAX_BODY_BYTES_BY_ENDPOINT = {
-    "editing.add_unsent_update": 2 * MAX_UPDATE_BYTES,
+    "editing.add_unsent_update": 3 * MAX_UPDATE_BYTES,
     "editing.add_document_image": MAX_IMAGE_BYTES,
 }
 
@@ -38,10 +38,11 @@ def create_edit_session(path: IdPath, query: schemas.EditSessionOptions) -> sche
     return sessions.create_edit_session(get_context(), get_actor(), path.id, query)
 
 
-@blueprint.post("/nodes/<uuid:id>/document-updates", responses={204: None})
-def add_unsent_update(path: IdPath, body: schemas.UnsentUpdate) -> None:
+@blueprint.post("/nodes/<uuid:id>/document-updates", responses={200: schemas.DeliveredUpdate})
+@ignore_idempotency_key
+def add_unsent_update(path: IdPath, body: schemas.UnsentUpdate) -> schemas.DeliveredUpdate:
     """Deliver the edits of a page that has ended. After a replacement they become a copy."""
-    accept_unsent_update(get_context(), get_actor(), path.id, body)
+    return accept_unsent_update(get_context(), get_actor(), path.id, body)
 
 
 @blueprint.post(

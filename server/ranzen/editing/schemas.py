@@ -3,6 +3,8 @@ from enum import StrEnum
 from typing import Literal
 from uuid import UUID
 
+from pydantic import Field
+
 from ranzen.accounts.models import Language
 from ranzen.editing.models import EditorMode
 from ranzen.nodes.models import DocumentType
@@ -36,10 +38,24 @@ class EditSession(ApiModel):
     expires_at: datetime
 
 
+class ItemId(RequestModel):
+    """The id of an item in a Yjs document."""
+
+    client: int
+    clock: int
+
+
 class UnsentUpdate(RequestModel):
     generation_id: UUID
     update: str
     """One Yjs update in base64."""
+    text_ids: list[ItemId] = Field(default_factory=list)
+    """The texts that the update types into."""
+
+
+class DeliveredUpdate(ApiModel):
+    deleted_text_ids: list[ItemId]
+    """Those of `textIds` that someone has deleted, together with what was typed into them."""
 
 
 class ImageTarget(RequestModel):

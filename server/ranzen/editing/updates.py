@@ -5,8 +5,10 @@ from uuid import UUID
 from ranzen.accounts.actor import Actor
 from ranzen.context import ServiceContext
 from ranzen.editing.access import require_editable_generation
-from ranzen.editing.document_state import append_update, decode_update
-from ranzen.editing.schemas import UnsentUpdate
+from ranzen.editing.deleted_items import select_deleted_ids
+from ranzen.editing.document_state import append_update, compact_state, decode_update
+from ranzen.editing.schemas import DeliveredUpdate, UnsentUpdate
+from ranzen.editing.snapshots import load_snapshot
 from ranzen.editing.tasks import compact_document, enqueue_due_saves
 
 NAMESPACE = "/editor"
@@ -38,7 +40,13 @@ def accept_update(
 
 def accept_unsent_update(
     context: ServiceContext, actor: Actor, node_id: UUID, unsent: UnsentUpdate
-) -> None:
+) -> DeliveredUpdate:
     _, generation = require_editable_generation(context, actor, node_id, unsent.generation_id)
     accept_update(context, generation.id, actor.user_id, unsent.update)
     enqueue_due_saves.run(context, generation.id)
+    if not unsent.text_ids:
+        return DeliveredUpdate(deleted_text_ids=[])
+    # Every editor's next update waits for the row lock.
+    context.commit()
+    document = load_snapshot(compact_state(context, generation.id).snapshot)
+    return DeliveredUpdate(deleted_text_ids=select_deleted_ids(document, unsent.text_ids))

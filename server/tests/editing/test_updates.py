@@ -7,7 +7,7 @@ from dev.stack.editor_client import append_text, get_text, record_update
 from ranzen.editing.connections import connections, send_status
 from ranzen.web import get_runtime
 from tests.support.editors import EditorClient
-from tests.support.files import update_node
+from tests.support.files import get_json, update_node
 
 
 def delete_last_text(editor):
@@ -77,6 +77,24 @@ def test_sync_holds_no_deleted_text(editor, viewer):
     delete_last_text(editor)
 
     assert "Lösung".encode() not in viewer.emit("sync", b"\x00")["update"]
+
+
+@pytest.mark.parametrize("is_paragraph_deleted", [True, False])
+def test_unsent_update_reports_whether_its_text_was_deleted(
+    editor, co_editor, teacher, node_id, is_paragraph_deleted
+):
+    def delete_paragraph(paragraph):
+        del paragraph.parent.children[0]
+
+    update = append_text(editor.document, "Hund")
+    if is_paragraph_deleted:
+        co_editor.emit("update", record_update(co_editor.document, delete_paragraph))
+    text_id = {"client": editor.document.client_id, "clock": 0}
+    body = {"generationId": editor.config["generationId"], "update": update, "textIds": [text_id]}
+
+    response = teacher.client.post(f"/nodes/{node_id}/document-updates", json=body)
+
+    assert get_json(response)["deletedTextIds"] == ([text_id] if is_paragraph_deleted else [])
 
 
 def test_presence_carries_the_name_from_the_directory(editor, co_editor):

@@ -36,10 +36,11 @@ export const de = {
       'Deine letzten Änderungen bleiben auf diesem Gerät und werden gesendet, sobald es möglich ist.',
     stay: 'Hierbleiben',
   },
-  discardedDialog: {
+  discardedText: {
     title: 'Dein Text braucht einen neuen Platz',
     message:
-      'Während du offline warst, hat jemand die Stelle entfernt, an der du geschrieben hast. Kopiere den Text und füge ihn wieder ein.',
+      'Jemand hat den Absatz entfernt oder zusammengefügt, in dem du geschrieben hast. Deshalb fehlt, was du dort getippt hast. Kopiere den Text und füge ihn wieder ein.',
+    show: 'Anzeigen',
     copy: 'Text kopieren',
   },
   failureTitle: 'Dokument nicht verfügbar',

@@ -36,10 +36,11 @@ export const en: typeof de = {
     message: 'Your latest changes stay on this device and are sent as soon as possible.',
     stay: 'Stay here',
   },
-  discardedDialog: {
+  discardedText: {
     title: 'Your text needs a new place',
     message:
-      'While you were offline, someone removed the part you were writing in. Copy the text and paste it back.',
+      'Someone removed or joined the paragraph you were writing in, so what you typed there is missing. Copy the text and paste it back.',
+    show: 'Show',
     copy: 'Copy text',
   },
   failureTitle: 'Document not available',

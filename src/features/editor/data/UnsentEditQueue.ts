@@ -2,10 +2,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiError } from '@/infrastructure/api/ApiError';
 import { BackgroundTask } from '@/infrastructure/api/BackgroundTask';
+import { unwrapResponse } from '@/infrastructure/api/client';
 import { type Session, UNSENT_EDITS_KEY_PREFIX } from '@/infrastructure/api/session';
 
-/** Android cannot read back an AsyncStorage row of over 2 MB. Larger edits stay in memory. */
-const MAX_STORED_UPDATE_LENGTH = 1_800_000;
+import type { EditedText } from '../domain/bridgeMessages';
+import { LargeRecordStorage } from './LargeRecordStorage';
+
+const DISCARDED_TEXTS_KEY_PREFIX = 'discardedTexts/';
 /** These client errors say nothing about the edit, which is sent again later. */
 const RETRYABLE_CODES = ['unauthenticated', 'account_disabled', 'rate_limited'];
 
@@ -17,6 +20,14 @@ export interface UnsentEdit {
   generationId: string;
   /** One Yjs update in base64. */
   update: string;
+  /** The paragraphs that `update` types into. Their content never leaves the device. */
+  texts?: EditedText[];
+}
+
+/** What the user typed into paragraphs that a co-editor removed without having received it. */
+interface DiscardedText {
+  fileName: string;
+  text: string;
 }
 
 type EditsByPageId = ReadonlyMap<string, UnsentEdit>;
@@ -28,35 +39,51 @@ export class UnsentEditQueue {
   readonly queuedEdits = createStore<EditsByPageId>(() => new Map());
   /** The queued edits that wait for the user to retry or discard them. */
   readonly refusedEdits = createStore<EditsByPageId>(() => new Map());
+  /** These wait for the user to copy or discard them. */
+  readonly discardedTexts = createStore<ReadonlyMap<string, DiscardedText>>(() => new Map());
+  private readonly editStorage: LargeRecordStorage<UnsentEdit>;
+  private readonly discardedTextStorage: LargeRecordStorage<DiscardedText>;
   private readonly openPageEdits = new Map<string, UnsentEdit>();
   private readonly task: BackgroundTask;
 
   private constructor(private readonly session: QueueSession) {
+    this.editStorage = new LargeRecordStorage(session.unsentStorage, UNSENT_EDITS_KEY_PREFIX);
+    this.discardedTextStorage = new LargeRecordStorage(
+      session.unsentStorage,
+      DISCARDED_TEXTS_KEY_PREFIX,
+    );
     this.task = new BackgroundTask(() => this.sendEdits(), session.signal);
   }
 
   static async load(session: QueueSession): Promise<UnsentEditQueue> {
     const queue = new UnsentEditQueue(session);
-    for (const [key, text] of await session.unsentStorage.listEntries(UNSENT_EDITS_KEY_PREFIX)) {
-      const pageId = key.slice(UNSENT_EDITS_KEY_PREFIX.length);
-      setEntry(queue.queuedEdits, pageId, JSON.parse(text) as UnsentEdit);
-      queue.task.requestRun();
-    }
+    const [edits, discardedTexts] = await Promise.all([
+      queue.editStorage.loadRecords(),
+      queue.discardedTextStorage.loadRecords(),
+    ]);
+    queue.queuedEdits.setState(edits, true);
+    queue.discardedTexts.setState(discardedTexts, true);
+    if (edits.size > 0) queue.task.requestRun();
     return queue;
   }
 
   async storeEdit(pageId: string, edit: UnsentEdit): Promise<void> {
     this.openPageEdits.set(pageId, edit);
-    if (edit.update.length > MAX_STORED_UPDATE_LENGTH) return;
-    const key = UNSENT_EDITS_KEY_PREFIX + pageId;
-    await this.session.unsentStorage.setItem(key, JSON.stringify(edit));
+    await this.editStorage.setRecord(pageId, edit);
   }
 
   async removeEdit(pageId: string): Promise<void> {
     this.openPageEdits.delete(pageId);
     deleteEntry(this.queuedEdits, pageId);
     deleteEntry(this.refusedEdits, pageId);
-    await this.session.unsentStorage.removeItem(UNSENT_EDITS_KEY_PREFIX + pageId);
+    await this.editStorage.setRecord(pageId, undefined);
+  }
+
+  /** Undefined removes the text. */
+  async setDiscardedText(id: string, discardedText: DiscardedText | undefined): Promise<void> {
+    if (discardedText) setEntry(this.discardedTexts, id, discardedText);
+    else deleteEntry(this.discardedTexts, id);
+    await this.discardedTextStorage.setRecord(id, discardedText);
   }
 
   /** Call it when the page has closed or crashed, and to retry after a refusal. */
@@ -72,10 +99,9 @@ export class UnsentEditQueue {
     for (const [pageId, edit] of this.queuedEdits.getState()) {
       if (this.refusedEdits.getState().has(pageId)) continue;
       try {
-        await this.session.connection.client.POST('/nodes/{id}/document-updates', {
-          params: { path: { id: edit.nodeId } },
-          body: { generationId: edit.generationId, update: edit.update },
-        });
+        const text = await this.deliverEdit(edit);
+        if (text)
+          await this.setDiscardedText(`${pageId}/delivery`, { fileName: edit.fileName, text });
         await this.removeEdit(pageId);
       } catch (error) {
         if (!isRefusal(error)) throw error;
@@ -83,6 +109,28 @@ export class UnsentEditQueue {
       }
     }
   }
+
+  /** Resolves to the content of the edited paragraphs that no longer exist. */
+  private async deliverEdit({
+    nodeId,
+    generationId,
+    update,
+    texts = [],
+  }: UnsentEdit): Promise<string> {
+    const { deletedTextIds } = await unwrapResponse(
+      this.session.connection.client.POST('/nodes/{id}/document-updates', {
+        params: { path: { id: nodeId } },
+        body: { generationId, update, textIds: texts.map(({ id }) => id) },
+      }),
+    );
+    const deletedKeys = new Set(deletedTextIds.map(formatItemId));
+    const deletedTexts = texts.filter(({ id }) => deletedKeys.has(formatItemId(id)));
+    return deletedTexts.map(({ content }) => content).join('\n');
+  }
+}
+
+function formatItemId({ client, clock }: EditedText['id']): string {
+  return `${client}:${clock}`;
 }
 
 function isRefusal(error: unknown): boolean {
@@ -90,11 +138,15 @@ function isRefusal(error: unknown): boolean {
   return error.status >= 400 && error.status < 500 && !RETRYABLE_CODES.includes(error.code);
 }
 
-function setEntry(store: StoreApi<EditsByPageId>, pageId: string, edit: UnsentEdit): void {
-  store.setState((edits) => new Map(edits).set(pageId, edit), true);
+function setEntry<Value>(
+  store: StoreApi<ReadonlyMap<string, Value>>,
+  key: string,
+  value: Value,
+): void {
+  store.setState((entries) => new Map(entries).set(key, value), true);
 }
 
-function deleteEntry(store: StoreApi<EditsByPageId>, pageId: string): void {
-  const edits = new Map(store.getState());
-  if (edits.delete(pageId)) store.setState(edits, true);
+function deleteEntry<Value>(store: StoreApi<ReadonlyMap<string, Value>>, key: string): void {
+  const entries = new Map(store.getState());
+  if (entries.delete(key)) store.setState(entries, true);
 }

@@ -1,6 +1,14 @@
 /** The messages between the app and an editor page. The page imports only the types. */
 import { z } from 'zod';
 
+const editedTextSchema = z.object({
+  id: z.object({ client: z.number(), clock: z.number() }),
+  content: z.string(),
+});
+
+/** A paragraph that the user has typed into: the id of its Yjs text, and its plain content. */
+export type EditedText = z.infer<typeof editedTextSchema>;
+
 export const pageMessageSchema = z.discriminatedUnion('type', [
   // The page has rendered the document or an error, and now handles Back.
   z.object({ type: z.literal('ready') }),
@@ -15,7 +23,10 @@ export const pageMessageSchema = z.discriminatedUnion('type', [
     type: z.literal('unsentUpdate'),
     generationId: z.string(),
     update: z.string().nullable(),
+    texts: z.array(editedTextSchema).optional(),
   }),
+  // What the user typed into paragraphs that a co-editor removed, or '' once it was copied.
+  z.object({ type: z.literal('discardedText'), text: z.string() }),
   z.object({ type: z.literal('pickImage'), generationId: z.string() }),
   // Android's WebView gives a page no access to the clipboard.
   z.object({ type: z.literal('readClipboard') }),

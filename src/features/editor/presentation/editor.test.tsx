@@ -192,6 +192,17 @@ describe('unsent edits', () => {
     expect(app.api.editor.receivedUpdates).toEqual([UNSENT_UPDATE]);
   });
 
+  it('sends a large edit after the app restarts', async () => {
+    const app = await openEditor();
+    const largeUpdate = { ...UNSENT_UPDATE, update: 'A'.repeat(4_000_000) };
+    await sendFromPage({ type: 'unsentUpdate', ...largeUpdate });
+
+    await restartApp(app);
+    await advanceTime(1000);
+
+    expect(app.api.editor.receivedUpdates.map(({ update }) => update.length)).toEqual([4_000_000]);
+  });
+
   it('sends them on reconnect after the editor was closed offline', async () => {
     const { api, device } = await openEditorWithUnsentUpdate();
     act(() => device.setConnected(false));
@@ -248,5 +259,46 @@ describe('unsent edits', () => {
     await userEvent.press(screen.getByRole('button', { name: 'Discard' }));
 
     expect(screen.queryByText('Changes to “Brief.docx” not saved')).toBeNull();
+  });
+});
+
+describe('discarded text', () => {
+  const BANNER_TEXT = 'Your text in “Brief.docx” needs a new place';
+
+  it('offers the edited paragraphs that the server reports as deleted', async () => {
+    const { api, device } = await openEditor();
+    const texts = ['Hund', 'Katze'].map((content, clock) => ({
+      id: { client: 7, clock },
+      content,
+    }));
+    await sendFromPage({ type: 'unsentUpdate', ...UNSENT_UPDATE, texts });
+    api.editor.deletedTextIds.push(texts[1].id);
+    await sendFromPage({ type: 'close' });
+    await advanceTime(1000);
+
+    await pressControl('Show');
+    await pressControl('Copy text');
+
+    expect(device.clipboardText).toBe('Katze');
+  });
+
+  it('offers what the page still held when the app ended', async () => {
+    const app = await openEditor();
+    await sendFromPage({ type: 'discardedText', text: 'Hund' });
+
+    await restartApp(app);
+
+    expect(await screen.findByText(BANNER_TEXT)).toBeOnTheScreen();
+  });
+
+  it('does not offer what was copied in the page', async () => {
+    await openEditor();
+    await sendFromPage({ type: 'discardedText', text: 'Hund' });
+    await sendFromPage({ type: 'discardedText', text: '' });
+
+    await sendFromPage({ type: 'close' });
+
+    await screen.findByRole('heading', { name: 'Files' });
+    expect(screen.queryByText(BANNER_TEXT)).toBeNull();
   });
 });

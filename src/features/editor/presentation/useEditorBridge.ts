@@ -84,10 +84,23 @@ export function useEditorBridge(
         return navigation.navigate('EditorComments', { nodeId: file.nodeId });
       case 'pickImage':
         return sendToPage({ type: 'imagePicked', image: await pickImage(message.generationId) });
+      case 'discardedText': {
+        const { text } = message;
+        return unsentEdits.setDiscardedText(
+          pageId,
+          text ? { fileName: file.fileName, text } : undefined,
+        );
+      }
       case 'unsentUpdate': {
-        const { generationId, update } = message;
+        const { generationId, update, texts } = message;
         if (update === null) return unsentEdits.removeEdit(pageId);
-        return unsentEdits.storeEdit(pageId, { formatVersion: 1, ...file, generationId, update });
+        return unsentEdits.storeEdit(pageId, {
+          formatVersion: 1,
+          ...file,
+          generationId,
+          update,
+          texts,
+        });
       }
     }
   }

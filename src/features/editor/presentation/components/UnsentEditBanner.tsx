@@ -7,8 +7,9 @@ import { useCommonTranslation } from '@/infrastructure/localization';
 
 import { useQueuedEdits, useUnsentEditQueue } from '../../data/UnsentEditProvider';
 import { useEditorTranslation } from '../useEditorTranslation';
+import { DiscardedTextBanner } from './DiscardedTextBanner';
 
-/** Shows the edits of a closed editor that wait for a connection, or that the server refused. */
+/** Shows the edits of a closed editor that wait for a connection, were refused or were discarded. */
 export function UnsentEditBanner(): ReactElement | null {
   const t = useEditorTranslation();
   const tCommon = useCommonTranslation();
@@ -19,7 +20,7 @@ export function UnsentEditBanner(): ReactElement | null {
   const [refusedEntry] = useStore(queue.refusedEdits);
 
   if (!refusedEntry) {
-    if (isOnline || !queuedEdit) return null;
+    if (isOnline || !queuedEdit) return <DiscardedTextBanner />;
     return <Banner icon="schedule" message={t('queuedEdit', { name: queuedEdit.fileName })} />;
   }
 
@@ -32,13 +33,13 @@ export function UnsentEditBanner(): ReactElement | null {
       message: t('refusedEdit.message'),
       choices: [
         { value: 'retry', label: tCommon('retry') },
-        { value: 'discard', label: t('refusedEdit.discard'), variant: 'destructive' },
+        { value: 'discard', label: t('discard'), variant: 'destructive' },
       ],
     });
     if (choice === 'retry') queue.requestSending(pageId);
     if (choice === 'discard') await queue.removeEdit(pageId);
   }
 
-  const action = { label: t('refusedEdit.show'), onPress: resolveRefusal };
+  const action = { label: t('show'), onPress: resolveRefusal };
   return <Banner tone="error" icon="sync-problem" message={title} action={action} />;
 }

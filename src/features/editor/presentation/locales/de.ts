@@ -15,9 +15,15 @@ export const de = {
   queuedEdit: 'Änderungen an „%{name}“ werden gesendet, sobald du online bist.',
   refusedEdit: {
     banner: 'Änderungen an „%{name}“ nicht gespeichert',
-    show: 'Anzeigen',
     message:
       'Vielleicht wurde das Dokument gelöscht oder du darfst es nicht mehr bearbeiten. Deine letzten Änderungen bleiben auf diesem Gerät, bis du sie verwirfst.',
-    discard: 'Verwerfen',
   },
+  discardedText: {
+    banner: 'Dein Text in „%{name}“ braucht einen neuen Platz',
+    message:
+      'Jemand hat den Absatz entfernt oder zusammengefügt, in dem du geschrieben hast. Kopiere den Text und füge ihn wieder ein.\n\n„%{excerpt}“',
+    copy: 'Text kopieren',
+  },
+  show: 'Anzeigen',
+  discard: 'Verwerfen',
 };

@@ -17,9 +17,15 @@ export const en: typeof de = {
   queuedEdit: 'Changes to “%{name}” will be sent once you are online.',
   refusedEdit: {
     banner: 'Changes to “%{name}” not saved',
-    show: 'Show',
     message:
       'Perhaps the document was deleted, or you can no longer edit it. Your latest changes stay on this device until you discard them.',
-    discard: 'Discard',
   },
+  discardedText: {
+    banner: 'Your text in “%{name}” needs a new place',
+    message:
+      'Someone removed or joined the paragraph you were writing in. Copy the text and paste it back.\n\n“%{excerpt}”',
+    copy: 'Copy text',
+  },
+  show: 'Show',
+  discard: 'Discard',
 };
