@@ -132,6 +132,24 @@ test('the word count follows the text', async ({ editDocument }) => {
   await expect(editor.page.getByRole('definition')).toHaveText(['3', '15', '13']);
 });
 
+test('a pasted screenshot is in the saved file', async ({ createTextDocument }) => {
+  const document = await createTextDocument();
+  const editor = await document.open();
+  await editor.body.tap();
+  await editor.page.evaluate(async () => {
+    const canvas = new OffscreenCanvas(40, 20);
+    canvas.getContext('2d')?.fillRect(0, 0, 40, 20);
+    await navigator.clipboard.write([new ClipboardItem({ 'image/png': canvas.convertToBlob() })]);
+  });
+
+  await editor.page.keyboard.press('ControlOrMeta+v');
+  await expect(editor.body.locator('[data-node=image]')).toBeVisible();
+  await editor.session.waitForSaveState('saved');
+
+  const savedImage = (await document.openSavedFile()).body.locator('[data-node=image] img');
+  await expect(savedImage).toHaveJSProperty('naturalWidth', 40);
+});
+
 test('text pasted from Word keeps its heading, emphasis and list', async ({ editDocument }) => {
   const { editor, reopen } = await editDocument();
   await editor.pasteHtml(WORD_CLIPBOARD);

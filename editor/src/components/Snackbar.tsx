@@ -25,6 +25,20 @@ function hideSnackbar(): void {
   useSnackbarStore.setState({ snackbar: null });
 }
 
+/** Shows `message` until `task` ends, unless another message is showing. */
+export async function showProgressSnackbar<Result>(
+  message: string,
+  task: Promise<Result>,
+): Promise<Result> {
+  const snackbar = { message };
+  if (!useSnackbarStore.getState().snackbar) useSnackbarStore.setState({ snackbar });
+  try {
+    return await task;
+  } finally {
+    if (useSnackbarStore.getState().snackbar === snackbar) hideSnackbar();
+  }
+}
+
 export function SnackbarHost(): ReactNode {
   const snackbar = useSnackbarStore((state) => state.snackbar);
   useEffect(() => {

@@ -9,6 +9,7 @@ import { loadDocument } from './loadDocument';
 import { synchronizePresence } from './presence';
 import { type EditorMode, type PageConfig } from './protocol';
 import { createSessionStore, waitForAcknowledgement, type SessionStore } from './sessionStore';
+import { uploadImage, type ImageUploadResult } from './uploadImage';
 
 export type { InsertedImage };
 
@@ -69,6 +70,9 @@ export class EditorSession {
     const { generationId } = this.config;
     return (await requestFromApp({ type: 'pickImage', generationId }, 'imagePicked')).image;
   };
+
+  readonly uploadImage = (file: File): Promise<ImageUploadResult> =>
+    uploadImage(this.buildUrl('images'), file);
 
   readonly readClipboard = async (): Promise<string> =>
     (await requestFromApp({ type: 'readClipboard' }, 'clipboardRead')).text;

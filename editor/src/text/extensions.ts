@@ -6,6 +6,7 @@ import type { Awareness } from 'y-protocols/awareness';
 import { createCollaborationExtensions } from '@/richText/collaboration';
 import { createRichTextExtensions } from '@/richText/extensions';
 import { createValueMark } from '@/richText/marks';
+import type { InsertedImage } from '@/session/EditorSession';
 
 import { createClipboard } from './editing/clipboard';
 import { insertPageBreak } from './editing/insertion';
@@ -27,6 +28,7 @@ interface TextExtensionOptions {
   renderer: DocumentRenderer;
   onDeletionRequest: (request: DeletionRequest) => void;
   onPastedContentOmitted: () => void;
+  uploadPastedImage: (file: File) => Promise<InsertedImage | null>;
 }
 
 const TrackedInsertion = createValueMark('trackedInsertion').extend({
@@ -56,7 +58,12 @@ export function createTextExtensions(options: TextExtensionOptions): Extensions 
     Search,
     TableEditing,
     AutomaticLinks,
-    createClipboard(options.generationId, options.onPastedContentOmitted),
+    createClipboard({
+      generationId: options.generationId,
+      page: definitions.page,
+      uploadImage: options.uploadPastedImage,
+      onContentOmitted: options.onPastedContentOmitted,
+    }),
     createLockedContentGuard(options.onDeletionRequest),
     Extension.create({
       name: 'textDocument',

@@ -10,7 +10,7 @@ from ranzen.editing.generations import is_replacement_pending, require_generatio
 from ranzen.editing.models import EditorMode, EditSession, Generation, ImportState
 from ranzen.editing.schemas import Access, Participant
 from ranzen.editing.tokens import EditorClaims, decode_token
-from ranzen.errors import NotFoundError, UnauthenticatedError
+from ranzen.errors import NotFoundError, PermissionDeniedError, UnauthenticatedError
 from ranzen.nodes.access import load_node, require_node
 from ranzen.nodes.models import Node
 from ranzen.permissions import Capabilities, Capability, compute_capabilities
@@ -56,6 +56,13 @@ def authenticate_editor(context: ServiceContext, token: str) -> SessionRights:
     if not isinstance(claims, EditorClaims):
         raise UnauthenticatedError("token belongs to a public link")
     return require_session_rights(context, claims.edit_session_id)
+
+
+def authenticate_writer(context: ServiceContext, token: str) -> SessionRights:
+    rights = authenticate_editor(context, token)
+    if not rights.accepts_updates:
+        raise PermissionDeniedError(f"edit_session_id={rights.edit_session.id} is read-only")
+    return rights
 
 
 def require_readable_generation(context: ServiceContext, token: str) -> Generation:

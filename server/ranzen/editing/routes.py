@@ -3,7 +3,7 @@ from http import HTTPStatus
 from flask import Response, request
 
 from ranzen.editing import schemas, sessions
-from ranzen.editing.access import authenticate_editor, require_readable_generation
+from ranzen.editing.access import authenticate_writer, require_readable_generation
 from ranzen.editing.document_state import MAX_UPDATE_BYTES, compact_state
 from ranzen.editing.errors import SaveInProgressError
 from ranzen.editing.images import MAX_IMAGE_BYTES, insert_image
@@ -12,7 +12,6 @@ from ranzen.editing.pages import render_editor_page
 from ranzen.editing.resources import load_resource
 from ranzen.editing.saving import save_and_wait
 from ranzen.editing.updates import accept_unsent_update
-from ranzen.errors import PermissionDeniedError
 from ranzen.schemas import IdPath
 from ranzen.web import BINARY_BODY, allow_anonymous, create_blueprint, get_actor, get_context
 from ranzen.web.idempotency import ignore_idempotency_key
@@ -22,6 +21,7 @@ blueprint = create_blueprint("editing", __name__, template_folder="templates")
 MAX_BODY_BYTES_BY_ENDPOINT = {
     "editing.add_unsent_update": 3 * MAX_UPDATE_BYTES,
     "editing.add_document_image": MAX_IMAGE_BYTES,
+    "editing.add_pasted_image": MAX_IMAGE_BYTES,
 }
 
 
@@ -87,11 +87,20 @@ def get_document_resource(path: schemas.ResourcePath, query: schemas.EditorToken
     return Response(resource.content, mimetype=resource.mime)
 
 
+@blueprint.post("/editor/images", doc_ui=False)
+@allow_anonymous
+def add_pasted_image(query: schemas.PastedImageQuery) -> tuple[schemas.InsertedImage, int]:
+    context = get_context()
+    rights = authenticate_writer(context, query.token)
+    target = schemas.ImageTarget(generation_id=rights.generation.id, name=query.name)
+    size_bytes = request.content_length or 0
+    image = insert_image(context, rights.actor, rights.node.id, target, request.stream, size_bytes)
+    return image, HTTPStatus.CREATED
+
+
 @blueprint.post("/editor/save", doc_ui=False)
 @allow_anonymous
 def save_document_version(query: schemas.EditorTokenQuery) -> None:
-    rights = authenticate_editor(get_context(), query.token)
-    if not rights.accepts_updates:
-        raise PermissionDeniedError(f"edit_session_id={rights.edit_session.id} is read-only")
+    rights = authenticate_writer(get_context(), query.token)
     if not save_and_wait(get_context(), rights.generation):
         raise SaveInProgressError(f"node_id={rights.node.id} cannot be saved now")

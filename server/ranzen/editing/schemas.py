@@ -73,6 +73,10 @@ class EditorTokenQuery(RequestModel):
     token: str
 
 
+class PastedImageQuery(EditorTokenQuery):
+    name: NodeName
+
+
 class ResourcePath(RequestModel):
     resource_id: str
 

@@ -82,3 +82,29 @@ def test_image_is_refused_while_the_scanner_is_down(post_image, virus_scanner):
 
 def test_viewer_cannot_insert_an_image(post_image, viewer, student):
     assert post_image(build_photo(), user=student).status_code == 403
+
+
+def test_viewer_can_load_a_pasted_image(editor, viewer):
+    image = get_json(editor.paste_image(build_photo()))
+
+    assert viewer.send_request("GET", f"resources/{image['resourceId']}").status_code == 200
+
+
+def test_pasted_image_is_scanned(editor):
+    assert editor.paste_image(EICAR).json["code"] == "image_blocked"
+
+
+def test_pasted_image_passes_the_firewall(editor):
+    assert editor.paste_image(build_photo(), "image.exe").json["code"] == "extension_blocked"
+
+
+def test_pasted_image_can_exceed_the_json_body_limit(editor):
+    assert editor.paste_image(build_photo() + bytes(1_500_000)).status_code == 201
+
+
+def test_viewer_cannot_paste_an_image(viewer):
+    assert viewer.paste_image(build_photo()).status_code == 403
+
+
+def test_preview_cannot_paste_an_image(editor, teacher, node_id):
+    assert EditorClient(teacher, node_id, "preview").paste_image(build_photo()).status_code == 403

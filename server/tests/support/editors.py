@@ -83,5 +83,9 @@ class EditorClient:
     def receive_access(self):
         return self.receive_events("status")[-1]["access"]
 
+    def paste_image(self, content, name="image.jpeg"):
+        query = {"token": self.config["token"], "name": name}
+        return self._app.test_client().post("/editor/images", query_string=query, data=content)
+
     def save(self):
         return self.send_request("POST", "save")

@@ -43,6 +43,14 @@ export const de = {
     show: 'Anzeigen',
     copy: 'Text kopieren',
   },
+  imageRefusals: {
+    image_blocked: 'Die Virenprüfung hat dieses Bild blockiert.',
+    extension_blocked: 'Deine Schule erlaubt diesen Bildtyp nicht.',
+    image_unreadable: 'Diese Datei lässt sich nicht als Bild öffnen.',
+    payload_too_large: 'Ein Bild darf höchstens 25 MB groß sein.',
+    document_too_large: 'Mit diesem Bild wäre das Dokument größer als 100 MB.',
+    unreachable: 'Das Bild konnte nicht hochgeladen werden. Füge es später noch einmal ein.',
+  },
   failureTitle: 'Dokument nicht verfügbar',
   failures: {
     damaged: 'Die Datei ist beschädigt oder passt nicht zu ihrer Endung.',

@@ -43,6 +43,14 @@ export const en: typeof de = {
     show: 'Show',
     copy: 'Copy text',
   },
+  imageRefusals: {
+    image_blocked: 'The virus scan blocked this image.',
+    extension_blocked: 'Your school does not allow this type of image.',
+    image_unreadable: 'This file cannot be opened as an image.',
+    payload_too_large: 'An image can be up to 25 MB.',
+    document_too_large: 'With this image, the document would be larger than 100 MB.',
+    unreachable: 'The image could not be uploaded. Paste it again later.',
+  },
   failureTitle: 'Document not available',
   failures: {
     damaged: 'The file is damaged or does not match its extension.',

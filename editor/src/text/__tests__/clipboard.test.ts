@@ -1,4 +1,6 @@
 // @vitest-environment jsdom
+import type { Editor } from '@tiptap/core';
+import { delay } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -64,6 +66,62 @@ describe('pasting from other programs', () => {
     const client = pasteIntoNewDocument('<p>Text<img src="https://example.org/a.png"></p>');
     expect(client.editor.view.dom.querySelector('img')).toBeNull();
     expect(client.onPastedContentOmitted).toHaveBeenCalledOnce();
+  });
+});
+
+describe('pasting images', () => {
+  const EMBEDDED_IMAGE = '<img src="data:image/png;base64,AAAA" width="100" alt="Hund">';
+  const SCREENSHOT = new File(['content'], 'image.png', { type: 'image/png' });
+
+  function dispatchPaste({ view }: Editor, html: string, files: File[] = []) {
+    const clipboardData = { files, getData: (type: string) => (type === 'text/html' ? html : '') };
+    view.dom.dispatchEvent(Object.assign(new Event('paste'), { clipboardData }));
+    return delay(0);
+  }
+
+  function listInlineNodes({ state }: Editor) {
+    return state.doc.firstChild?.children.map(({ text, attrs }) => text ?? attrs);
+  }
+
+  it('uploads and inserts an image file', async () => {
+    const { editor } = createEditor();
+    await dispatchPaste(editor, '<img src="https://example.org/a.png">', [SCREENSHOT]);
+    expect(listInlineNodes(editor)).toMatchObject([{ resourceId: 'photo', width: 300 }]);
+  });
+
+  it('keeps the position, size and description of an embedded image', async () => {
+    const { editor } = createEditor();
+    await dispatchPaste(editor, `<p>A${EMBEDDED_IMAGE}B</p>`);
+    expect(listInlineNodes(editor)).toMatchObject(['A', { width: 75, label: 'Hund' }, 'B']);
+  });
+
+  it('pastes the text around a refused image', async () => {
+    const { editor, uploadPastedImage } = createEditor();
+    uploadPastedImage.mockResolvedValue(null);
+    await dispatchPaste(editor, `<p>A${EMBEDDED_IMAGE}B</p>`);
+    expect(listInlineNodes(editor)).toEqual(['AB']);
+  });
+
+  it('ignores the picture that Word adds to copied text', async () => {
+    const { editor } = createEditor();
+    await dispatchPaste(editor, '<p>Text</p>', [SCREENSHOT]);
+    expect(listInlineNodes(editor)).toEqual(['Text']);
+  });
+
+  it('keeps text that was selected during the upload', async () => {
+    const { editor } = createEditor('<p>Text</p>');
+    const paste = dispatchPaste(editor, '', [SCREENSHOT]);
+    editor.commands.setTextSelection({ from: 1, to: 5 });
+    await paste;
+    expect(listInlineNodes(editor)).toMatchObject(['Text', { resourceId: 'photo' }]);
+  });
+
+  it('inserts nothing once the editor has turned read-only', async () => {
+    const { editor } = createEditor();
+    const paste = dispatchPaste(editor, '', [SCREENSHOT]);
+    editor.setEditable(false);
+    await paste;
+    expect(listInlineNodes(editor)).toEqual([]);
   });
 });
 

@@ -3,6 +3,8 @@ import { onTestFinished, vi } from 'vitest';
 import { Awareness } from 'y-protocols/awareness';
 import * as Y from 'yjs';
 
+import type { InsertedImage } from '@/session/EditorSession';
+
 import type { DeletionRequest } from '../editing/lockedContentGuard';
 import { createTextExtensions } from '../extensions';
 import type { Definitions } from '../model/definitions';
@@ -43,6 +45,11 @@ export function createEditor(html?: string, generationId = 'worksheet') {
   const callbacks = {
     onDeletionRequest: vi.fn<(request: DeletionRequest) => void>(),
     onPastedContentOmitted: vi.fn(),
+    uploadPastedImage: vi.fn<(file: File) => Promise<InsertedImage | null>>(async () => ({
+      resourceId: 'photo',
+      width: 400,
+      height: 200,
+    })),
   };
   const renderer = new DocumentRenderer(DEFINITIONS, (id) => `/${id}`);
   const editor = new Editor({

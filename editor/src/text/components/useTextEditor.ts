@@ -3,7 +3,8 @@ import { Selection } from '@tiptap/pm/state';
 import { useEditor, type Editor } from '@tiptap/react';
 import { useEffect, useState } from 'react';
 
-import { showSnackbar } from '@/components/Snackbar';
+import { showProgressSnackbar, showSnackbar } from '@/components/Snackbar';
+import { commonTexts } from '@/localization/commonTexts';
 import { useEditorSession, useIsEditable } from '@/session/sessionContext';
 
 import type { DeletionRequest } from '../editing/lockedContentGuard';
@@ -31,7 +32,7 @@ export interface TextEditorProps {
 export function useTextEditor(
   onDeletionRequest: (request: DeletionRequest) => void,
 ): TextEditorProps {
-  const { config, document, awareness, getResourceUrl } = useEditorSession();
+  const { config, document, awareness, getResourceUrl, uploadImage } = useEditorSession();
   const isEditable = useIsEditable();
   const [renderer] = useState(
     () => new DocumentRenderer(readDefinitions(document), getResourceUrl),
@@ -43,6 +44,12 @@ export function useTextEditor(
       renderer,
       onDeletionRequest,
       onPastedContentOmitted: () => showSnackbar(texts.image.notPasted),
+      uploadPastedImage: async (file) => {
+        const result = await showProgressSnackbar(texts.image.uploading, uploadImage(file));
+        if ('image' in result) return result.image;
+        showSnackbar(commonTexts.imageRefusals[result.refusal]);
+        return null;
+      },
     }),
   );
   const editor = useEditor({ extensions, editable: isEditable, editorProps: EDITOR_PROPS });

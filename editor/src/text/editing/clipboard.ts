@@ -1,7 +1,13 @@
 import { Extension } from '@tiptap/core';
 import { DOMSerializer, type Schema } from '@tiptap/pm/model';
-import { Plugin } from '@tiptap/pm/state';
+import { Plugin, Selection } from '@tiptap/pm/state';
+import type { EditorView } from '@tiptap/pm/view';
 
+import type { InsertedImage } from '@/session/EditorSession';
+
+import type { Definitions } from '../model/definitions';
+import { fitImageToPage } from './insertion';
+import { describeEmbeddedImages, describeImageFiles, type PastedImages } from './pastedImages';
 import { convertLists } from './pastedLists';
 
 const INVISIBLE_CONTENT = [
@@ -17,6 +23,17 @@ const PORTABLE_DATA_NAMES = new Set([
   ...['pmSlice', 'mark', 'value', 'node', 'isChecked', 'colwidth'],
   ...['textAlign', 'listId', 'listType', 'listLevel'],
 ]);
+
+interface ClipboardOptions {
+  generationId: string;
+  page: Definitions['page'];
+  /** Resolves to null after showing why the image was refused. */
+  uploadImage: (file: File) => Promise<InsertedImage | null>;
+  onContentOmitted: () => void;
+}
+
+/** The uploaded images by the `src` of their element. Null stands for a refused one. */
+type ImagesBySource = Map<string | null, InsertedImage | null>;
 
 function removeDocumentReferences(root: HTMLElement): void {
   for (const element of root.querySelectorAll(DOCUMENT_BOUND_ELEMENTS)) {
@@ -46,17 +63,45 @@ function convertOfficeMarkup(root: HTMLElement): void {
   for (const link of root.querySelectorAll('a')) link.removeAttribute('style');
 }
 
-/** Converts HTML from Word, a web page or another document to what the schema parses. */
-function convertForeignHtml(html: string, onContentOmitted: () => void): string {
+function parseVisibleContent(html: string): HTMLElement {
   const { body } = new DOMParser().parseFromString(html, 'text/html');
   body.querySelectorAll(INVISIBLE_CONTENT).forEach((element) => element.remove());
+  return body;
+}
+
+/** Converts HTML from Word, a web page or another document to what the schema parses. */
+function convertForeignHtml(
+  html: string,
+  imagesBySource: ImagesBySource,
+  options: ClipboardOptions,
+): string {
+  const body = parseVisibleContent(html);
   convertLists(body);
-  const unpastableElements = body.querySelectorAll(UNPASTABLE_CONTENT);
+  const unpastableElements = [...body.querySelectorAll(UNPASTABLE_CONTENT)].filter(
+    (element) => !imagesBySource.has(element.getAttribute('src')),
+  );
   unpastableElements.forEach((element) => element.remove());
-  if (unpastableElements.length > 0) onContentOmitted();
+  if (unpastableElements.length > 0) options.onContentOmitted();
   convertOfficeMarkup(body);
   removeDocumentReferences(body);
+  for (const element of body.querySelectorAll('img')) {
+    const image = imagesBySource.get(element.getAttribute('src'));
+    element.replaceWith(image ? createImageElement(element, image, options.page) : '');
+  }
   return body.innerHTML;
+}
+
+function createImageElement(
+  original: HTMLImageElement,
+  image: InsertedImage,
+  page: Definitions['page'],
+): HTMLElement {
+  const scale = Math.abs(Number(original.getAttribute('width'))) / image.width || 1;
+  const scaledImage = { ...image, width: image.width * scale, height: image.height * scale };
+  const element = document.createElement('span');
+  Object.assign(element.dataset, { node: 'image', ...fitImageToPage(scaledImage, page) });
+  if (original.alt) element.dataset.label = original.alt;
+  return element;
 }
 
 /** Labels copied HTML with the generation in which its source references and images exist. */
@@ -75,8 +120,33 @@ class ClipboardSerializer extends DOMSerializer {
   }
 }
 
-/** Images must pass the virus scan, so pasted ones are left out and `onContentOmitted` is called. */
-export function createClipboard(generationId: string, onContentOmitted: () => void): Extension {
+/** A paste with images waits until the server has scanned and stored them. */
+export function createClipboard(options: ClipboardOptions): Extension {
+  const { generationId, uploadImage, onContentOmitted } = options;
+  const isForeign = (html: string): boolean =>
+    !html.includes(`data-generation-id="${generationId}"`);
+  /** Filled only during the `pasteHTML` call that follows an upload. */
+  let pastedImages: ImagesBySource = new Map();
+
+  async function uploadAndPaste(
+    view: EditorView,
+    { html, filesBySource }: PastedImages,
+  ): Promise<void> {
+    const selectedContent = view.state.selection.content();
+    const imagesBySource: ImagesBySource = new Map();
+    for (const [source, file] of filesBySource) imagesBySource.set(source, await uploadImage(file));
+    if (view.isDestroyed || !view.editable) return;
+    const { selection, tr } = view.state;
+    const hasImage = [...imagesBySource.values()].some(Boolean);
+    // Neither a refused image nor a late paste may delete what is selected now.
+    if (!hasImage || !selection.content().eq(selectedContent)) {
+      view.dispatch(tr.setSelection(Selection.near(selection.$to, -1)));
+    }
+    pastedImages = imagesBySource;
+    view.pasteHTML(html, new Event('paste') as ClipboardEvent);
+    pastedImages = new Map();
+  }
+
   return Extension.create({
     name: 'documentClipboard',
     addProseMirrorPlugins() {
@@ -84,9 +154,25 @@ export function createClipboard(generationId: string, onContentOmitted: () => vo
         props: {
           clipboardSerializer: new ClipboardSerializer(this.editor.schema, generationId),
           transformPastedHTML: (html) =>
-            html.includes(`data-generation-id="${generationId}"`)
-              ? html
-              : convertForeignHtml(html, onContentOmitted),
+            isForeign(html) ? convertForeignHtml(html, pastedImages, options) : html,
+          handleDOMEvents: {
+            paste: (view, event) => {
+              const { clipboardData } = event;
+              const html = clipboardData?.getData('text/html') ?? '';
+              if (!view.editable || !clipboardData || !isForeign(html)) return false;
+              const body = parseVisibleContent(html);
+              // Word adds a picture of the copied text as a file.
+              const hasText = body.textContent.trim() !== '';
+              const images =
+                hasText || clipboardData.files.length === 0
+                  ? describeEmbeddedImages(body)
+                  : describeImageFiles([...clipboardData.files]);
+              if (images.filesBySource.size === 0) return false;
+              event.preventDefault();
+              void uploadAndPaste(view, images);
+              return true;
+            },
+          },
           handlePaste: (_view, event, slice) => {
             const isFileOnly = slice.size === 0 && Boolean(event.clipboardData?.files.length);
             if (isFileOnly) onContentOmitted();

@@ -13,10 +13,15 @@ const MAX_INSERTED_HEIGHT_RATIO = 0.5;
 export const insertPageBreak: Command = ({ chain }) =>
   chain().insertContent({ type: 'pageBreak' }).splitBlock().run();
 
-export function insertImage(image: InsertedImage, page: Definitions['page']): Command {
+/** Returns the attributes of an image node, whose size is in points. */
+export function fitImageToPage(image: InsertedImage, page: Definitions['page']): InsertedImage {
   const maxHeight = page.height * MAX_INSERTED_HEIGHT_RATIO;
   const scale = Math.min(POINTS_PER_PIXEL, page.textWidth / image.width, maxHeight / image.height);
-  const attrs = { ...image, width: image.width * scale, height: image.height * scale };
+  return { ...image, width: image.width * scale, height: image.height * scale };
+}
+
+export function insertImage(image: InsertedImage, page: Definitions['page']): Command {
+  const attrs = fitImageToPage(image, page);
   return ({ chain, tr }) =>
     chain().insertContentAt(tr.selection.to, { type: 'image', attrs }).scrollIntoView().run();
 }

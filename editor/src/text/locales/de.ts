@@ -36,7 +36,9 @@ export const de = {
     describe: 'Bild beschreiben',
     description: 'Was ist zu sehen?',
     delete: 'Bild löschen',
-    notPasted: 'Bilder und Objekte wurden nicht eingefügt. Bilder fügst du mit + hinzu.',
+    notPasted:
+      'Einige Bilder oder Objekte wurden nicht eingefügt. Kopiere ein Bild einzeln oder füge es mit + hinzu.',
+    uploading: 'Bild wird hochgeladen und geprüft …',
   },
   table: {
     title: 'Tabelle',

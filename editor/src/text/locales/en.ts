@@ -36,7 +36,9 @@ export const en = {
     describe: 'Describe image',
     description: 'What does it show?',
     delete: 'Delete image',
-    notPasted: 'Images and objects were not pasted. Add images with +.',
+    notPasted:
+      'Some images or objects were not pasted. Copy an image on its own, or add it with +.',
+    uploading: 'Uploading and scanning the image …',
   },
   table: {
     title: 'Table',

@@ -43,6 +43,11 @@ def build_token_request(scenario, is_signed_out=False):
     return {"resourceId": image["resourceId"], "query_string": {"token": token}}
 
 
+def build_pasted_image_request(scenario, is_signed_out=False):
+    query = {**build_token_request(scenario, is_signed_out)["query_string"], "name": "Foto.jpg"}
+    return {"query_string": query, "data": build_photo()}
+
+
 CASES = [
     RouteCase(
         "POST /nodes/{id}/edit-session", READERS, lambda scenario: {"id": scenario.document_id}
@@ -50,6 +55,10 @@ CASES = [
     RouteCase("POST /nodes/{id}/document-updates", WRITERS, build_update_request),
     RouteCase("POST /nodes/{id}/document-images", WRITERS, build_image_request),
     RouteCase("GET /editor/pages/{id}", {"owner"}, select_page),
+    RouteCase("POST /editor/images", ANYONE, build_pasted_image_request),
+    RouteCase(
+        "POST /editor/images", NOBODY, partial(build_pasted_image_request, is_signed_out=True)
+    ),
     *(RouteCase(route, ANYONE, build_token_request) for route in TOKEN_ROUTES),
     *(
         RouteCase(route, NOBODY, partial(build_token_request, is_signed_out=True))
