@@ -58,11 +58,12 @@ def parse_database_url(database_url: str) -> sa.URL:
     return sa.make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str, pool_size: int = 1) -> sa.Engine:
+def create_database_engine(database_url: str, pool_size: int = 2) -> sa.Engine:
     return sa.create_engine(
         parse_database_url(database_url),
         pool_size=pool_size,
-        max_overflow=pool_size,
+        # Overflow connections close after each use, and opening them slows a busy server further.
+        max_overflow=0,
         pool_pre_ping=True,
         # Statements are prepared per connection, so reusing the last one finds more of them.
         pool_use_lifo=True,

@@ -20,7 +20,7 @@ class DatabaseSettings(EnvironmentSettings):
 
 
 class Settings(DatabaseSettings):
-    database_pool_size: int = Field(default=10, ge=1)
+    database_pool_size: int = Field(default=20, ge=1)
     redis_url: str
     # Lets several installations share one Redis database.
     redis_key_prefix: str = "ranzen"
