@@ -46,7 +46,8 @@ class VisibleScope:
         return {
             "user_id": self.actor.user_id,
             "personal_drive_id": self.actor.drive_id,
-            "managed_drive_ids": list(self.managed_drive_ids),
+            # With an empty array, PostgreSQL tests all grants again on each row that it finds.
+            "managed_drive_ids": [self.actor.drive_id, *self.managed_drive_ids],
             "granted_node_ids": list(self.granted_node_ids),
         }
 

@@ -3,9 +3,10 @@
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import any_, bindparam, select
 
 from ranzen.context import ServiceContext
+from ranzen.database import ID_ARRAY
 from ranzen.drives.models import Drive
 from ranzen.nodes.models import Node
 from ranzen.pagination import AnyRow
@@ -18,7 +19,7 @@ _FOLDER_QUERY = (
     .add_columns(Space.name.label("space_name"))
     .join(Drive, Drive.id == Node.drive_id)
     .outerjoin(Space, Space.id == Drive.space_id)
-    .where(Node.id == any_(bindparam("ids", type_=ARRAY(Uuid()))))
+    .where(Node.id == any_(bindparam("ids", type_=ID_ARRAY)))
 )
 
 
@@ -27,16 +28,18 @@ def load_locations(
     scope: VisibleScope,
     ancestor_ids_by_node_id: Mapping[UUID, Sequence[UUID]],
 ) -> dict[UUID, SearchLocation]:
-    ancestor_ids = {id_ for ids in ancestor_ids_by_node_id.values() for id_ in ids}
+    paths = set(map(tuple, ancestor_ids_by_node_id.values()))
+    parameters = {"ids": list({id_ for path in paths for id_ in path})}
     visible_folders = {
         folder.id: folder
-        for folder in context.session.execute(_FOLDER_QUERY, {"ids": list(ancestor_ids)})
+        for folder in context.session.connection().execute(_FOLDER_QUERY, parameters)
         if scope.contains_node(folder.drive_id, [*folder.ancestor_ids, folder.id])
     }
-    return {
-        node_id: _build_location([visible_folders[id_] for id_ in ids if id_ in visible_folders])
-        for node_id, ids in ancestor_ids_by_node_id.items()
+    locations = {
+        path: _build_location([visible_folders[id_] for id_ in path if id_ in visible_folders])
+        for path in paths
     }
+    return {node_id: locations[tuple(ids)] for node_id, ids in ancestor_ids_by_node_id.items()}
 
 
 def _build_location(folders: Sequence[AnyRow]) -> SearchLocation:

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
+    Connection,
     Integer,
     Label,
     SQLColumnExpression,
@@ -53,7 +54,7 @@ def fetch_matches(
     query: SearchQuery,
 ) -> tuple[list[UUID], str | None]:
     """Return the node ids of one page, and the next cursor."""
-    terms = get_templates(matchers)
+    connection, terms = context.session.connection(), get_templates(matchers)
     parameters = {
         "query_text": " ".join(matcher.folded_text for matcher in matchers),
         **scope.parameters,
@@ -61,16 +62,16 @@ def fetch_matches(
         **get_term_parameters(matchers),
     }
     if terms and all(term.is_frequent for term in terms):
-        rows, next_cursor = _fetch_frequent_matches(context, terms, query, parameters)
+        rows, next_cursor = _fetch_frequent_matches(connection, terms, query, parameters)
     else:
         statement = _build_match_statement(terms, get_query_filters(query))
-        rows, next_cursor = statement.fetch_page(context.session, query, **parameters)
+        rows, next_cursor = statement.fetch_page(connection, query, **parameters)
     # A node that is renamed between two statements can be in both results.
     return list(dict.fromkeys(row.id for row in rows)), next_cursor
 
 
 def _fetch_frequent_matches(
-    context: ServiceContext,
+    connection: Connection,
     terms: tuple[TermTemplate, ...],
     query: SearchQuery,
     parameters: Mapping[str, object],
@@ -78,13 +79,13 @@ def _fetch_frequent_matches(
     """Frequent terms alone narrow nothing. Content ranks last, so it only fills up the page."""
     filters = get_query_filters(query)
     label_statement = _build_label_statement(terms, filters)
-    label_rows, next_cursor = label_statement.fetch_page(context.session, query, **parameters)
+    label_rows, next_cursor = label_statement.fetch_page(connection, query, **parameters)
     if next_cursor:
         return label_rows, next_cursor
 
     free_count = query.limit - len(label_rows)
     content_rows, next_cursor = _build_content_statement(terms, filters).fetch_page(
-        context.session, query.model_copy(update={"limit": max(free_count, 1)}), **parameters
+        connection, query.model_copy(update={"limit": max(free_count, 1)}), **parameters
     )
     if content_rows and free_count == 0:
         _, *sort_key_values = label_rows[-1]

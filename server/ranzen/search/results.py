@@ -64,7 +64,7 @@ def _load_rows(
     node_ids: Sequence[UUID],
     matchers: Sequence[TermMatcher],
 ) -> list[AnyRow]:
-    rows = context.session.execute(
+    rows = context.session.connection().execute(
         _build_row_statement(get_templates(matchers)),
         {"viewer_id": scope.actor.user_id, "node_ids": node_ids, **get_term_parameters(matchers)},
     )

@@ -51,7 +51,7 @@ def expand_word(context: ServiceContext, word: str, like_pattern: str) -> WordEx
     A stem of at least `MIN_STEM_INFIX_LENGTH` characters replaces the pattern, as an infix.
     """
     parameters = {"word": word, "pattern": like_pattern}
-    row = context.session.execute(_build_expansion_statement(), parameters).one()
+    row = context.session.connection().execute(_build_expansion_statement(), parameters).one()
     return WordExpansion(row.stem, row.inflections or [], row.chunk_count, row.all_words or [])
 
 
