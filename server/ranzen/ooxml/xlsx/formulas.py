@@ -8,6 +8,7 @@ a slot (see `Axis`) with an optional `$`, `OWN_ROW`, or empty in a whole row or 
 import re
 from collections.abc import Mapping
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import NamedTuple
 
 import formualizer
@@ -30,20 +31,22 @@ class Token(NamedTuple):
     subtype: str
 
 
-def tokenize_formula(formula: str) -> list[Token]:
+# The cells of a shared formula have the same text.
+@lru_cache(maxsize=1024)
+def tokenize_formula(formula: str) -> tuple[Token, ...]:
     """Split `formula`, which has no leading `=`, into tokens whose texts add up to it."""
     source = f"={formula}".encode()
     try:
         raw_tokens = formualizer.tokenize(source.decode()).tokens()
     except formualizer.TokenizerError:
-        return [Token(formula, "Invalid", "None")]
+        return (Token(formula, "Invalid", "None"),)
     tokens = []
     start = 1
     for token in raw_tokens:
         text = source[start : token.end].decode()
         tokens.append(Token(text, str(token.token_type), str(token.subtype)))
         start = token.end
-    return tokens
+    return tuple(tokens)
 
 
 def split_sheet_prefix(reference: str) -> tuple[str | None, str]:

@@ -4,13 +4,14 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
-from functools import lru_cache
+from functools import cache, lru_cache
 from typing import Any
 
 from ranzen.ooxml.errors import UnsupportedPackageError
 from ranzen.ooxml.package import Element
 from ranzen.ooxml.xlsx.areas import MAX_COLUMN, MAX_ROW, Area, Position, parse_area, parse_column
-from ranzen.ooxml.xlsx.markup import JsonObject, get_integer, parse_number, unescape_text
+from ranzen.ooxml.xlsx.markup import JsonObject, parse_number, unescape_text
+from ranzen.ooxml.xlsx.reading.layout import SheetLayout, iterate_rows
 from ranzen.ooxml.xlsx.reading.styles import StyleReader
 from ranzen.ooxml.xlsx.source import SourceWorkbook
 
@@ -25,7 +26,8 @@ class SheetCells:
     contents: dict[str, Any] = field(default_factory=dict)
     # The results that the file holds for formulas and for the cells that they spill into.
     stored_values: dict[str, Any] = field(default_factory=dict)
-    style_indexes: dict[Position, int] = field(default_factory=dict)
+    # Only the styles that differ from those of their row or column.
+    style_indexes: dict[str, int] = field(default_factory=dict)
     data_tables: list[Area] = field(default_factory=list)
 
     @property
@@ -39,25 +41,30 @@ def require_cell_count(cell_count: int, max_count: int = MAX_FILLED_CELLS) -> No
         raise UnsupportedPackageError("too_many_cells", message)
 
 
-def iterate_rows(worksheet: Element) -> Iterator[tuple[int, Element]]:
-    row = 0
-    for element in worksheet.iterfind("{*}sheetData/{*}row"):
-        row = get_integer(element, "r") or row + 1
-        yield row, element
-
-
 def iterate_cells(worksheet: Element) -> Iterator[tuple[int, int, Element]]:
     """Yield the row, the column and the element. The `r` attributes are optional in a file."""
     for row_index, row_element in iterate_rows(worksheet):
         column = 0
+        row_text = str(row_index)
         for element in row_element.iterchildren("{*}c"):
-            match = CELL_REFERENCE_PATTERN.fullmatch(element.get("r", ""))
-            row = int(match[2]) if match else row_index
-            column = parse_column(match[1]) if match else column + 1
+            row, reference = row_index, element.get("r", "")
+            # Nearly every reference ends in the number of its row, and needs no pattern match.
+            letters = reference.removesuffix(row_text)
+            if letters != reference and (known_column := _find_column(letters)):
+                column = known_column
+            elif match := CELL_REFERENCE_PATTERN.fullmatch(reference):
+                row, column = int(match[2]), parse_column(match[1])
+            else:
+                column += 1
             if not 1 <= row <= MAX_ROW or column > MAX_COLUMN:
                 message = f"row={row}, column={column} is outside the sheet"
                 raise UnsupportedPackageError("damaged", message)
             yield row, column, element
+
+
+@lru_cache(maxsize=MAX_COLUMN)
+def _find_column(letters: str) -> int | None:
+    return parse_column(letters) if re.fullmatch("[A-Z]{1,3}", letters) else None
 
 
 def read_plain_text(container: Element) -> str:
@@ -71,12 +78,16 @@ def _parse_style_index(text: str | None) -> int:
     return int(text) if text and re.fullmatch("[0-9]{1,9}", text) else 0
 
 
-def _find_child(cell: Element, tag_suffix: str | tuple[str, ...]) -> Element | None:
-    """Runs for every cell, where it is several times faster than lxml's wildcard search."""
+def _find_children(cell: Element) -> tuple[Element | None, Element | None]:
+    """Return the formula and the value, several times faster than lxml's wildcard search."""
+    formula = value = None
     for child in cell[:]:
-        if str(child.tag).endswith(tag_suffix):
-            return child
-    return None
+        tag = str(child.tag)
+        if tag.endswith(("}v", "}is")):
+            value = child if value is None else value
+        elif tag.endswith("}f"):
+            formula = child
+    return formula, value
 
 
 class CellReader:
@@ -90,17 +101,22 @@ class CellReader:
             str(index): self._read_string(item, index) for index, item in enumerate(items)
         }
 
-    def read_cells(self, worksheet: Element) -> SheetCells:
+    def read_cells(self, worksheet: Element, layout: SheetLayout) -> SheetCells:
         cells = SheetCells()
+        get_row_style, get_column_style = (
+            cache(layout.get_row_style),
+            cache(layout.get_column_style),
+        )
         shared_formulas: dict[str | None, tuple[str, Position]] = {}
         array_positions: set[Position] = set()
         for row, column, element in iterate_cells(worksheet):
-            cells.style_indexes[row, column] = _parse_style_index(element.get("s"))
-            if len(element) == 0:
-                continue
             key = f"{row},{column}"
+            style_index, row_style = _parse_style_index(element.get("s")), get_row_style(row)
+            if style_index != (get_column_style(column) if row_style is None else row_style):
+                cells.style_indexes[key] = style_index
+            formula, value_element = _find_children(element)
             content = None
-            if (formula := _find_child(element, "}f")) is not None:
+            if formula is not None:
                 content = self._read_formula(formula, (row, column), shared_formulas)
                 area = parse_area(formula.get("ref")) or Area(row, column, row, column)
                 if formula.get("t") == "dataTable":
@@ -112,22 +128,23 @@ class CellReader:
                     content["mode"] = "dynamic" if element.get("cm") else "array"
             if content:
                 cells.contents[key] = content
-            if (value := self.read_value(element)) is not None:
-                is_result = content or (row, column) in array_positions
+            if (value := self._read_value(element, value_element)) is not None:
+                is_result = content or (array_positions and (row, column) in array_positions)
                 (cells.stored_values if is_result else cells.contents)[key] = value
             require_cell_count(len(cells.contents))
         return cells
 
     def read_value(self, cell: Element) -> Any:
         """Return a number, a string, a boolean, `{error}`, `{text, runs}` or None."""
-        cell_type = cell.get("t", "n")
-        child = _find_child(cell, ("}v", "}is"))
+        return self._read_value(cell, _find_children(cell)[1])
+
+    def _read_value(self, cell: Element, child: Element | None) -> Any:
         if child is None:
             return None
         if len(child) > 0:
             return self._read_string(child, None)
         text = child.text or ""
-        match cell_type:
+        match cell.get("t", "n"):
             case "n":
                 return parse_number(text)
             case "s":

@@ -1,9 +1,10 @@
 """Sizes, visibility and default styles of rows and columns, and the sheet's view."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass
 
 from ranzen.ooxml.package import Element
-from ranzen.ooxml.xlsx.areas import MAX_COLUMN, Position
+from ranzen.ooxml.xlsx.areas import MAX_COLUMN
 from ranzen.ooxml.xlsx.markup import (
     JsonObject,
     get_attribute,
@@ -12,13 +13,13 @@ from ranzen.ooxml.xlsx.markup import (
     get_number,
     omit_empty,
 )
-from ranzen.ooxml.xlsx.reading.cells import iterate_rows
 
 # LibreOffice describes "all remaining columns" by a range that ends here or later.
 MIN_TRAILING_COLUMN = 1024
 DEFAULT_BASE_COLUMN_WIDTH = 8
 # The cell padding that Excel adds to baseColWidth, in characters.
 COLUMN_PADDING = 0.9
+ROW_ATTRIBUTES = frozenset(("ht", "customHeight", "hidden", "customFormat"))
 
 
 @dataclass(frozen=True)
@@ -33,22 +34,22 @@ class SheetLayout:
             return self.trailing_columns
         return self.columns.get(str(column), {})
 
-    def omit_inherited_styles(self, style_indexes: dict[Position, int]) -> dict[str, int]:
-        """Return, by cell key, the styles that differ from those of their row or column."""
-        row_styles = {
-            int(row): entry["style"] for row, entry in self.rows.items() if "style" in entry
-        }
-        columns = {column for _, column in style_indexes}
-        column_styles = {column: self.get_column(column).get("style", 0) for column in columns}
-        return {
-            f"{row},{column}": style_index
-            for (row, column), style_index in style_indexes.items()
-            if style_index != row_styles.get(row, column_styles[column])
-        }
+    def get_row_style(self, row: int) -> int | None:
+        return self.rows.get(str(row), {}).get("style")
+
+    def get_column_style(self, column: int) -> int:
+        return int(self.get_column(column).get("style", 0))
 
     def is_hidden(self, cell_key: str) -> bool:
         row, column = cell_key.split(",")
         return "isHidden" in self.rows.get(row, {}) or "isHidden" in self.get_column(int(column))
+
+
+def iterate_rows(worksheet: Element) -> Iterator[tuple[int, Element]]:
+    row = 0
+    for element in worksheet.iterfind("{*}sheetData/{*}row"):
+        row = get_integer(element, "r") or row + 1
+        yield row, element
 
 
 def read_layout(worksheet: Element) -> SheetLayout:
@@ -93,6 +94,8 @@ def read_view(worksheet: Element) -> JsonObject:
 
 
 def _read_row(element: Element) -> JsonObject:
+    if ROW_ATTRIBUTES.isdisjoint(element.keys()):
+        return {}
     return omit_empty(
         {
             "size": get_number(element, "ht"),

@@ -71,11 +71,10 @@ class WorkbookReader:
         if sheet.part is None:
             return {"settings": {"isHidden": True}}
         root = self._source.package.read_xml(sheet.part)
-        cells = self._cells.read_cells(root)
         layout = read_layout(root)
-        styles = layout.omit_inherited_styles(cells.style_indexes)
+        cells = self._cells.read_cells(root, layout)
         self._filled_count += cells.filled_count
-        self._formatted_count += len(styles)
+        self._formatted_count += len(cells.style_indexes)
         require_cell_count(self._filled_count)
         require_cell_count(self._formatted_count, MAX_FORMATTED_CELLS)
         merges = (parse_area(merge.get("ref")) for merge in root.iterfind("{*}mergeCells/*"))
@@ -90,7 +89,7 @@ class WorkbookReader:
             "frozenColumn": str(frozen_column_count),
             "cells": cells.contents,
             "storedValues": cells.stored_values,
-            "styles": styles,
+            "styles": cells.style_indexes,
             "annotations": self._read_annotations(sheet.part, root),
             "rowProperties": layout.rows,
             "columnProperties": layout.columns,

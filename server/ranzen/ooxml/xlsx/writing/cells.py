@@ -15,7 +15,8 @@ from ranzen.ooxml.xlsx.markup import (
     get_attribute,
     set_attribute,
 )
-from ranzen.ooxml.xlsx.reading.cells import CellReader, iterate_cells, iterate_rows, read_plain_text
+from ranzen.ooxml.xlsx.reading.cells import CellReader, iterate_cells, read_plain_text
+from ranzen.ooxml.xlsx.reading.layout import iterate_rows
 from ranzen.ooxml.xlsx.reading.styles import StyleReader
 from ranzen.ooxml.xlsx.schema import CellValue, ErrorValue, Formula, RichText, parse_value
 from ranzen.ooxml.xlsx.state import CONTENT, SheetState
