@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
 import { initSync } from '@ironcalc/wasm';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import shared from '../../../../server/tests/ooxml/xlsx/calculation_cases.json';
@@ -135,6 +136,43 @@ describe('results', () => {
     typeInput(sheet, 'A1', '');
     await calculator.readValues('B1');
     expect(JSON.stringify(sheet.root.toJSON())).not.toContain('Geheimnis');
+  });
+});
+
+describe('results after an edit', () => {
+  it.each([
+    ['a chain of formulas', ['=C1+1', '=D1*2', '1'], 'D1', 11],
+    ['a whole column', ['=SUMME(D:D)'], 'D5000', 5],
+    ['a range across many rows', ['=SUMME(D1:D200)'], 'D100', 5],
+    ['INDIRECT', ['=INDIREKT("D1")'], 'D1', 5],
+    ['OFFSET', ['=BEREICH.VERSCHIEBEN(C1;0;1)'], 'D1', 5],
+    ['a spilled cell', ['=C3*2', '=SEQUENZ(D1)', '1'], 'D1', 6],
+    ['a spill that is blocked', ['=ZÄHLENWENN(C1:C2;">0")', '=SEQUENZ(3)'], 'C3', 0],
+  ])('follow a change through %s', async (_name, [formula, ...others], reference, expected) => {
+    const sheet = createSheet([formula, '=1+1', ...others]);
+    const calculator = createCalculator(sheet);
+    await calculator.readValues('A1');
+    typeInput(sheet, reference, '5');
+    expect(await calculator.readValues('A1')).toEqual([expected]);
+  });
+
+  it('equal those of a new calculation after random edits', async () => {
+    const reference = fc
+      .tuple(fc.constantFrom('A', 'B', 'C', 'D'), fc.integer({ min: 1, max: 4 }))
+      .map((parts) => parts.join(''));
+    const templates = ['', '2', '3', '=X+1', '=SUMME(X:D4)', '=SEQUENZ(2;1;X)', '=1/X'];
+    const edit = fc.tuple(reference, fc.constantFrom(...templates), reference);
+    const property = fc.asyncProperty(fc.array(edit, { maxLength: 12 }), async (edits) => {
+      const sheet = createSheet();
+      const calculator = createCalculator(sheet);
+      for (const [target, template, source] of edits) {
+        await calculator.readValues('A1');
+        typeInput(sheet, target, template.replace('X', source));
+      }
+      const values = await calculator.readValues('A1:D5');
+      expect(values).toEqual(await createCalculator(sheet).readValues('A1:D5'));
+    });
+    await fc.assert(property, { seed: 8, numRuns: 100 });
   });
 });
 

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { delay, isEqual } from 'es-toolkit';
 
 import type { Position } from '../model/areas';
 import type { ValueReader } from '../model/regions';
@@ -37,6 +37,7 @@ export class Calculator {
   private conditionalLimits: Position[] = [];
   private timeoutMs = BASE_TIMEOUT_MS;
   private readonly excludedPatterns = new Set<string>();
+  private isCalculating = false;
   private pendingWork: Promise<void> = Promise.resolve();
 
   constructor(
@@ -83,21 +84,29 @@ export class Calculator {
 
   /** Changes that arrive during a calculation are handled together by the next one. */
   private scheduleWork(): void {
-    this.pendingWork = this.pendingWork
-      .then(() => this.calculateChanges())
-      .catch((error: unknown) => reportError(error));
+    if (!this.isCalculating) this.pendingWork = this.calculateUntilCurrent();
+  }
+
+  private async calculateUntilCurrent(): Promise<void> {
+    this.isCalculating = true;
+    while (this.needsReload || this.changedKeys.size > 0) {
+      await this.calculateChanges().catch((error: unknown) => reportError(error));
+    }
+    this.isCalculating = false;
   }
 
   private async calculateChanges(): Promise<void> {
-    if (!this.needsReload && this.changedKeys.size > 0) {
-      const cells = [...this.changedKeys].flatMap(([sheet, keys]) => {
-        const positions = [...keys].flatMap((key) => sheet.findPosition(key) ?? []);
-        return describeCells(sheet, positions, this.excludedPatterns);
-      });
+    if (!this.needsReload) {
+      const changes = [...this.changedKeys];
       this.changedKeys.clear();
+      const cells = changes.flatMap(([sheet, keys]) =>
+        describeCells(sheet, keys, this.excludedPatterns),
+      );
       if (!(await this.calculate({ cells }))) this.needsReload = true;
     }
     if (!this.needsReload) return;
+    // The page is drawn first, since describing all cells of a large workbook takes several frames.
+    await delay(0);
     for (let attempt = 0; attempt < MAX_EXCLUDED_PATTERNS; attempt += 1) {
       if (await this.reload()) return;
       this.excludedPatterns.add(await this.findFailingPattern());

@@ -1,14 +1,17 @@
 import { isEqual } from 'es-toolkit';
 
 import {
-  areOverlapping,
   countCells,
+  countLines,
   listPositions,
+  spanPositions,
   spanSize,
+  uniteAreas,
   type Area,
   type Position,
 } from '../model/areas';
 import type { CellValue } from '../model/schema';
+import { DependencyIndex, type SheetArea } from './DependencyIndex';
 import { EngineModel } from './EngineModel';
 import type {
   CellResult,
@@ -21,20 +24,19 @@ import { RULES } from './rules';
 import { FormulaTranslator } from './translation';
 
 const MAX_CONDITIONAL_CELLS = 20_000;
-/** Bounds the search for formulas that depend on uncomputed ones. */
-const MAX_DEPENDENCY_CHECKS = 2_000_000;
 
-interface SheetArea {
-  sheet: number;
-  area: Area;
-}
-
+/** `area` holds the current results. */
 interface FormulaCell extends Position, SheetArea {
   content: EngineFormula;
+  /** The cells that the formula fills in the imported file. */
+  storedArea: Area;
   /** Undefined if the engine cannot compute the formula. */
   translation: string | undefined;
   precedents: SheetArea[];
+  isVolatile: boolean;
   usesStoredValues: boolean;
+  /** The results for `area`, row by row. Empty until they are first read. */
+  values: CellValue[];
 }
 
 type Results = Map<string, EngineResponse[number]>;
@@ -47,6 +49,7 @@ function getResultKey(sheet: number, { row, column }: Position): string {
 export class Engine {
   private readonly model: EngineModel;
   private readonly formulas = new Map<string, FormulaCell>();
+  private readonly dependencies = new DependencyIndex<FormulaCell>();
   private results: Results = new Map();
 
   constructor(private readonly workbook: EngineWorkbook) {
@@ -54,22 +57,20 @@ export class Engine {
   }
 
   calculate(changedCells: EngineCell[]): EngineResponse {
+    const changedAreas = this.formulas.size > 0 ? changedCells.map(this.getFilledArea) : [];
     changedCells.forEach((cell) => this.setCell(cell));
+    const cells = [...this.formulas.values()];
     // A formula that failed last time gets another try with the new input.
-    for (const cell of this.formulas.values()) {
+    for (const cell of cells) {
       if (cell.usesStoredValues && cell.translation !== undefined) this.loadFormula(cell);
     }
-    this.model.evaluate();
-    let results = this.readResults();
-    const failures = [...this.formulas].filter(([key, cell]) =>
-      this.hasFailed(cell, results.get(key)?.result.value),
-    );
+    this.evaluate(cells, changedAreas);
+    const failures = cells.filter((cell) => this.hasFailed(cell));
     if (failures.length > 0) {
-      failures.forEach(([, cell]) => this.loadStoredValues(cell));
-      this.model.evaluate();
-      results = this.readResults();
+      failures.forEach((cell) => this.loadStoredValues(cell));
+      this.evaluate(cells, []);
     }
-    this.markUncomputed(results);
+    const results = this.collectResults(cells);
     this.readAppearances(results);
     return this.replaceResults(results);
   }
@@ -78,29 +79,44 @@ export class Engine {
     this.model.free();
   }
 
-  private setCell({ sheet, content, ...position }: EngineCell): void {
+  private readonly getFilledArea = (cell: EngineCell): SheetArea => ({
+    sheet: cell.sheet,
+    area: this.formulas.get(getResultKey(cell.sheet, cell))?.area ?? spanPositions(cell),
+  });
+
+  private setCell({ sheet, row, column, content }: EngineCell): void {
+    const position = { row, column };
     const key = getResultKey(sheet, position);
     const previous = this.formulas.get(key);
-    if (previous) this.clearFormula(previous);
-    this.formulas.delete(key);
+    if (previous) {
+      this.clearFormula(previous);
+      this.dependencies.remove(previous);
+      this.formulas.delete(key);
+    }
     if (typeof content !== 'object' || 'error' in content)
       return this.model.setValue(sheet, position, content);
-    const translator = new FormulaTranslator(this.workbook, sheet, position.row, content);
+    const translator = new FormulaTranslator(this.workbook, sheet, row, content);
+    const storedArea = spanSize(position, ...(content.size ?? [1, 1]));
     const cell: FormulaCell = {
-      ...position,
+      row,
+      column,
       sheet,
-      area: spanSize(position, ...(content.size ?? [1, 1])),
+      area: storedArea,
+      storedArea,
       content,
       translation: content.isExcluded ? undefined : translator.translate(),
       precedents: translator.precedents,
+      isVolatile: translator.isVolatile,
       usesStoredValues: false,
+      values: [],
     };
     this.formulas.set(key, cell);
+    this.dependencies.add(cell);
     this.loadFormula(cell);
   }
 
-  private clearFormula({ sheet, area, content, usesStoredValues }: FormulaCell): void {
-    if (usesStoredValues || content.mode === 'array') this.model.clearArea(sheet, area);
+  private clearFormula({ sheet, storedArea, content, usesStoredValues }: FormulaCell): void {
+    if (usesStoredValues || content.mode === 'array') this.model.clearArea(sheet, storedArea);
   }
 
   private loadFormula(cell: FormulaCell): void {
@@ -108,64 +124,81 @@ export class Engine {
     const { mode, size = [1, 1] } = cell.content;
     this.clearFormula(cell);
     cell.usesStoredValues = false;
+    cell.values = [];
     this.model.setFormula(cell.sheet, cell, cell.translation, mode === 'array' ? size : undefined);
   }
 
   private loadStoredValues(cell: FormulaCell): void {
     this.clearFormula(cell);
     cell.usesStoredValues = true;
-    listPositions(cell.area).forEach((position, index) =>
+    cell.values = [];
+    listPositions(cell.storedArea).forEach((position, index) =>
       this.model.setValue(cell.sheet, position, getStoredValue(cell, index)),
     );
   }
 
+  /** Reading a value takes longer than calculating it, so only those that can differ are read. */
+  private evaluate(cells: FormulaCell[], changedAreas: SheetArea[]): void {
+    this.model.evaluate();
+    const sources = [...changedAreas];
+    const outdatedCells = new Set<FormulaCell>();
+    for (const cell of cells) {
+      const { sheet, area: previousArea, values } = cell;
+      cell.area = cell.usesStoredValues ? cell.storedArea : this.model.getResultArea(sheet, cell);
+      // A change to any cell can block or unblock a spill.
+      const isSingleValue = values.length === 1 && countCells(cell.area) === 1;
+      if (isSingleValue && typeof values[0] !== 'object' && !cell.isVolatile) continue;
+      outdatedCells.add(cell);
+      sources.push({ sheet, area: uniteAreas(previousArea, cell.area) });
+    }
+    if (outdatedCells.size < cells.length)
+      this.dependencies.findDependents(sources).forEach((cell) => outdatedCells.add(cell));
+    outdatedCells.forEach((cell) => this.readValues(cell));
+  }
+
+  private readValues(cell: FormulaCell): void {
+    if (countCells(cell.area) > RULES.maxResultCells)
+      throw new RangeError('A result exceeds maxResultCells');
+    cell.values = listPositions(cell.area).map((position, index) =>
+      cell.usesStoredValues
+        ? getStoredValue(cell, index)
+        : this.model.getValue(cell.sheet, position),
+    );
+  }
+
   /** The file has a result for the formula, and the engine lacks something that it needs. */
-  private hasFailed(cell: FormulaCell, value: CellValue | undefined): boolean {
+  private hasFailed(cell: FormulaCell): boolean {
     if (cell.usesStoredValues || cell.content.storedValues[0] === undefined) return false;
+    const [value] = cell.values;
     const error = typeof value === 'object' ? value.error : '';
     if (RULES.unsupportedErrors.includes(error)) return true;
     // The engine's INDIRECT resolves no names.
     if (error === '#REF!' && cell.translation?.includes('INDIRECT(')) return true;
     // A formula from before dynamic arrays never spills in Excel.
-    return (
-      !cell.content.mode &&
-      (error === '#SPILL!' || countCells(this.model.getResultArea(cell.sheet, cell)) > 1)
-    );
-  }
-
-  private readResults(): Results {
-    const results: Results = new Map();
-    for (const cell of this.formulas.values()) {
-      const { sheet, usesStoredValues } = cell;
-      const area = usesStoredValues ? cell.area : this.model.getResultArea(sheet, cell);
-      if (countCells(area) > RULES.maxResultCells)
-        throw new RangeError('A result exceeds maxResultCells');
-      listPositions(area).forEach((position, index) => {
-        const value = usesStoredValues
-          ? getStoredValue(cell, index)
-          : this.model.getValue(sheet, position);
-        extendResult(results, sheet, position, { value });
-      });
-    }
-    return results;
+    return !cell.content.mode && (error === '#SPILL!' || cell.values.length > 1);
   }
 
   /** Marks the formulas that use stored values, and those that depend on them. */
-  private markUncomputed(results: Results): void {
-    const cells = [...this.formulas.values()];
-    const marked = new Set(cells.filter((cell) => cell.usesStoredValues));
-    let checkCount = 0;
-    // Iterating a set also visits the entries that are added meanwhile.
-    for (const { sheet, area } of marked) {
-      listPositions(area).forEach((position) =>
-        extendResult(results, sheet, position, { isUncomputed: true }),
-      );
-      checkCount += cells.length;
-      if (checkCount > MAX_DEPENDENCY_CHECKS) continue;
-      const isSource = (precedent: SheetArea): boolean =>
-        precedent.sheet === sheet && areOverlapping(precedent.area, area);
-      cells.filter((cell) => cell.precedents.some(isSource)).forEach((cell) => marked.add(cell));
+  private collectResults(cells: FormulaCell[]): Results {
+    const dependents = this.dependencies.findDependents(
+      cells.filter((cell) => cell.usesStoredValues),
+    );
+    const results: Results = new Map();
+    for (const cell of cells) {
+      const isUncomputed = cell.usesStoredValues || dependents.has(cell);
+      const width = countLines(cell.area, 'column');
+      cell.values.forEach((value, index) => {
+        const row = cell.row + Math.floor(index / width);
+        const position = { row, column: cell.column + (index % width) };
+        extendResult(
+          results,
+          cell.sheet,
+          position,
+          isUncomputed ? { value, isUncomputed } : { value },
+        );
+      });
     }
+    return results;
   }
 
   private readAppearances(results: Results): void {
@@ -186,15 +219,23 @@ export class Engine {
   private replaceResults(results: Results): EngineResponse {
     const previous = this.results;
     this.results = results;
-    const removed = [...previous].filter(([key]) => !results.has(key));
-    const changed = [...results].filter(
-      ([key, { result }]) => !isEqual(previous.get(key)?.result, result),
-    );
-    return [
-      ...removed.map(([, entry]) => ({ ...entry, result: {} })),
-      ...changed.map(([, entry]) => entry),
-    ];
+    const response: EngineResponse = [];
+    previous.forEach((entry, key) => {
+      if (!results.has(key)) response.push({ ...entry, result: {} });
+    });
+    results.forEach((entry, key) => {
+      if (!areResultsEqual(previous.get(key)?.result, entry.result)) response.push(entry);
+    });
+    return response;
   }
+}
+
+function areResultsEqual(first: CellResult | undefined, second: CellResult): boolean {
+  return (
+    first?.isUncomputed === second.isUncomputed &&
+    (first?.value === second.value || isEqual(first?.value, second.value)) &&
+    (first?.appearance === second.appearance || isEqual(first?.appearance, second.appearance))
+  );
 }
 
 function getStoredValue({ content }: FormulaCell, index: number): CellValue {

@@ -12,21 +12,23 @@ export type RunEngine = (
 
 /** Runs the engine in a Web Worker, and replaces the worker when it hangs or crashes. */
 export class EngineWorker {
-  private readyWorker: Promise<Worker> | undefined;
+  private startedWorker: Promise<Worker> | undefined;
+  private readyWorker: Worker | undefined;
 
   /** Starts the download of the engine ahead of the first request. */
   start(): Promise<Worker> {
-    this.readyWorker ??= startWorker();
-    return this.readyWorker;
+    this.startedWorker ??= startWorker();
+    return this.startedWorker;
   }
 
+  /** A ready worker receives the request synchronously, and calculates while the page renders. */
   readonly run: RunEngine = async (request, timeoutMs) => {
-    const worker = await this.start();
+    const worker = (this.readyWorker ??= await this.start());
     worker.postMessage(request);
     const message = await receiveMessage(worker, timeoutMs);
     if (message.type === 'calculated') return message.response;
     worker.terminate();
-    this.readyWorker = undefined;
+    this.startedWorker = this.readyWorker = undefined;
     return null;
   };
 }

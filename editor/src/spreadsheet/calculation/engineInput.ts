@@ -8,7 +8,7 @@ import {
   type Position,
 } from '../model/areas';
 import { parseImportedArea, resolveRule } from '../model/rules';
-import { isFormula, isRichText } from '../model/schema';
+import { isFormula, isRichText, type CellContent } from '../model/schema';
 import type { Sheet } from '../model/Sheet';
 import { getFormulaPattern, renderFormula } from '../model/storedFormulas';
 import type { Workbook } from '../model/Workbook';
@@ -29,23 +29,26 @@ export function describeWorkbook({ settings, sheets }: Workbook): EngineWorkbook
 }
 
 export function describeAllCells(workbook: Workbook, excludedPatterns: Set<string>): EngineCell[] {
-  return workbook.sheets.flatMap((sheet) =>
-    describeCells(sheet, sheet.listEntries('cells', WHOLE_SHEET), excludedPatterns),
-  );
+  return workbook.sheets.flatMap((sheet, sheetIndex) => {
+    const cells: EngineCell[] = [];
+    sheet.forEachContent((content, position) =>
+      cells.push(describeCell(sheet, sheetIndex, position, content, excludedPatterns)),
+    );
+    return cells;
+  });
 }
 
 export function describeCells(
   sheet: Sheet,
-  positions: Position[],
+  cellKeys: Set<string>,
   excludedPatterns: Set<string>,
 ): EngineCell[] {
   const sheetIndex = sheet.workbook.sheets.indexOf(sheet);
-  return positions.map((position) => ({
-    sheet: sheetIndex,
-    row: position.row,
-    column: position.column,
-    content: describeContent(sheet, position, excludedPatterns),
-  }));
+  return [...cellKeys]
+    .flatMap((key) => sheet.findPosition(key) ?? [])
+    .map((position) =>
+      describeCell(sheet, sheetIndex, position, sheet.getContent(position), excludedPatterns),
+    );
 }
 
 /** Typed formulas come last, because they are the likeliest cause of a hang. */
@@ -66,12 +69,27 @@ export function getConditionalLimit({ extent }: Sheet): Position {
   return { row: roundUp(extent.row), column: roundUp(extent.column) };
 }
 
+function describeCell(
+  sheet: Sheet,
+  sheetIndex: number,
+  position: Position,
+  content: CellContent | undefined,
+  excludedPatterns: Set<string>,
+): EngineCell {
+  return {
+    sheet: sheetIndex,
+    row: position.row,
+    column: position.column,
+    content: describeContent(sheet, position, content, excludedPatterns),
+  };
+}
+
 function describeContent(
   sheet: Sheet,
   position: Position,
+  content: CellContent | undefined,
   excludedPatterns: Set<string>,
 ): EngineCell['content'] {
-  const content = sheet.getContent(position);
   if (!isFormula(content)) return isRichText(content) ? content.text : content;
   const [height, width] = content.size ?? [1, 1];
   const size: [number, number] = height * width > RULES.maxResultCells ? [1, 1] : [height, width];

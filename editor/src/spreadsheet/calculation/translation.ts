@@ -24,6 +24,17 @@ const MAX_TOKEN_COUNT = 8192;
 const OPERAND_BOUNDARIES = ['&', '=', '<>', '<', '>', '<=', '>='];
 /** The file format's spelling of the operators @ and #. */
 const OPERATOR_FUNCTIONS = ['SINGLE', 'ANCHORARRAY'];
+/** LOOKUP can read past the end of its result range. */
+const VOLATILE_FUNCTIONS = [
+  'INDIRECT',
+  'LOOKUP',
+  'NOW',
+  'OFFSET',
+  'RAND',
+  'RANDARRAY',
+  'RANDBETWEEN',
+  'TODAY',
+];
 
 interface Call {
   /** Empty for plain parentheses. */
@@ -41,6 +52,8 @@ class OversizedResultError extends Error {}
 export class FormulaTranslator {
   /** Filled by `translate`. */
   readonly precedents: { sheet: number; area: Area }[] = [];
+  /** Set by `translate` if the result can change while all `precedents` stay the same. */
+  isVolatile = false;
 
   constructor(
     private readonly workbook: EngineWorkbook,
@@ -125,6 +138,8 @@ export class FormulaTranslator {
 
   private translateNode(node: FormulaNode, isScalar: boolean): string {
     if (isCall(node)) return this.translateCall(node, isScalar);
+    // The engine fails on the range operator, as in A1:INDEX(…).
+    if (node.value === ':') throw new UnsupportedFormulaError();
     const cellCount = isScalar ? countReferencedCells(node) : 0;
     if (cellCount > 1 && !this.formula.mode) return `@${node.value}`;
     if (cellCount > RULES.maxResultCells) throw new OversizedResultError();
@@ -136,6 +151,7 @@ export class FormulaTranslator {
     if (!isKnown || (this.workbook.isDate1904 && RULES.dateFunctions.includes(call.name))) {
       throw new UnsupportedFormulaError();
     }
+    this.isVolatile ||= VOLATILE_FUNCTIONS.includes(call.name) || this.isDefinedName(call.name);
     if (hasUnequalRanges(call)) throw new UnsupportedFormulaError();
     if (RULES.arrayFunctions.includes(call.name)) requireSmallRanges(call.arguments.flat());
     const staysScalar = isScalar && (!call.name || RULES.scalarFunctions.includes(call.name));
@@ -154,8 +170,12 @@ export class FormulaTranslator {
     return (
       findFunction(name)?.en === name ||
       OPERATOR_FUNCTIONS.includes(name) ||
-      this.workbook.names.some((entry) => entry.name.toUpperCase() === name)
+      this.isDefinedName(name)
     );
+  }
+
+  private isDefinedName(name: string): boolean {
+    return this.workbook.names.some((entry) => entry.name.toUpperCase() === name);
   }
 
   private wrapArgument(call: Call, index: number, text: string): string {

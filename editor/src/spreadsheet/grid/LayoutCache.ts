@@ -1,14 +1,7 @@
 import { range } from 'es-toolkit';
 
-import {
-  MAX_COLUMN,
-  MAX_ROW,
-  spanLines,
-  type Area,
-  type Dimension,
-  type Position,
-} from '../model/areas';
-import { isFormula, isRichText } from '../model/schema';
+import { MAX_COLUMN, type Dimension, type Position } from '../model/areas';
+import { isFormula, isRichText, type CellStyle } from '../model/schema';
 import type { MapName, Sheet } from '../model/Sheet';
 import type { Workbook, WorkbookChange } from '../model/Workbook';
 import { GridLayout, LineLayout } from './GridLayout';
@@ -49,7 +42,9 @@ export class LayoutCache {
   getLayout(sheet: Sheet, zoom: number): GridLayout {
     if (this.measurement?.sheet !== sheet) {
       const columns = createLineLayout(sheet, 'column', new Map(), 1);
-      const contentHeights = measureRows(sheet, spanLines('row', 1, MAX_ROW), columns);
+      const defaultHeight = getDefaultLineSize(sheet, 'row');
+      const positions = sheet.findCellsByStyle((style) => canExceedHeight(style, defaultHeight));
+      const contentHeights = measureRows(sheet, positions, columns);
       this.measurement = { sheet, columns, contentHeights };
       this.layout = undefined;
     }
@@ -72,7 +67,10 @@ export class LayoutCache {
       .flatMap((key) => sheet.findPosition(key) ?? [])
       .some(({ row }) => {
         const area = { top: row, left: 1, bottom: row, right: sheet.extent.column };
-        return measureRows(sheet, area, columns).get(row) !== contentHeights.get(row);
+        return (
+          measureRows(sheet, sheet.listEntries('cells', area), columns).get(row) !==
+          contentHeights.get(row)
+        );
       });
   }
 }
@@ -102,14 +100,22 @@ function createLineLayout(
   return new LineLayout(sizes, defaultSize, zoom, axis.maxIndex);
 }
 
-function measureRows(sheet: Sheet, area: Area, columns: LineLayout): Map<number, number> {
+function measureRows(
+  sheet: Sheet,
+  positions: Position[],
+  columns: LineLayout,
+): Map<number, number> {
   const defaultHeight = getDefaultLineSize(sheet, 'row');
   const heights = new Map<number, number>();
-  for (const position of sheet.listEntries('cells', area)) {
+  for (const position of positions) {
     const height = Math.min(measureCell(sheet, position, columns, defaultHeight), MAX_ROW_HEIGHT);
     if (height > (heights.get(position.row) ?? defaultHeight)) heights.set(position.row, height);
   }
   return heights;
+}
+
+function canExceedHeight(style: CellStyle, height: number): boolean {
+  return Boolean(style.isWrapped) || getFontSize(style) * LINE_HEIGHT + VERTICAL_PADDING > height;
 }
 
 function measureCell(
@@ -120,7 +126,7 @@ function measureCell(
 ): number {
   const style = sheet.getStyle(position);
   const lineHeight = getFontSize(style) * LINE_HEIGHT;
-  if (!style.isWrapped && lineHeight + VERTICAL_PADDING <= defaultHeight) return 0;
+  if (!canExceedHeight(style, defaultHeight)) return 0;
   const area = sheet.getCellArea(position);
   if (area.top !== area.bottom || style.rotation) return 0;
   const content = sheet.getContent(position);

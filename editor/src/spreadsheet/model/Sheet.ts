@@ -1,13 +1,16 @@
+import { memoize } from 'es-toolkit';
 import type * as Y from 'yjs';
 
 import {
   containsPosition,
   countCells,
+  DIMENSIONS,
   hasWholeLines,
   listPositions,
   MAX_COLUMN,
   MAX_ROW,
   removeOverlaps,
+  spanLines,
   spanPositions,
   spanSize,
   type Area,
@@ -49,6 +52,14 @@ const DEFAULT_SETTINGS = schema.sheetSettingsSchema.parse({});
 
 function isPrimitiveValue(value: unknown): value is number | string | boolean {
   return Number.isFinite(value) || typeof value === 'string' || typeof value === 'boolean';
+}
+
+function readStyleReference(value: unknown): schema.StyleReference | undefined {
+  return typeof value === 'number' ? value : parseStylePatch(value);
+}
+
+function readContent(value: unknown): schema.CellContent | undefined {
+  return isPrimitiveValue(value) ? value : parseContent(value);
 }
 
 /** Reads one sheet of the Yjs document by position. The functions in ../edits write to it. */
@@ -99,8 +110,9 @@ export class Sheet {
 
   private get cellIndex(): CellIndex {
     if (!this.cachedCellIndex) {
-      this.cachedCellIndex = { extent: { row: 1, column: 1 }, fixedArrays: new Map() };
-      this.indexCells(this.getMap('cells').keys());
+      const index: CellIndex = { extent: { row: 1, column: 1 }, fixedArrays: new Map() };
+      this.getMap('cells').forEach((value, key) => this.indexCell(index, key, value));
+      this.cachedCellIndex = index;
     }
     return this.cachedCellIndex;
   }
@@ -136,18 +148,19 @@ export class Sheet {
   /** Takes changed or spilled cells into `extent` and `fixedArrays`. */
   indexCells(cellKeys: Iterable<string>): void {
     if (!this.cachedCellIndex) return;
-    const { extent, fixedArrays } = this.cachedCellIndex;
     const cells = this.getMap('cells');
-    for (const key of cellKeys) {
-      const position = this.findPosition(key);
-      if (!position) continue;
-      extent.row = Math.max(extent.row, position.row);
-      extent.column = Math.max(extent.column, position.column);
-      const content = parseContent(cells.get(key));
-      const size = schema.isFormula(content) && content.mode === 'array' ? content.size : undefined;
-      if (size && size[0] * size[1] > 1) fixedArrays.set(key, spanSize(position, ...size));
-      else fixedArrays.delete(key);
-    }
+    for (const key of cellKeys) this.indexCell(this.cachedCellIndex, key, cells.get(key));
+  }
+
+  private indexCell({ extent, fixedArrays }: CellIndex, key: string, value: unknown): void {
+    const position = this.findPosition(key);
+    if (!position) return;
+    extent.row = Math.max(extent.row, position.row);
+    extent.column = Math.max(extent.column, position.column);
+    const content = parseContent(value);
+    const size = schema.isFormula(content) && content.mode === 'array' ? content.size : undefined;
+    if (size && size[0] * size[1] > 1) fixedArrays.set(key, spanSize(position, ...size));
+    else fixedArrays.delete(key);
   }
 
   getKey(position: Position, axes = this.axes): string {
@@ -208,8 +221,17 @@ export class Sheet {
   }
 
   getContent(position: Position): schema.CellContent | undefined {
-    const content = this.getMap('cells').get(this.getKey(position));
-    return isPrimitiveValue(content) ? content : parseContent(content);
+    return readContent(this.getMap('cells').get(this.getKey(position)));
+  }
+
+  /** Visits every filled cell, several times faster than `getContent` for each position. */
+  forEachContent(
+    visit: (content: schema.CellContent | undefined, position: Position) => void,
+  ): void {
+    this.getMap('cells').forEach((value, key) => {
+      const position = this.findPosition(key);
+      if (position) visit(readContent(value), position);
+    });
   }
 
   /** Returns the result that the imported file holds for a formula or a spilled cell. */
@@ -219,7 +241,37 @@ export class Sheet {
   }
 
   getStyle(position: Position): schema.CellStyle {
-    const reference = this.getStyleReference(position);
+    return this.resolveStyle(this.getStyleReference(position));
+  }
+
+  /** Returns the filled cells whose style satisfies `isMatch`. */
+  findCellsByStyle(isMatch: (style: schema.CellStyle) => boolean): Position[] {
+    const isMatchingReference = memoize(
+      (reference: schema.StyleReference | undefined) =>
+        reference !== undefined && isMatch(this.resolveStyle(reference)),
+    );
+    const lines = DIMENSIONS.flatMap((dimension) => [
+      ...this.getMap(`${dimension}Properties`).values(),
+    ]);
+    const inheritedStyles = [
+      0,
+      this.settings.trailingColumns?.style,
+      ...lines.map((line) => parseLine(line)?.style),
+    ];
+    if (inheritedStyles.some(isMatchingReference)) {
+      return this.listEntries('cells', spanLines('row', 1, MAX_ROW)).filter((position) =>
+        isMatchingReference(this.getStyleReference(position)),
+      );
+    }
+    const cells = this.getMap('cells');
+    const keys: string[] = [];
+    this.getMap('styles').forEach((value, key) => {
+      if (isMatchingReference(readStyleReference(value)) && cells.has(key)) keys.push(key);
+    });
+    return keys.flatMap((key) => this.findPosition(key) ?? []);
+  }
+
+  private resolveStyle(reference: schema.StyleReference): schema.CellStyle {
     const { styles } = this.workbook.settings;
     if (typeof reference === 'number') return styles[reference] ?? {};
     return { ...styles[reference.base], ...reference };
@@ -227,8 +279,7 @@ export class Sheet {
 
   getStyleReference(position: Position): schema.StyleReference {
     const style = this.getMap('styles').get(this.getKey(position));
-    if (typeof style === 'number') return style;
-    return parseStylePatch(style) ?? this.getInheritedStyle(position);
+    return readStyleReference(style) ?? this.getInheritedStyle(position);
   }
 
   getInheritedStyle({ row, column }: Position): schema.StyleReference {

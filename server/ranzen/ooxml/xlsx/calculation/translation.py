@@ -127,6 +127,9 @@ class FormulaTranslator:
     def _translate_node(self, node: Token | _Call, is_scalar: bool) -> str:
         if isinstance(node, _Call):
             return self._translate_call(node, is_scalar)
+        # The engine fails on the range operator, as in A1:INDEX(…).
+        if node.text == ":":
+            raise UnsupportedFormulaError
         cell_count = count_referenced_cells(node) if is_scalar else 0
         if cell_count > 1 and self.formula.mode is None:
             return f"@{node.text}"
