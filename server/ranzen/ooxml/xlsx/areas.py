@@ -24,6 +24,9 @@ class Area(NamedTuple):
     def cell_count(self) -> int:
         return (self.bottom - self.top + 1) * (self.right - self.left + 1)
 
+    def contains(self, row: int, column: int) -> bool:
+        return self.top <= row <= self.bottom and self.left <= column <= self.right
+
     def list_positions(self) -> list[Position]:
         columns = range(self.left, self.right + 1)
         return [(row, column) for row in range(self.top, self.bottom + 1) for column in columns]

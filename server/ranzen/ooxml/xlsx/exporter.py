@@ -10,6 +10,7 @@ from ranzen.ooxml.relationships import (
     find_referenced_ids,
     remove_relationships,
 )
+from ranzen.ooxml.xlsx.calculation.engine import SheetResults
 from ranzen.ooxml.xlsx.calculation.supervisor import calculate_workbook
 from ranzen.ooxml.xlsx.new_package import FIRST_SHEET_NAMES
 from ranzen.ooxml.xlsx.source import SourceWorkbook
@@ -20,6 +21,7 @@ from ranzen.ooxml.xlsx.writing.chart_data import refresh_chart_caches, shift_cha
 from ranzen.ooxml.xlsx.writing.context import ExportContext
 from ranzen.ooxml.xlsx.writing.drawings import write_drawings
 from ranzen.ooxml.xlsx.writing.layout import write_columns, write_frozen_pane, write_merges
+from ranzen.ooxml.xlsx.writing.pivot_caches import PivotCacheWriter
 from ranzen.ooxml.xlsx.writing.pivot_tables import shift_pivot_sources, shift_pivot_tables
 from ranzen.ooxml.xlsx.writing.references import shift_references
 from ranzen.ooxml.xlsx.writing.styles import StyleWriter
@@ -30,11 +32,15 @@ from ranzen.ooxml.xlsx.writing.workbook import write_workbook
 def export_workbook(content: bytes, document: Doc[Any]) -> bytes:
     source = SourceWorkbook(content)
     context = ExportContext(source, _read_state(document, source))
+    pivot_caches = PivotCacheWriter(context)
     with delete_orphaned_parts(source.package):
         parts = write_workbook(context)
         shift_chart_references(context)
         shift_pivot_sources(context)
-        _write_sheets({part: context.workbook.sheets[key] for key, part in parts.items()}, context)
+        sheets_by_part = {part: context.workbook.sheets[key] for key, part in parts.items()}
+        results = _write_sheets(sheets_by_part, context)
+        refresh_chart_caches(context, results)
+        pivot_caches.remove_deleted_values(results)
     return source.package.serialize()
 
 
@@ -47,7 +53,9 @@ def _read_state(document: Doc[Any], source: SourceWorkbook) -> WorkbookState:
     return workbook
 
 
-def _write_sheets(sheets_by_part: dict[str, SheetState], context: ExportContext) -> None:
+def _write_sheets(
+    sheets_by_part: dict[str, SheetState], context: ExportContext
+) -> dict[str, SheetResults]:
     source, package = context.source, context.package
     worksheets = {
         part: sheet
@@ -68,7 +76,7 @@ def _write_sheets(sheets_by_part: dict[str, SheetState], context: ExportContext)
         tables.update_structured_references([part, *source.list_related_parts(part, "table")])
     tables.update_structured_references([source.part])
     cells.erase_unused_strings()
-    refresh_chart_caches(context, results)
+    return results
 
 
 def _shift_sheet_features(

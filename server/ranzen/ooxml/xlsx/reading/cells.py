@@ -154,7 +154,7 @@ class CellReader:
             case "e":
                 return {"error": text}
             case "d":
-                return self._read_iso_date(text)
+                return self.parse_iso_date(text)
         return unescape_text(text)
 
     def _read_formula(
@@ -181,7 +181,7 @@ class CellReader:
         ]
         return {"text": text, "runs": runs, "stringIndex": string_index} if runs else text
 
-    def _read_iso_date(self, text: str) -> float | str:
+    def parse_iso_date(self, text: str) -> float | str:
         has_date = "-" in text[:5]
         try:
             moment = datetime.fromisoformat(text if has_date else f"{self._epoch}T{text}")
