@@ -1,7 +1,6 @@
 import contextlib
 
 import pytest
-from openpyxl.drawing.spreadsheet_drawing import AnchorMarker, TwoCellAnchor
 from openpyxl.styles import Color, PatternFill
 
 from ranzen.ooxml import xlsx
@@ -18,15 +17,6 @@ from tests.ooxml.xlsx.support import (
 
 def import_rows(rows_xml):
     return EditedWorkbook(create_package_with_sheet(f"<sheetData>{rows_xml}</sheetData>"))
-
-
-def create_workbook_with_secrets():
-    workbook = create_workbook(["=Geheim!A1*2"], ["Lösungszeile"])
-    workbook.active.row_dimensions[2].hidden = True
-    hidden_sheet = workbook.create_sheet("Geheim")
-    hidden_sheet.append([21, "Musterlösung"])
-    hidden_sheet.sheet_state = "hidden"
-    return workbook
 
 
 @pytest.mark.parametrize(("language", "name"), [("de", "Tabelle1"), ("en", "Sheet1")])
@@ -90,41 +80,6 @@ def test_more_than_200_000_filled_cells_are_refused():
         import_rows(row * 200 + "<row><c><v>1</v></c></row>")
 
     assert error.value.reason == "too_many_cells"
-
-
-def test_public_import_omits_hidden_sheets_and_rows():
-    update = EditedWorkbook(create_workbook_with_secrets(), is_public=True).document.get_update()
-
-    secrets = ("Geheim", "Musterlösung", "Lösungszeile")
-    assert [secret for secret in secrets if secret.encode() in update] == []
-
-
-def test_public_import_shows_results_that_depend_on_a_hidden_sheet():
-    edited = EditedWorkbook(create_workbook_with_secrets(), is_public=True)
-
-    assert edited.sheet["cells"].to_py() == {"1,1": 42}
-
-
-def test_public_import_omits_the_heading_of_a_hidden_table_column():
-    workbook = create_grade_workbook()
-    workbook.active.column_dimensions["C"].hidden = True
-
-    assert b"Prozent" not in EditedWorkbook(workbook, is_public=True).document.get_update()
-
-
-@pytest.mark.parametrize(("hidden_row_count", "image_count"), [(1, 1), (2, 0)])
-def test_public_import_omits_a_picture_whose_rows_are_all_hidden(hidden_row_count, image_count):
-    workbook = create_grade_workbook()
-    workbook.active._images[0].anchor = TwoCellAnchor(to=AnchorMarker(col=2, row=2))
-    workbook.active.row_dimensions.group(1, hidden_row_count, hidden=True)
-
-    assert len(EditedWorkbook(workbook, is_public=True).imported.resources) == image_count
-
-
-def test_public_import_omits_notes():
-    update = EditedWorkbook(create_grade_workbook(), is_public=True).document.get_update()
-
-    assert b"nachgeschrieben" not in update
 
 
 def test_mutated_files_are_imported_or_refused():

@@ -58,6 +58,12 @@ def _read_marker(marker: Element) -> JsonObject:
     }
 
 
+def _is_hidden(element: Element) -> bool:
+    """The members of a group can be hidden one by one."""
+    owners = element.iterancestors("{*}sp", "{*}grpSp")
+    return any(get_flag(owner.find("*/{*}cNvPr"), "hidden") for owner in owners)
+
+
 class DrawingReader:
     def __init__(self, package: Package, palette: Palette, encoder: FormulaEncoder) -> None:
         self.resources: dict[str, Resource] = {}
@@ -89,6 +95,7 @@ class DrawingReader:
         text = "\n".join(
             "".join(text.text or "" for text in paragraph.iter("{*}t"))
             for paragraph in anchor.iterfind(".//{*}txBody/{*}p")
+            if not _is_hidden(paragraph)
         )
         shape = anchor.find("{*}sp")
         if shape is None:

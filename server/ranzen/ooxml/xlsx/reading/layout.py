@@ -40,9 +40,19 @@ class SheetLayout:
     def get_column_style(self, column: int) -> int:
         return int(self.get_column(column).get("style", 0))
 
-    def is_hidden(self, cell_key: str) -> bool:
-        row, column = cell_key.split(",")
-        return "isHidden" in self.rows.get(row, {}) or "isHidden" in self.get_column(int(column))
+    def get_inherited_style(self, row: int, column: int) -> int:
+        row_style = self.get_row_style(row)
+        return self.get_column_style(column) if row_style is None else row_style
+
+    def is_row_hidden(self, row: int) -> bool:
+        return _is_line_hidden(self.rows.get(str(row), {}))
+
+    def is_column_hidden(self, column: int) -> bool:
+        return _is_line_hidden(self.get_column(column))
+
+
+def _is_line_hidden(properties: JsonObject) -> bool:
+    return "isHidden" in properties or properties.get("size") == 0
 
 
 def iterate_rows(worksheet: Element) -> Iterator[tuple[int, Element]]:
