@@ -14,7 +14,7 @@ import {
 } from '../model/storedFormulas';
 import { findFunction, normalizeFunctionName } from '../notation/vocabulary';
 import type { EngineWorkbook } from './protocol';
-import { RULES } from './rules';
+import { RULES, SCALAR_PARAMETERS } from './rules';
 import { resolveTableReference } from './tableReferences';
 
 const MAX_NESTING_DEPTH = 64;
@@ -24,6 +24,7 @@ const MAX_TOKEN_COUNT = 8192;
 const OPERAND_BOUNDARIES = ['&', '=', '<>', '<', '>', '<=', '>='];
 /** The file format's spelling of the operators @ and #. */
 const OPERATOR_FUNCTIONS = ['SINGLE', 'ANCHORARRAY'];
+const MAP_PARAMETER = '_element';
 /** LOOKUP can read past the end of its result range. */
 const VOLATILE_FUNCTIONS = [
   'INDIRECT',
@@ -152,18 +153,29 @@ export class FormulaTranslator {
       throw new UnsupportedFormulaError();
     }
     this.isVolatile ||= VOLATILE_FUNCTIONS.includes(call.name) || this.isDefinedName(call.name);
-    if (hasUnequalRanges(call)) throw new UnsupportedFormulaError();
-    if (RULES.arrayFunctions.includes(call.name)) requireSmallRanges(call.arguments.flat());
-    const staysScalar = isScalar && (!call.name || RULES.scalarFunctions.includes(call.name));
+    if (isMiscalculated(call)) throw new UnsupportedFormulaError();
+    const [mappedIndex] = listMappedIndexes(call);
+    if (RULES.arrayFunctions.includes(call.name) || mappedIndex !== undefined)
+      requireSmallRanges(call.arguments.flat());
+    const staysScalar = !call.name || RULES.scalarFunctions.includes(call.name);
     const texts = call.arguments.map((nodes, index) =>
-      this.wrapArgument(call, index, this.translateExpression(nodes, staysScalar)),
+      this.translateExpression(nodes, isScalar && (staysScalar || index === mappedIndex)),
     );
+    if (mappedIndex === undefined) return this.formatCall(call, texts);
+    const [array] = texts.splice(mappedIndex, 1, MAP_PARAMETER);
+    return `MAP(${array},LAMBDA(${MAP_PARAMETER},${this.formatCall(call, texts)}))`;
+  }
+
+  private formatCall(call: Call, argumentTexts: string[]): string {
+    const texts = argumentTexts.map((text, index) => this.wrapArgument(call, index, text));
     if (call.name === 'SUBTOTAL' && this.workbook.sheets[this.sheet]?.isFiltered) {
       // The engine knows hidden rows but no filters, and the codes from 101 skip those.
       texts[0] = `MOD(${texts[0]},100)+100`;
     }
-    const replacement = isArray(call.arguments[0]) ? undefined : this.findLambda(`_${call.name}`);
-    return `${replacement ?? call.spelling}(${texts.join()})`;
+    const replacement = this.findLambda(`_${call.name}`);
+    // Excel reads the empty argument of VLOOKUP(A1,B:C,2,) as 0, a lambda as omitted.
+    if (replacement) return `${replacement}(${texts.map((text) => text || '0').join()})`;
+    return `${call.spelling}(${texts.join()})`;
   }
 
   private isKnownFunction(name: string): boolean {
@@ -179,10 +191,22 @@ export class FormulaTranslator {
   }
 
   private wrapArgument(call: Call, index: number, text: string): string {
+    if (
+      RULES.booleanCountingFunctions.includes(call.name) &&
+      isComputedArray(call.arguments[index])
+    )
+      return this.wrapInLambda('_WITHOUT_BOOLEANS', text);
+    const isMapped = listMappedIndexes(call).includes(index);
+    if (
+      RULES.columnScanningFunctions.includes(call.name) &&
+      !isMapped &&
+      isLargeRange(call.arguments[index])
+    )
+      return this.wrapInLambda('_USED_ROWS', text);
     const rule = RULES.wrappedArguments[call.name];
     if (!rule || !text || index < rule.start) return text;
     if ((index - rule.start) % (rule.step || call.arguments.length) !== 0) return text;
-    if (!isArray(call.arguments[index])) return this.wrapInLambda(rule.lambda, text);
+    if (isMapped || !isArray(call.arguments[index])) return this.wrapInLambda(rule.lambda, text);
     if (rule.lambda === '_CRITERION') throw new UnsupportedFormulaError();
     return text;
   }
@@ -214,6 +238,32 @@ function countReferencedCells(node: FormulaNode): number {
   return area ? countCells(area) : 1;
 }
 
+/** Lists the arrays that stand where the engine takes a single value. */
+function listMappedIndexes(call: Call): number[] {
+  return SCALAR_PARAMETERS[call.name]?.filter((index) => isArray(call.arguments[index])) ?? [];
+}
+
+/** Returns whether IronCalc is known to differ from Excel or LibreOffice on such a call. */
+function isMiscalculated(call: Call): boolean {
+  const pattern = RULES.unsupportedArguments[call.name];
+  const mappedIndexes = listMappedIndexes(call);
+  const isUnsupportedArgument = (nodes: FormulaNode[], index: number): boolean =>
+    (pattern !== undefined && new RegExp(pattern).test(joinTokens(nodes))) ||
+    (RULES.referenceFunctions.includes(call.name) &&
+      !mappedIndexes.includes(index) &&
+      isComputedArray(nodes));
+  return (
+    RULES.unsupportedFunctions.includes(call.name) ||
+    mappedIndexes.length > 1 ||
+    call.arguments.some(isUnsupportedArgument) ||
+    hasUnequalRanges(call)
+  );
+}
+
+function joinTokens(nodes: FormulaNode[]): string {
+  return nodes.map((node) => (isCall(node) ? '' : node.value)).join('');
+}
+
 /** Excel resizes the values of SUMIF to the shape of its range, and IronCalc does not. */
 function hasUnequalRanges({ name, arguments: [range = [], , values = []] }: Call): boolean {
   if (name !== 'SUMIF' && name !== 'AVERAGEIF') return false;
@@ -228,9 +278,27 @@ function requireSmallRanges(nodes: FormulaNode[]): void {
 }
 
 function isArray(nodes: FormulaNode[] = []): boolean {
-  return nodes.some(
-    (node) => countReferencedCells(node) > 1 || (!isCall(node) && node.value === '{'),
+  return nodes.some((node) =>
+    isCall(node) ? returnsArray(node) : node.value === '{' || countReferencedCells(node) > 1,
   );
+}
+
+function returnsArray(call: Call): boolean {
+  if (!call.name || RULES.elementwiseFunctions.includes(call.name))
+    return call.arguments.some((nodes) => isArray(nodes));
+  return RULES.arrayResultFunctions.includes(call.name) || listMappedIndexes(call).length > 0;
+}
+
+function isLargeRange(nodes: FormulaNode[] = []): boolean {
+  return (
+    nodes.length === 1 && nodes.every((node) => countReferencedCells(node) > RULES.maxResultCells)
+  );
+}
+
+function isComputedArray(nodes: FormulaNode[] = []): boolean {
+  const isSingleReference =
+    nodes.length === 1 && nodes.every((node) => !isCall(node) || node.name === 'ANCHORARRAY');
+  return !isSingleReference && isArray(nodes);
 }
 
 /** Nests the tokens by their parentheses. An array constant stays a flat run of tokens. */

@@ -1,6 +1,7 @@
 /** Reads an unfinished formula, which a strict tokenizer would reject. */
 import type { Language } from '@/localization/language';
 
+import { RULES } from '../calculation/rules';
 import { parseArea } from '../model/storedFormulas';
 import { LITERAL_PATTERN } from '../notation/formulaText';
 import { PARAMETERS } from '../notation/signatures';
@@ -39,8 +40,10 @@ export function searchFunctions(prefix: string, language: Language): FunctionNam
   const sortedFunctions = [...FUNCTIONS].sort((first, second) =>
     first[language].localeCompare(second[language]),
   );
-  return [...new Set([...commonFunctions, ...sortedFunctions])].filter((entry) =>
-    entry[language].startsWith(prefix.toUpperCase()),
+  return [...new Set([...commonFunctions, ...sortedFunctions])].filter(
+    (entry) =>
+      entry[language].startsWith(prefix.toUpperCase()) &&
+      !RULES.unsupportedFunctions.includes(entry.en),
   );
 }
 

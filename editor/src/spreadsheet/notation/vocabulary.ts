@@ -22,7 +22,7 @@ const GERMAN_ERRORS: Record<string, string> = {
 };
 const ENGLISH_ERRORS = invert(GERMAN_ERRORS);
 
-/** Every function that the engine computes. */
+/** Every function that the engine knows. */
 export const FUNCTIONS: FunctionNames[] = Object.entries(germanNamesBySpelling).map(
   ([spelling, de]) => ({ spelling, de, en: normalizeFunctionName(spelling) }),
 );

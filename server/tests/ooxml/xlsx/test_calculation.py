@@ -1,5 +1,6 @@
 import json
 from pathlib import Path
+from xml.sax.saxutils import escape
 
 import pytest
 
@@ -53,10 +54,15 @@ def test_saved_values_follow_an_edit_through_names_tables_and_sheets():
         "A1+1",
         'INDIRECT("Faktor")',
         "SUMIF(C1:C3,1,D1:D9)",
+        "PRICE(46000,47000,0.03,0.04,100,2)",
+        "SUM(C1:INDEX(C1:C3,2))",
+        'COUNTIFS(C1:C3,"<>x",D1:D3,1)',
+        "COUNT(1/C1:C3)",
+        "SUM(ROUND(C1:C3,D1:D3))",
     ],
 )
 def test_uncomputable_formula_keeps_its_stored_value(formula):
-    cells = f"<c><f>{formula}</f><v>7</v></c>"
+    cells = f"<c><f>{escape(formula)}</f><v>7</v></c>"
     edited = EditedWorkbook(create_package_with_sheet(f"<sheetData><row>{cells}</row></sheetData>"))
     edited.sheet["cells"]["1,2"] = create_formula("|1,1|*2")
 
@@ -81,6 +87,17 @@ def test_spilling_formula_is_saved_as_a_dynamic_array():
 
     assert reopened["cells"]["1,2"]["mode"] == "dynamic"
     assert reopened["storedValues"].to_py() == {"1,2": 1, "2,2": 2}
+
+
+@pytest.mark.parametrize(
+    ("formula", "is_array"),
+    [("LARGE(|1,1,2,1|,1)", False), ("SUM(LARGE(|1,1,2,1|,|1,1,2,1|))", True)],
+)
+def test_range_in_a_scalar_parameter_makes_an_array_formula(formula, is_array):
+    edited = EditedWorkbook(create_workbook([2], [1]))
+    edited.sheet["cells"]["1,2"] = create_formula(formula)
+
+    assert (edited.parse_saved().find(".//{*}f").get("t") == "array") == is_array
 
 
 @pytest.mark.parametrize("formula", ["SUM(EXPAND(1,10^6,1000))", "MULTINOMIAL(10^12,10^12)"])

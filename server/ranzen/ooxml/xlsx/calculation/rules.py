@@ -16,6 +16,8 @@ def normalize_function_name(name: str) -> str:
 
 
 RULES: dict[str, Any] = _read_json("rules.json")
+# By function, the indexes of the parameters in which the engine cannot take an array.
+SCALAR_PARAMETERS: dict[str, list[int]] = _read_json("scalar_parameters.json")
 # SINGLE and ANCHORARRAY are the file format's spelling of the operators @ and #.
 FUNCTION_NAMES = {"SINGLE", "ANCHORARRAY"} | {
     normalize_function_name(name) for name in _read_json("functions.json")

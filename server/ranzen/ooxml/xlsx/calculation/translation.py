@@ -3,11 +3,17 @@
 Mirrors editor/src/spreadsheet/calculation/translation.ts.
 """
 
+import re
 from dataclasses import dataclass, field
 from functools import cached_property
 
 from ranzen.ooxml.xlsx.areas import parse_area
-from ranzen.ooxml.xlsx.calculation.rules import FUNCTION_NAMES, RULES, normalize_function_name
+from ranzen.ooxml.xlsx.calculation.rules import (
+    FUNCTION_NAMES,
+    RULES,
+    SCALAR_PARAMETERS,
+    normalize_function_name,
+)
 from ranzen.ooxml.xlsx.calculation.table_references import resolve_table_reference
 from ranzen.ooxml.xlsx.formulas import (
     Token,
@@ -23,6 +29,7 @@ MAX_NAME_DEPTH = 8
 MAX_TOKEN_COUNT = 8192
 # The operators that bind no tighter than concatenation.
 OPERAND_BOUNDARIES = ("&", "=", "<>", "<", ">", "<=", ">=")
+MAP_PARAMETER = "_element"
 
 
 class UnsupportedFormulaError(Exception):
@@ -42,6 +49,18 @@ class _Call:
     @cached_property
     def name(self) -> str:
         return normalize_function_name(self.spelling)
+
+    @cached_property
+    def mapped_indexes(self) -> list[int]:
+        """The indexes of the arrays that stand where the engine takes a single value."""
+        indexes = SCALAR_PARAMETERS.get(self.name, [])
+        return [i for i, nodes in enumerate(self.arguments) if i in indexes and _is_array(nodes)]
+
+    @property
+    def returns_array(self) -> bool:
+        if not self.name or self.name in RULES["elementwiseFunctions"]:
+            return any(map(_is_array, self.arguments))
+        return self.name in RULES["arrayResultFunctions"] or bool(self.mapped_indexes)
 
 
 def count_referenced_cells(token: Token) -> int:
@@ -142,26 +161,48 @@ class FormulaTranslator:
         has_other_epoch = self.workbook.settings.is_date_1904
         if not is_known or (has_other_epoch and call.name in RULES["dateFunctions"]):
             raise UnsupportedFormulaError
-        if _has_unequal_ranges(call):
+        if _is_miscalculated(call):
             raise UnsupportedFormulaError
-        if call.name in RULES["arrayFunctions"]:
+        if call.name in RULES["arrayFunctions"] or call.mapped_indexes:
             _require_small_ranges([node for nodes in call.arguments for node in nodes])
-        is_scalar = is_scalar and (not call.name or call.name in RULES["scalarFunctions"])
-        arguments = [
-            self._wrap_argument(call, index, self._translate_expression(nodes, is_scalar))
+        stays_scalar = not call.name or call.name in RULES["scalarFunctions"]
+        texts = [
+            self._translate_expression(
+                nodes, is_scalar and (stays_scalar or index in call.mapped_indexes)
+            )
             for index, nodes in enumerate(call.arguments)
         ]
+        if not call.mapped_indexes:
+            return self._format_call(call, texts)
+        index = call.mapped_indexes[0]
+        array, texts[index] = texts[index], MAP_PARAMETER
+        return f"MAP({array},LAMBDA({MAP_PARAMETER},{self._format_call(call, texts)}))"
+
+    def _format_call(self, call: _Call, texts: list[str]) -> str:
+        arguments = [self._wrap_argument(call, index, text) for index, text in enumerate(texts)]
         if call.name == "SUBTOTAL" and self.sheet.settings.is_filtered:
             # The engine knows hidden rows but no filters, and the codes from 101 skip those.
             arguments[0] = f"MOD({arguments[0]},100)+100"
-        replacement = None if _is_array(call.arguments[0]) else self._find_lambda(f"_{call.name}")
-        return f"{replacement or call.spelling}({','.join(arguments)})"
+        if replacement := self._find_lambda(f"_{call.name}"):
+            # Excel reads the empty argument of VLOOKUP(A1,B:C,2,) as 0, a lambda as omitted.
+            return f"{replacement}({','.join(text or '0' for text in arguments)})"
+        return f"{call.spelling}({','.join(arguments)})"
 
     def _is_known_function(self, name: str) -> bool:
         defined_names = (entry.name.upper() for entry in self.workbook.settings.names)
         return name in FUNCTION_NAMES or name in defined_names
 
     def _wrap_argument(self, call: _Call, index: int, text: str) -> str:
+        if call.name in RULES["booleanCountingFunctions"] and _is_computed_array(
+            call.arguments[index]
+        ):
+            return self._wrap_in_lambda("_WITHOUT_BOOLEANS", text)
+        if (
+            call.name in RULES["columnScanningFunctions"]
+            and index not in call.mapped_indexes
+            and _is_large_range(call.arguments[index])
+        ):
+            return self._wrap_in_lambda("_USED_ROWS", text)
         rule = RULES["wrappedArguments"].get(call.name)
         count = len(call.arguments)
         if (
@@ -170,7 +211,7 @@ class FormulaTranslator:
             or index not in range(rule["start"], count, rule["step"] or count)
         ):
             return text
-        if not _is_array(call.arguments[index]):
+        if index in call.mapped_indexes or not _is_array(call.arguments[index]):
             return self._wrap_in_lambda(rule["lambda"], text)
         if rule["lambda"] == "_CRITERION":
             raise UnsupportedFormulaError
@@ -184,6 +225,27 @@ class FormulaTranslator:
         language = self.formula.language or self.workbook.settings.language
         candidates = (f"{name}_{language.upper()}", name)
         return next((entry for entry in candidates if entry in RULES["lambdas"]), None)
+
+
+def _is_miscalculated(call: _Call) -> bool:
+    """Return whether IronCalc is known to differ from Excel or LibreOffice on such a call."""
+    pattern = RULES["unsupportedArguments"].get(call.name)
+    return (
+        call.name in RULES["unsupportedFunctions"]
+        or len(call.mapped_indexes) > 1
+        or (call.name in RULES["referenceFunctions"] and _has_computed_array(call))
+        or (pattern and any(re.search(pattern, _join_tokens(nodes)) for nodes in call.arguments))
+        or _has_unequal_ranges(call)
+    )
+
+
+def _has_computed_array(call: _Call) -> bool:
+    arguments = enumerate(call.arguments)
+    return any(i not in call.mapped_indexes and _is_computed_array(nodes) for i, nodes in arguments)
+
+
+def _join_tokens(nodes: list[Token | _Call]) -> str:
+    return "".join(node.text for node in nodes if isinstance(node, Token))
 
 
 def _has_unequal_ranges(call: _Call) -> bool:
@@ -201,8 +263,27 @@ def _require_small_ranges(nodes: list[Token | _Call]) -> None:
 
 
 def _is_array(nodes: list[Token | _Call]) -> bool:
-    tokens = (node for node in nodes if isinstance(node, Token))
-    return any(token.type == "Array" or count_referenced_cells(token) > 1 for token in tokens)
+    return any(
+        node.returns_array
+        if isinstance(node, _Call)
+        else node.type == "Array" or count_referenced_cells(node) > 1
+        for node in nodes
+    )
+
+
+def _is_large_range(nodes: list[Token | _Call]) -> bool:
+    return (
+        len(nodes) == 1
+        and isinstance(nodes[0], Token)
+        and count_referenced_cells(nodes[0]) > RULES["maxResultCells"]
+    )
+
+
+def _is_computed_array(nodes: list[Token | _Call]) -> bool:
+    is_reference = len(nodes) == 1 and (
+        isinstance(nodes[0], Token) or nodes[0].name == "ANCHORARRAY"
+    )
+    return not is_reference and _is_array(nodes)
 
 
 def _parse_calls(tokens: list[Token]) -> list[Token | _Call]:

@@ -1,6 +1,6 @@
 """Excel evaluates a formula over whole ranges only if the file marks it as an array formula."""
 
-from ranzen.ooxml.xlsx.calculation.rules import RULES, normalize_function_name
+from ranzen.ooxml.xlsx.calculation.rules import RULES, SCALAR_PARAMETERS, normalize_function_name
 from ranzen.ooxml.xlsx.calculation.translation import count_referenced_cells
 from ranzen.ooxml.xlsx.formulas import tokenize_formula
 from ranzen.ooxml.xlsx.markup import get_attribute
@@ -24,17 +24,30 @@ def has_range_operation(formula: str) -> bool:
     """Return whether a range is the operand of an operator or of a scalar function."""
     tokens = [token for token in tokenize_formula(formula) if token.type != "Whitespace"]
     open_calls: list[str] = []
+    argument_indexes: list[int] = []
     for index, token in enumerate(tokens):
         if token.subtype == "Open":
             open_calls.append(normalize_function_name(token.text[:-1]))
+            argument_indexes.append(0)
         elif token.subtype == "Close":
             open_calls.pop()
+            argument_indexes.pop()
+        elif token.text == "," and argument_indexes:
+            argument_indexes[-1] += 1
         elif count_referenced_cells(token) > 1:
             neighbors = tokens[max(index - 1, 0) : index + 2]
             is_operand = any(neighbor.type in ("OpInfix", "OpPrefix") for neighbor in neighbors)
-            if is_operand or not open_calls or open_calls[-1] in RULES["scalarFunctions"]:
+            if is_operand or not open_calls or _is_scalar(open_calls[-1], argument_indexes[-1]):
                 return True
     return False
+
+
+def _is_scalar(function_name: str, argument_index: int) -> bool:
+    return (
+        function_name in RULES["scalarFunctions"]
+        or function_name in RULES["elementwiseFunctions"]
+        or argument_index in SCALAR_PARAMETERS.get(function_name, [])
+    )
 
 
 def ensure_array_metadata(source: SourceWorkbook) -> str | None:
