@@ -2,7 +2,7 @@
 
 from functools import cache
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select
+from sqlalchemy import ColumnElement, and_, literal_column, or_, select
 from sqlalchemy.orm import aliased
 
 from ranzen.accounts.models import User
@@ -56,4 +56,6 @@ def build_received_share_filter(user_id: IdExpression) -> ColumnElement[bool]:
 @cache
 def build_is_shared_expression() -> ColumnElement[bool]:
     """Tell for a selected Node whether it has an unexpired share of its own."""
-    return exists().where(Share.node_id == Node.id, IS_UNEXPIRED_SHARE).correlate_except(Share)
+    shares = select(Share.id).where(Share.node_id == Node.id, IS_UNEXPIRED_SHARE)
+    # For EXISTS, PostgreSQL may read all shares into a hash table instead of using the index.
+    return shares.correlate_except(Share).limit(literal_column("1")).scalar_subquery().is_not(None)
