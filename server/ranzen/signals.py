@@ -22,8 +22,8 @@ version_scanned = Signal()
 # event. A ScanEvent was added to the audit.
 scan_event_recorded = Signal()
 
-# node. It was created, renamed, tagged, moved, trashed or restored, or its content changed.
-node_changed = Signal()
+# nodes. They were created, renamed, tagged, moved, trashed or restored, or their content changed.
+nodes_changed = Signal()
 
 # node. It is about to be trashed with its descendants. A receiver refuses by raising.
 node_trashing = Signal()

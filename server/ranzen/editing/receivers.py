@@ -1,10 +1,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import any_, bindparam, select
 
 from ranzen.context import ServiceContext
-from ranzen.database import build_id_filter
+from ranzen.database import ID_ARRAY, build_id_filter
 from ranzen.editing.errors import SaveInProgressError
 from ranzen.editing.generations import delete_generations, find_open_generation
 from ranzen.editing.models import Generation
@@ -13,12 +13,18 @@ from ranzen.nodes.models import Node
 from ranzen.signals import (
     access_changed,
     content_requested,
-    node_changed,
+    nodes_changed,
     nodes_deleting,
     version_added,
     version_scanned,
 )
 from ranzen.versions.models import Version, VersionSource
+
+_OPEN_GENERATIONS = (
+    select(Generation)
+    .where(Generation.node_id == any_(bindparam("node_ids", type_=ID_ARRAY)), ~Generation.is_closed)
+    .execution_options(populate_existing=True)
+)
 
 
 @content_requested.connect
@@ -47,14 +53,15 @@ def announce_replacement_state(context: ServiceContext, node: Node, version: Ver
         access_changed.send(context, drive_id=node.drive_id)
 
 
-@node_changed.connect
-def close_superseded_generations(context: ServiceContext, node: Node) -> None:
+@nodes_changed.connect
+def close_superseded_generations(context: ServiceContext, nodes: Sequence[Node]) -> None:
     """New content that is not a generation's own save closes it, and so does a new extension."""
-    if node.current_version_id is None:
+    files_by_id = {node.id: node for node in nodes if node.current_version_id is not None}
+    if not files_by_id:
         return
-    statement = select(Generation).filter_by(node_id=node.id, is_closed=False)
-    generations = context.session.scalars(statement.execution_options(populate_existing=True))
+    generations = context.session.scalars(_OPEN_GENERATIONS, {"node_ids": list(files_by_id)})
     for generation in generations.all():
+        node = files_by_id[generation.node_id]
         current_number = context.session.get_one(Version, node.current_version_id).number
         has_new_content = current_number > generation.head_version_number
         if has_new_content or generation.document_type is not node.document_type:

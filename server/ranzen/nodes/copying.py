@@ -13,7 +13,7 @@ from ranzen.drives.quota import charge_quota
 from ranzen.nodes import schemas
 from ranzen.nodes.access import get_node_drive, lock_node_drives, require_node
 from ranzen.nodes.errors import CopyLimitExceededError
-from ranzen.nodes.events import announce_node_change, publish_usage_change
+from ranzen.nodes.events import publish_node_change, publish_usage_change
 from ranzen.nodes.models import Node, build_availability_filter, build_subtree_filter
 from ranzen.nodes.names import OnConflict
 from ranzen.nodes.tree import (
@@ -24,7 +24,7 @@ from ranzen.nodes.tree import (
 )
 from ranzen.permissions import Capability
 from ranzen.scanning.firewall import enforce_firewall
-from ranzen.signals import node_changed
+from ranzen.signals import nodes_changed
 from ranzen.versions.models import IS_STORED_VERSION, Version, VersionSource
 from ranzen.versions.service import build_version_copy, save_live_edits, send_version_signals
 
@@ -75,9 +75,8 @@ def copy_subtree(context: ServiceContext, source: Node, parent: Node, creator_id
     context.session.flush()
     for node, version in file_copies:
         send_version_signals(context, node, version)
-    for node in nodes[1:]:
-        node_changed.send(context, node=copies_by_source_id[node.id])
-    announce_node_change(context, root_copy)
+    nodes_changed.send(context, nodes=list(copies_by_source_id.values()))
+    publish_node_change(context, root_copy)
     publish_usage_change(context, drive, root_copy)
     return root_copy
 

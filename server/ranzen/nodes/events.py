@@ -4,7 +4,7 @@ from ranzen.drives.service import publish_drive_change
 from ranzen.live.events import Topic, publish_change
 from ranzen.nodes.access import is_in_submission
 from ranzen.nodes.models import Node
-from ranzen.signals import node_changed
+from ranzen.signals import nodes_changed
 
 
 def publish_node_change(context: ServiceContext, node: Node) -> None:
@@ -15,7 +15,7 @@ def publish_node_change(context: ServiceContext, node: Node) -> None:
 
 def announce_node_change(context: ServiceContext, node: Node) -> None:
     """Tell other features and clients."""
-    node_changed.send(context, node=node)
+    nodes_changed.send(context, nodes=[node])
     publish_node_change(context, node)
 
 

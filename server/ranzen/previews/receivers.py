@@ -1,13 +1,20 @@
+from collections.abc import Sequence
+
 from ranzen.context import ServiceContext
 from ranzen.nodes.models import Node
 from ranzen.previews.tasks import PDF_MIME, create_thumbnail
-from ranzen.signals import node_changed
+from ranzen.signals import nodes_changed
 from ranzen.versions.service import get_current_version
 
 
-@node_changed.connect
-def enqueue_thumbnail(context: ServiceContext, node: Node) -> None:
-    """Render a new current version, or a file that was renamed to a supported extension."""
+@nodes_changed.connect
+def enqueue_thumbnails(context: ServiceContext, nodes: Sequence[Node]) -> None:
+    """Render new current versions, and files that were renamed to a supported extension."""
+    for node in nodes:
+        _enqueue_thumbnail(context, node)
+
+
+def _enqueue_thumbnail(context: ServiceContext, node: Node) -> None:
     is_bitmap = node.mime.startswith("image/") and node.mime != "image/svg+xml"
     if not is_bitmap and node.mime != PDF_MIME:
         return

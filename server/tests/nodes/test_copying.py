@@ -13,6 +13,7 @@ from tests.support.files import (
     update_node,
     upload_file,
 )
+from tests.support.queries import count_queries
 
 
 def test_copy_has_the_current_content_as_its_only_version(teacher):
@@ -77,3 +78,13 @@ def test_copy_of_too_many_nodes_is_refused(teacher, monkeypatch):
     folder = create_folder_chain(teacher, 3)[0]
 
     assert get_error(post_copy(teacher, folder["id"])) == (422, "copy_limit_exceeded")
+
+
+def test_query_count_does_not_grow_with_the_copied_files(teacher, context):
+    def count_copy_queries(file_count):
+        folder_id = create_folder(teacher, f"{file_count} Dateien")["id"]
+        for number in range(file_count):
+            upload_file(teacher, f"{number}.txt", parentId=folder_id)
+        return count_queries(context, lambda: get_json(post_copy(teacher, folder_id)))
+
+    assert count_copy_queries(2) == count_copy_queries(10)

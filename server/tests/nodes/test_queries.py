@@ -1,7 +1,6 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
 
 from ranzen.nodes import schemas
 from ranzen.pagination import Page, encode_cursor
@@ -17,6 +16,7 @@ from tests.support.files import (
     update_node,
     upload_file,
 )
+from tests.support.queries import count_queries
 
 
 def test_new_drive_is_empty(teacher):
@@ -128,14 +128,6 @@ def test_query_count_of_a_listing_does_not_grow_with_its_rows(people, context, t
     def count_queries_after_adding(node_count):
         for index in range(node_count):
             create_folder(teacher, str(index), folder_id)
-        statements = []
-
-        def record_statement(*arguments):
-            statements.append(arguments)
-
-        event.listen(context.runtime.engine, "before_cursor_execute", record_statement)
-        list_nodes(student, folder_id)
-        event.remove(context.runtime.engine, "before_cursor_execute", record_statement)
-        return len(statements)
+        return count_queries(context, lambda: list_nodes(student, folder_id))
 
     assert count_queries_after_adding(1) == count_queries_after_adding(10)
