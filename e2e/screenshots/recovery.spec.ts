@@ -1,3 +1,5 @@
+import { de as editorDe } from '../../editor/src/localization/locales/de';
+import { en as editorEn } from '../../editor/src/localization/locales/en';
 import { de } from '../../src/infrastructure/localization/locales/de';
 import { en } from '../../src/infrastructure/localization/locales/en';
 import { captureScreenshot } from '../support/screenshots';
@@ -15,7 +17,8 @@ test('crash screen', async ({ createAccount, openApp, language }) => {
   await captureScreenshot(page, 'crash');
 });
 
-test('text whose paragraph a co-editor has removed', async ({ createTextDocument }) => {
+test('text whose paragraph a co-editor has removed', async ({ createTextDocument, language }) => {
+  const { discardedText } = { de: editorDe, en: editorEn }[language];
   const document = await createTextDocument();
   const teacher = await document.open({ canDisconnect: true });
   const student = await document.openAsStudent('edit');
@@ -30,6 +33,8 @@ test('text whose paragraph a co-editor has removed', async ({ createTextDocument
   await student.session.waitForSaveState('saved');
   await teacher.session.reconnect();
 
-  await expect(teacher.page.getByRole('dialog')).toBeVisible();
+  await expect(teacher.page.getByRole('button', { name: discardedText.show })).toBeVisible();
+  await captureScreenshot(teacher.page, 'editor-discarded-text-notice');
+  await teacher.tapButtons(discardedText.show);
   await captureScreenshot(teacher.page, 'editor-discarded-text');
 });
