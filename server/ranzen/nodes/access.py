@@ -3,11 +3,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import bindparam, select
 
 from ranzen.accounts.actor import Actor
 from ranzen.context import ServiceContext
-from ranzen.database import ID_ARRAY
 from ranzen.drives.models import Drive
 from ranzen.drives.service import LOCK_DRIVES
 from ranzen.errors import NotFoundError, PermissionDeniedError
@@ -17,7 +16,8 @@ from ranzen.permissions import Capability, compute_capabilities
 _LOAD_NODE = (
     select(Node).where(Node.id == bindparam("node_id")).execution_options(populate_existing=True)
 )
-_HAS_NODE_ID = Node.id == any_(bindparam("node_ids", type_=ID_ARRAY))
+# Unlike an array parameter, a list of one id lets PostgreSQL keep the statement's plan.
+_HAS_NODE_ID = Node.id.in_(bindparam("node_ids", expanding=True))
 _LOAD_NODES = select(Node).where(_HAS_NODE_ID).execution_options(populate_existing=True)
 _LOCK_NODE_DRIVES = LOCK_DRIVES.where(Drive.id.in_(select(Node.drive_id).where(_HAS_NODE_ID)))
 

@@ -110,16 +110,15 @@ def _get_root_id(node: NodeLocation) -> UUID:
 def _load_grants(context: ServiceContext, actor: Actor, nodes: Iterable[NodeLocation]) -> _Grants:
     grants = _Grants({actor.root_node_id: AccessLevel.MANAGE})
     if foreign_nodes := [node for node in nodes if node.drive_id != actor.drive_id]:
-        _add_space_roles(context, actor, foreign_nodes, grants)
+        _add_space_roles(context, actor, grants)
         _add_submissions(context, actor, foreign_nodes, grants)
         _add_shares(context, actor, foreign_nodes, grants)
     return grants
 
 
-def _add_space_roles(
-    context: ServiceContext, actor: Actor, nodes: list[NodeLocation], grants: _Grants
-) -> None:
-    parameters = {"user_id": actor.user_id, "ids": list({node.drive_id for node in nodes})}
+def _add_space_roles(context: ServiceContext, actor: Actor, grants: _Grants) -> None:
+    """Load all of the actor's spaces. With a list of drives, PostgreSQL would plan every call."""
+    parameters = {"user_id": actor.user_id}
     for drive_id, root_node_id, role in context.session.execute(_build_role_query(), parameters):
         known_role = grants.roles_by_drive_id.get(drive_id, role)
         grants.roles_by_drive_id[drive_id] = get_highest_space_role([role, known_role])
@@ -159,8 +158,7 @@ def _add_shares(
 
 @cache
 def _build_role_query() -> Select[UUID, UUID, SpaceRole]:
-    query = select_space_drives(USER_ID_PARAMETER)
-    return query.where(query.selected_columns.drive_id == _ANY_ID)
+    return select_space_drives(USER_ID_PARAMETER)
 
 
 @cache
