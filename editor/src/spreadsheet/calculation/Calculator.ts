@@ -158,7 +158,8 @@ export class Calculator {
       this.storeResults(sheet.id, results);
       return [...results.keys()];
     });
-    this.callbacks.onResults(request.workbook ? undefined : changedKeys);
+    if (request.workbook) this.callbacks.onResults();
+    else if (changedKeys.length > 0) this.callbacks.onResults(changedKeys);
     return true;
   }
 
