@@ -1,11 +1,3 @@
-/* A change to one row neither lays out nor paints the others again. */
-.row {
-  position: absolute;
-  width: 0;
-  height: 0;
-  contain: size layout;
-}
-
 .cell {
   position: absolute;
   box-shadow: inset -1px -1px var(--grid-line);

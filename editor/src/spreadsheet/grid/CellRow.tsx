@@ -28,7 +28,7 @@ interface CellRowProps {
 export const CellRow = memo(function CellRow(props: CellRowProps): ReactNode {
   const { spreadsheet, layout, revision, row } = props;
   return (
-    <div role="row" aria-rowindex={row} className={styles.row}>
+    <div role="row" aria-rowindex={row}>
       {listCellAreas(props).map((area) => (
         <Cell
           key={area.left}
