@@ -217,6 +217,7 @@ input {
 
 input[aria-invalid] {
   border-color: var(--color-error);
+  outline-color: var(--color-error);
 }
 [role='alert'] {
   color: var(--color-error);

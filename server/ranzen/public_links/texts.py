@@ -31,7 +31,7 @@ TEXTS = {
         "password_message": "Gib das Passwort ein, das du zu diesem Link bekommen hast.",
         "password": "Passwort",
         "open": "Öffnen",
-        "wrong_password": "Das Passwort stimmt nicht. Verbleibende Versuche: {count}",
+        "wrong_password": "Das Passwort stimmt nicht. Verbleibende Versuche:\xa0{count}",
         "locked_title": "Dieser Link ist vorübergehend gesperrt",
         "locked_message": "Das Passwort war zu oft falsch. Versuch es in {minutes} Min. wieder.",
         "retry": "Erneut versuchen",
