@@ -41,7 +41,7 @@ export const de = {
     message:
       'Jemand hat den Absatz entfernt oder zusammengefügt, in dem du geschrieben hast. Deshalb fehlt, was du dort getippt hast. Kopiere den Text und füge ihn wieder ein.',
     show: 'Anzeigen',
-    copy: 'Text kopieren',
+    copy: 'Kopieren',
   },
   imageRefusals: {
     image_blocked: 'Die Virenprüfung hat dieses Bild blockiert.',

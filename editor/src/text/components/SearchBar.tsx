@@ -64,11 +64,7 @@ export function SearchBar({ editor, onClose }: { editor: Editor; onClose: () => 
             onChange={(event) => setSearchText(event.target.value)}
             onKeyDown={handleKeyDown}
           />
-          {searchText && (
-            <output>
-              {matchCount > 0 ? labels.position(matchNumber, matchCount) : labels.noMatches}
-            </output>
-          )}
+          {searchText && <output>{labels.position(matchNumber, matchCount)}</output>}
         </div>
         <IconButton
           icon={previousIcon}

@@ -66,7 +66,6 @@ export const de = {
     previous: 'Vorheriger Treffer',
     next: 'Nächster Treffer',
     close: 'Suche schließen',
-    noMatches: 'Kein Treffer',
     position: (index: number, count: number) => `${index} von ${count}`,
     replaced: (count: number) => (count === 1 ? '1 Stelle ersetzt' : `${count} Stellen ersetzt`),
   },

@@ -66,7 +66,6 @@ export const en = {
     previous: 'Previous match',
     next: 'Next match',
     close: 'Close search',
-    noMatches: 'No matches',
     position: (index: number, count: number) => `${index} of ${count}`,
     replaced: (count: number) => (count === 1 ? '1 match replaced' : `${count} matches replaced`),
   },

@@ -22,7 +22,7 @@ export const de = {
     banner: 'Dein Text in „%{name}“ braucht einen neuen Platz',
     message:
       'Jemand hat den Absatz entfernt oder zusammengefügt, in dem du geschrieben hast. Kopiere den Text und füge ihn wieder ein.\n\n„%{excerpt}“',
-    copy: 'Text kopieren',
+    copy: 'Kopieren',
   },
   show: 'Anzeigen',
   discard: 'Verwerfen',
