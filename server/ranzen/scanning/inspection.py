@@ -23,6 +23,7 @@ from ranzen.scanning.containers import (
     detect_container_type,
     unpack_container,
 )
+from ranzen.scanning.zip_headers import ZIP64_VERSION, has_zip64_header
 from ranzen.subprocess_limits import SubprocessLimitError, run_with_limits
 from ranzen.versions.models import ScanReason
 
@@ -34,8 +35,6 @@ UNPACKING_TIMEOUT_SECONDS = 600
 UNPACKING_MEMORY_LIMIT_BYTES = 2_000_000_000
 
 ZIP_ENCRYPTED_FLAG = 0x1
-ZIP64_VERSION = 45
-ZIP64_FIRST_HEADER = b"PK\x03\x04" + bytes([ZIP64_VERSION])
 DIRECTORY_ENTRY_PATTERN = re.compile(rb"PK\x01\x02")
 DAMAGED_ARCHIVE_ERRORS = (
     zipfile.BadZipFile,
@@ -74,8 +73,6 @@ class _Inspection:
 
     def inspect_file(self, file: BinaryIO, depth: int) -> Threat | None:
         file.seek(0)
-        starts_as_zip64 = file.read(len(ZIP64_FIRST_HEADER)) == ZIP64_FIRST_HEADER
-        file.seek(0)
         if signature := self.scanner.scan_stream(file):
             return _classify_signature(signature)
         container_type = detect_container_type(file)
@@ -87,7 +84,7 @@ class _Inspection:
         except DAMAGED_ARCHIVE_ERRORS:
             pass
         # The scanner's verdict stands for a damaged archive, unless it cannot read the format.
-        return INCOMPLETE_SCAN if starts_as_zip64 else None
+        return INCOMPLETE_SCAN if has_zip64_header(file, 0) else None
 
     def _inspect_container(
         self, file: BinaryIO, container_type: ContainerType, depth: int
@@ -127,12 +124,12 @@ class _Inspection:
             if self.remaining_bytes < 0:
                 return INCOMPLETE_SCAN
             for member in archive.infolist():
-                if threat := self._inspect_member(archive, member, depth):
+                if threat := self._inspect_member(file, archive, member, depth):
                     return threat
         return None
 
     def _inspect_member(
-        self, archive: zipfile.ZipFile, member: zipfile.ZipInfo, depth: int
+        self, file: BinaryIO, archive: zipfile.ZipFile, member: zipfile.ZipInfo, depth: int
     ) -> Threat | None:
         if member.flag_bits & ZIP_ENCRYPTED_FLAG:
             return Threat(ScanReason.ENCRYPTED_ARCHIVE)
@@ -143,7 +140,9 @@ class _Inspection:
             if _extract_member(archive, member, member_file):
                 return self.inspect_file(member_file, depth)
         # The scanner's verdict covers a member only in the classic format, which it reads itself.
-        return INCOMPLETE_SCAN if member.extract_version >= ZIP64_VERSION else None
+        needs_newer_reader = member.extract_version >= ZIP64_VERSION
+        is_unscanned = needs_newer_reader or has_zip64_header(file, member.header_offset)
+        return INCOMPLETE_SCAN if is_unscanned else None
 
 
 def _extract_member(archive: zipfile.ZipFile, member: zipfile.ZipInfo, output: BinaryIO) -> bool:

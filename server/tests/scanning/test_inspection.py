@@ -19,6 +19,7 @@ CONTAINER_TYPES = [
     *[(name, None) for name in ("ustar", "pax", "v7tar", "7zip", "cpio", "iso9660", "xar")],
     *[("ustar", name) for name in ("gzip", "bzip2", "xz", "zstd")],
 ]
+LOCAL_VERSION_OFFSET = 4
 
 
 class ShallowScanner:
@@ -73,6 +74,13 @@ def test_truncated_ordinary_archive_keeps_the_scanners_verdict():
     ids=["truncated ZIP64", "damaged ZIP64", "ZIP64 with bzip2", "LZMA", "too deep"],
 )
 def test_archive_that_cannot_be_read_completely_is_not_clean(content):
+    assert find_reason(content) == "scan_incomplete"
+
+
+def test_truncated_zip64_archive_with_an_older_version_is_not_clean():
+    content = bytearray(create_zip(INFECTED_MEMBERS, is_zip64=True)[:-30])
+    content[LOCAL_VERSION_OFFSET] = zipfile.DEFAULT_VERSION
+
     assert find_reason(content) == "scan_incomplete"
 
 
