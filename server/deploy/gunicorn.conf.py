@@ -3,6 +3,9 @@
 import gc
 import logging
 import os
+import socket
+import sys
+from typing import Any
 
 bind = f"127.0.0.1:{os.environ.get('PORT', '8000')}"
 workers = int(os.environ.get("WEB_CONCURRENCY", os.cpu_count() or 1))
@@ -25,6 +28,16 @@ accesslog = None
 # A percent-encoded name of 255 characters takes up to 3,060 bytes.
 limit_request_line = 8190
 control_socket_disable = True
+
+
+def on_starting(arbiter: Any) -> None:
+    # With `reuse_port`, only the workers bind, and gunicorn would restart them endlessly.
+    for host, port in arbiter.address:
+        family = socket.AF_INET6 if ":" in host else socket.AF_INET
+        try:
+            socket.create_server((host, port), family=family, reuse_port=True).close()
+        except OSError as error:
+            sys.exit(f"Cannot listen on host={host} port={port}: {error.strerror}")
 
 
 def post_worker_init(_worker: object) -> None:

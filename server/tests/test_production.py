@@ -1,8 +1,11 @@
 import os
 import runpy
+import socket
+import subprocess
 
 import pytest
 
+from dev.processes import build_api_command
 from ranzen.adapters.job_queue import create_celery
 
 
@@ -35,3 +38,13 @@ def test_worker_processes_share_no_connections_and_lose_no_job(settings):
     assert configuration.worker_pool_start_method == "spawn"
     assert configuration.task_acks_late
     assert configuration.task_reject_on_worker_lost
+
+
+def test_api_exits_if_its_port_is_in_use():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        command = build_api_command("ranzen", f"127.0.0.1:{listener.getsockname()[1]}", 1)
+
+        result = subprocess.run(command, capture_output=True, text=True, timeout=60)
+
+    assert "Address already in use" in result.stderr
+    assert result.returncode == 1
