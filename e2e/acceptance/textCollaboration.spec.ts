@@ -1,14 +1,10 @@
-import { expect, test } from '../support/TextEditor';
+import { expect, startCoEditing, test } from '../support/TextEditor';
 
 test('words typed on both sides of a dropped connection end up once everywhere', async ({
   createTextDocument,
 }) => {
   const document = await createTextDocument();
-  const teacher = await document.open({ canDisconnect: true });
-  const student = await document.openAsStudent('edit');
-  await teacher.body.tap();
-  await teacher.typeText('Tiere: , ');
-  await expect(student.body).toHaveText('Tiere: ,');
+  const { teacher, student } = await startCoEditing(document, 'Tiere: , ');
 
   await teacher.typeText('Hu');
   await teacher.session.disconnect();
@@ -26,16 +22,11 @@ test('text typed offline is offered for copying if its paragraph is gone', async
   createTextDocument,
 }) => {
   const document = await createTextDocument();
-  const teacher = await document.open({ canDisconnect: true });
-  const student = await document.openAsStudent('edit');
-  await teacher.body.tap();
-  await teacher.typeText('Tiere\nHund');
-  await expect(student.body).toHaveText('TiereHund');
+  const { teacher, student } = await startCoEditing(document, 'Tiere\nHund');
 
   await teacher.session.disconnect();
   await teacher.typeText(' und Katze');
-  await student.selectText('Hund', 'start');
-  await student.page.keyboard.press('Backspace');
+  await student.joinParagraph('Hund');
   await student.session.waitForSaveState('saved');
   await teacher.session.reconnect();
   await teacher.tapButtons('Show', 'Copy text');
@@ -47,16 +38,11 @@ test('a character typed while a co-editor joins its paragraph is offered for cop
   createTextDocument,
 }) => {
   const document = await createTextDocument();
-  const teacher = await document.open({ canDisconnect: true });
-  const student = await document.openAsStudent('edit');
-  await teacher.body.tap();
-  await teacher.typeText('Tiere\nHund');
-  await expect(student.body).toHaveText('TiereHund');
+  const { teacher, student } = await startCoEditing(document, 'Tiere\nHund');
 
   teacher.session.losesOwnUpdates = true;
   await teacher.typeText('e');
-  await student.selectText('Hund', 'start');
-  await student.page.keyboard.press('Backspace');
+  await student.joinParagraph('Hund');
   await teacher.tapButtons('Show', 'Copy text');
 
   await expect.poll(() => teacher.session.clipboardText).toBe('Hunde');

@@ -3,7 +3,7 @@ import { en as editorEn } from '../../editor/src/localization/locales/en';
 import { de } from '../../src/infrastructure/localization/locales/de';
 import { en } from '../../src/infrastructure/localization/locales/en';
 import { captureScreenshot } from '../support/screenshots';
-import { expect, test } from '../support/TextEditor';
+import { expect, startCoEditing, test } from '../support/TextEditor';
 
 test('crash screen', async ({ createAccount, openApp, language }) => {
   const student = await createAccount('student');
@@ -20,16 +20,11 @@ test('crash screen', async ({ createAccount, openApp, language }) => {
 test('text whose paragraph a co-editor has removed', async ({ createTextDocument, language }) => {
   const { discardedText } = { de: editorDe, en: editorEn }[language];
   const document = await createTextDocument();
-  const teacher = await document.open({ canDisconnect: true });
-  const student = await document.openAsStudent('edit');
-  await teacher.body.tap();
-  await teacher.typeText('Wandertag\nTreffpunkt');
-  await expect(student.body).toHaveText('WandertagTreffpunkt');
+  const { teacher, student } = await startCoEditing(document, 'Wandertag\nTreffpunkt');
 
   await teacher.session.disconnect();
   await teacher.typeText(' ist um 8 Uhr am Haupteingang. Bitte seid pünktlich.');
-  await student.selectText('Treffpunkt', 'start');
-  await student.page.keyboard.press('Backspace');
+  await student.joinParagraph('Treffpunkt');
   await student.session.waitForSaveState('saved');
   await teacher.session.reconnect();
 

@@ -61,6 +61,12 @@ export class TextEditor {
     );
   }
 
+  /** Joins the paragraph that starts with `text` to the one above. */
+  async joinParagraph(text: string) {
+    await this.selectText(text, 'start');
+    await this.page.keyboard.press('Backspace');
+  }
+
   async pasteHtml(html: string) {
     await this.page.evaluate((content) => {
       const item = new ClipboardItem({ 'text/html': new Blob([content], { type: 'text/html' }) });
@@ -114,5 +120,15 @@ export const test = baseTest.extend<Fixtures>({
       };
     }),
 });
+
+/** Opens `document` for its owner, who can disconnect and types `text`, and for a student. */
+export async function startCoEditing(document: TextDocument, text: string) {
+  const teacher = await document.open({ canDisconnect: true });
+  const student = await document.openAsStudent('edit');
+  await teacher.body.tap();
+  await teacher.typeText(text);
+  await expect(student.body).toHaveText(text.replaceAll('\n', ''));
+  return { teacher, student };
+}
 
 export { expect };
