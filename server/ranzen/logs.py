@@ -44,3 +44,6 @@ def configure_logging(level: str) -> None:
         )
     )
     logging.basicConfig(level=level, handlers=[handler])
+    # Without a level, these add a plain-text handler. At INFO, they log each message's content.
+    for name in ("socketio.server", "engineio.server"):
+        logging.getLogger(name).setLevel(logging.ERROR)

@@ -1,3 +1,5 @@
+import logging
+
 import pytest
 
 from ranzen.logs import redact_personal_data
@@ -13,3 +15,8 @@ from ranzen.logs import redact_personal_data
 )
 def test_values_that_a_library_quotes_are_redacted(entry):
     assert "secret" not in str(redact_personal_data(None, "error", entry))
+
+
+@pytest.mark.parametrize("logger_name", ["socketio.server", "engineio.server"])
+def test_socket_errors_take_only_the_structured_handler(app, logger_name):
+    assert logging.getLogger(logger_name).handlers == []
