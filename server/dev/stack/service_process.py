@@ -87,8 +87,13 @@ class ServiceProcess:
     def read_log(self) -> str:
         return (self.directory / "output.log").read_text(errors="replace")
 
-    def _is_listening(self) -> bool:
+    def raise_if_exited(self) -> None:
+        """Report a crash once. The next `start` replaces the process, so later tests can pass."""
         if self._process is None or self._process.poll() is not None:
+            self._process = None
             raise RuntimeError(f"command={self.command} is not running:\n{self.read_log()}")
+
+    def _is_listening(self) -> bool:
+        self.raise_if_exited()
         with socket.socket() as probe:
             return self.port is None or probe.connect_ex((LOOPBACK_HOST, self.port)) == 0
