@@ -1,7 +1,7 @@
 """Background jobs: service functions that a Celery worker runs in a transaction of their own.
 
-A job can run twice or be lost with Redis. It must be idempotent, and work that must not be
-lost needs a periodic job that finds it in PostgreSQL and enqueues it again.
+A job can run twice or be lost with Redis or a worker. It must be idempotent, and work that must
+not be lost needs a periodic job that finds it in PostgreSQL and enqueues it again.
 """
 
 from collections.abc import Callable

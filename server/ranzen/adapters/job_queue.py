@@ -57,6 +57,9 @@ def create_celery(settings: Settings) -> Celery:
         broker_url=settings.redis_url,
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:",
+            # The emulation records received jobs in Redis. During an outage, kombu 5.7 then
+            # crashes the worker while restoring them, or leaks a prefetch slot per failed ack.
+            "ack_emulation": False,
             **REDIS_TIMEOUT_OPTIONS,
         },
         broker_connection_retry_on_startup=True,
@@ -64,7 +67,7 @@ def create_celery(settings: Settings) -> Celery:
         task_queues=[kombu.Queue(queue.value, routing_key=queue.value) for queue in Queue],
         task_default_queue=Queue.DEFAULT.value,
         task_ignore_result=True,
-        # A job whose worker dies goes back to its queue.
+        # A job whose pool process dies goes back to its queue.
         task_acks_late=True,
         task_reject_on_worker_lost=True,
         worker_prefetch_multiplier=1,
