@@ -74,6 +74,9 @@ def unpack_container(
             for index, member in enumerate(archive):
                 if index >= max_member_count:
                     raise UnpackingError(f"exceeds max_member_count={max_member_count}")
+                # The RAR 5 reader fails when it is asked for a directory's content.
+                if member.isdir and not member.size:
+                    continue
                 with (output_directory / str(index)).open("wb") as output:
                     for block in member.get_blocks():
                         remaining_bytes -= output.write(block)

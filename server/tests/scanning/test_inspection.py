@@ -12,6 +12,7 @@ from tests.support.archives import (
     create_random_bytes,
     create_zip,
 )
+from tests.support.rar import create_rar
 
 INFECTED_MEMBERS = {"eicar.txt": EICAR + b" " * 40}
 CLEAN_MEMBERS = {"a.txt": b"a" * 100, "b.txt": b"b" * 100, "empty.txt": b""}
@@ -107,6 +108,14 @@ def test_clean_container_has_no_threat(container_type):
     members = {**CLEAN_MEMBERS, "Übung.zip": create_zip(CLEAN_MEMBERS, is_zip64=True)}
 
     assert find_reason(create_container(members, *container_type)) is None
+
+
+def test_rar_archive_with_a_directory_has_no_threat():
+    assert find_reason(create_rar({"Referat/": b"", **CLEAN_MEMBERS})) is None
+
+
+def test_virus_after_a_directory_in_a_rar_archive_is_found():
+    assert find_reason(create_rar({"Referat/": b"", **INFECTED_MEMBERS})) == "virus"
 
 
 def test_container_inside_a_zip_archive_is_unpacked():
