@@ -1,5 +1,6 @@
 """The edit inserts a first row into one sheet and types a marker into its first cell."""
 
+import io
 import math
 import re
 import tempfile
@@ -17,21 +18,32 @@ from tests.corpus import package_checks
 
 # The parts that hold cell references. All others must keep their bytes.
 REFERRING_PARTS = re.compile(
-    r"xl/(workbook|sharedStrings|comments|threadedComments/|worksheets/|tables/|ctrlProps/"
+    r"(xl/)?(workbook|sharedStrings|comments|threadedComments/|worksheets/|tables/|ctrlProps/"
     r"|drawings/|charts/chart|pivotTables/|pivotCache/pivotCacheDefinition)"
 )
+STRICT_NAMESPACE = re.compile(rb"purl\.oclc\.org/ooxml/(\w+)/")
 
 
 def verify(original, saved, edit):
     warnings.simplefilter("ignore", UserWarning)
     assert_structure_remains(original, saved)
-    original_workbook = openpyxl.load_workbook(original.path)
-    saved_workbook = openpyxl.load_workbook(saved.path)
+    original_workbook = load_workbook(original.path)
+    saved_workbook = load_workbook(saved.path)
     assert saved_workbook[edit["sheetName"]]["A1"].value == edit["marker"]
     for sheet in original_workbook:
         row_offset = int(sheet.title == edit["sheetName"])
         assert_sheet_remains(sheet, saved_workbook[sheet.title], row_offset)
     assert_recalculation_agrees(original, saved, edit["sheetName"])
+
+
+def load_workbook(path, **options):
+    """Replace the namespaces of Strict OOXML first, which openpyxl does not know."""
+    content = io.BytesIO()
+    with zipfile.ZipFile(path) as source, zipfile.ZipFile(content, "w") as target:
+        for name in source.namelist():
+            part = STRICT_NAMESPACE.sub(rb"schemas.openxmlformats.org/\1/2006/", source.read(name))
+            target.writestr(name, part)
+    return openpyxl.load_workbook(content, **options)
 
 
 def assert_structure_remains(original, saved):
@@ -49,7 +61,8 @@ def assert_structure_remains(original, saved):
 
 def assert_sheet_remains(original_sheet, saved_sheet, row_offset):
     assert saved_sheet.sheet_state == original_sheet.sheet_state
-    for (row, column), cell in original_sheet._cells.items():
+    for row, column in original_sheet._cells.keys() - list_array_results(original_sheet):
+        cell = original_sheet.cell(row, column)
         saved_cell = saved_sheet.cell(row + row_offset, column)
         assert describe_cell(saved_cell) == describe_cell(cell), (
             f"{cell} became {saved_cell.value!r}"
@@ -57,12 +70,18 @@ def assert_sheet_remains(original_sheet, saved_sheet, row_offset):
     assert list_area_starts(saved_sheet, 0) == list_area_starts(original_sheet, row_offset)
 
 
+def list_array_results(sheet):
+    """The positions that array formulas fill. The recalculation checks their values."""
+    areas = map(CellRange, sheet.array_formulae.values())
+    return [position for area in areas for position in list(area.cells)[1:]]
+
+
 def describe_cell(cell):
     value = cell.value
     if cell.data_type == "f":
         # The recalculation below checks the row numbers.
         value = re.sub(
-            r"[\d']", "", str(getattr(value, "text", value if isinstance(value, str) else ""))
+            r"[\d' ]", "", str(getattr(value, "text", value if isinstance(value, str) else ""))
         )
     return (
         value,
@@ -130,7 +149,7 @@ def remove_results(worksheet):
 def read_values(path):
     return {
         (sheet.title, *position): to_excel(cell.value) if cell.data_type == "d" else cell.value
-        for sheet in openpyxl.load_workbook(path, data_only=True)
+        for sheet in load_workbook(path, data_only=True)
         for position, cell in sheet._cells.items()
         if cell.value is not None
     }

@@ -95,6 +95,14 @@ def test_frozen_lines_are_saved(edited):
     assert edited.load_saved().active.freeze_panes == "B3"
 
 
+def test_row_inserted_among_frozen_rows_keeps_the_selections():
+    edited = EditedWorkbook(create_grade_workbook())
+    edited.sheet["rowPresence"]["0.5"] = True
+
+    view = edited.load_saved().active.sheet_view
+    assert (view.pane.ySplit, view.selection[0].pane) == (2, "bottomLeft")
+
+
 def test_overlapping_merges_are_reduced_to_the_first(edited):
     edited.sheet["merges"].update({"3,2,4,3": True, "2,1,3,2": True})
 

@@ -73,12 +73,15 @@ def write_merges(worksheet: Element, sheet: SheetState) -> None:
 
 def write_frozen_pane(worksheet: Element, sheet: SheetState) -> None:
     row_count, column_count = sheet.frozen_counts
-    if (row_count, column_count) == read_frozen_counts(worksheet):
+    old_row_count, old_column_count = read_frozen_counts(worksheet)
+    if (row_count, column_count) == (old_row_count, old_column_count):
         return
     views = ensure_child(worksheet, "sheetViews", WORKSHEET_ORDER)
     view = ensure_child(views, "sheetView", ["sheetView"])
     view.set("workbookViewId", view.get("workbookViewId", "0"))
-    remove_children(view, "pane", "selection")
+    # Each selection names its pane.
+    if (bool(row_count), bool(column_count)) != (bool(old_row_count), bool(old_column_count)):
+        remove_children(view, "pane", "selection")
     if row_count or column_count:
         active_pane = ("bottom" if row_count else "top") + ("Right" if column_count else "Left")
         pane = ensure_child(view, "pane", ["pane", "pivotSelection", "extLst"])

@@ -52,7 +52,7 @@ def _write_sheet_entries(root: Element, context: ExportContext) -> dict[str, str
 
 
 def _write_names(root: Element, new_indexes: dict[int, int], context: ExportContext) -> None:
-    for container in root.findall("{*}definedNames"):
+    for container in root.findall("{*}definedNames[{*}definedName]"):
         for entry in container.findall("{*}definedName"):
             formula = context.source.encoder.encode_name(entry.text or "")
             entry.text = context.workbook.render_formula(formula, None)
