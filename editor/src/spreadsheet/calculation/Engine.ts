@@ -24,6 +24,7 @@ import { RULES } from './rules';
 import { FormulaTranslator } from './translation';
 
 const MAX_CONDITIONAL_CELLS = 20_000;
+const NUMERIC_TEXT = new RegExp(RULES.numericText);
 
 /** `area` holds the current results. */
 interface FormulaCell extends Position, SheetArea {
@@ -47,18 +48,52 @@ function getResultKey(sheet: number, { row, column }: Position): string {
 
 /** Calculates one layout of a workbook. Runs in the worker, since IronCalc can hang or crash. */
 export class Engine {
-  private readonly model: EngineModel;
+  private model: EngineModel;
+  /** All input so far, for `reload`. */
+  private readonly cells = new Map<string, EngineCell>();
   private readonly formulas = new Map<string, FormulaCell>();
-  private readonly dependencies = new DependencyIndex<FormulaCell>();
+  private dependencies = new DependencyIndex<FormulaCell>();
   private results: Results = new Map();
+  private hasNumericText = false;
 
   constructor(private readonly workbook: EngineWorkbook) {
     this.model = new EngineModel(workbook);
   }
 
   calculate(changedCells: EngineCell[]): EngineResponse {
+    changedCells.forEach((cell) => this.cells.set(getResultKey(cell.sheet, cell), cell));
+    const hadNumericText = this.hasNumericText;
+    this.hasNumericText ||= changedCells.some(({ content }) => isNumericText(content));
+    const isOutdated = this.hasNumericText !== hadNumericText && this.formulas.size > 0;
+    let cells = isOutdated ? this.reload() : this.calculateCells(changedCells);
+    if (!this.hasNumericText && cells.some(({ values }) => values.some(isNumericText))) {
+      this.hasNumericText = true;
+      cells = this.reload();
+    }
+    const results = this.collectResults(cells);
+    this.readAppearances(results);
+    return this.replaceResults(results);
+  }
+
+  free(): void {
+    this.model.free();
+  }
+
+  /** Translates and calculates all cells in a new model. */
+  private reload(): FormulaCell[] {
+    this.model.free();
+    this.model = new EngineModel(this.workbook);
+    this.formulas.clear();
+    this.dependencies = new DependencyIndex();
+    return this.calculateCells([...this.cells.values()]);
+  }
+
+  private calculateCells(changedCells: EngineCell[]): FormulaCell[] {
+    const formulas = changedCells.map(this.translateCell);
+    if (!this.model.defineLambdas(formulas.flatMap((cell) => cell?.translation ?? [])))
+      return this.reload();
     const changedAreas = this.formulas.size > 0 ? changedCells.map(this.getFilledArea) : [];
-    changedCells.forEach((cell) => this.setCell(cell));
+    changedCells.forEach((cell, index) => this.setCell(cell, formulas[index]));
     const cells = [...this.formulas.values()];
     // A formula that failed last time gets another try with the new input.
     for (const cell of cells) {
@@ -70,13 +105,7 @@ export class Engine {
       failures.forEach((cell) => this.loadStoredValues(cell));
       this.evaluate(cells, []);
     }
-    const results = this.collectResults(cells);
-    this.readAppearances(results);
-    return this.replaceResults(results);
-  }
-
-  free(): void {
-    this.model.free();
+    return cells;
   }
 
   private readonly getFilledArea = (cell: EngineCell): SheetArea => ({
@@ -84,20 +113,18 @@ export class Engine {
     area: this.formulas.get(getResultKey(cell.sheet, cell))?.area ?? spanPositions(cell),
   });
 
-  private setCell({ sheet, row, column, content }: EngineCell): void {
-    const position = { row, column };
-    const key = getResultKey(sheet, position);
-    const previous = this.formulas.get(key);
-    if (previous) {
-      this.clearFormula(previous);
-      this.dependencies.remove(previous);
-      this.formulas.delete(key);
-    }
-    if (typeof content !== 'object' || 'error' in content)
-      return this.model.setValue(sheet, position, content);
-    const translator = new FormulaTranslator(this.workbook, sheet, row, content);
-    const storedArea = spanSize(position, ...(content.size ?? [1, 1]));
-    const cell: FormulaCell = {
+  private readonly translateCell = (cell: EngineCell): FormulaCell | undefined => {
+    const { sheet, row, column, content } = cell;
+    if (typeof content !== 'object' || 'error' in content) return undefined;
+    const translator = new FormulaTranslator(
+      this.workbook,
+      sheet,
+      row,
+      content,
+      this.hasNumericText,
+    );
+    const storedArea = spanSize(cell, ...(content.size ?? [1, 1]));
+    return {
       row,
       column,
       sheet,
@@ -110,9 +137,23 @@ export class Engine {
       usesStoredValues: false,
       values: [],
     };
-    this.formulas.set(key, cell);
-    this.dependencies.add(cell);
-    this.loadFormula(cell);
+  };
+
+  private setCell(cell: EngineCell, formula: FormulaCell | undefined): void {
+    const { sheet, content } = cell;
+    const key = getResultKey(sheet, cell);
+    const previous = this.formulas.get(key);
+    if (previous) {
+      this.clearFormula(previous);
+      this.dependencies.remove(previous);
+      this.formulas.delete(key);
+    }
+    if (typeof content !== 'object' || 'error' in content)
+      this.model.setValue(sheet, cell, content);
+    if (!formula) return;
+    this.formulas.set(key, formula);
+    this.dependencies.add(formula);
+    this.loadFormula(formula);
   }
 
   private clearFormula({ sheet, storedArea, content, usesStoredValues }: FormulaCell): void {
@@ -172,8 +213,9 @@ export class Engine {
     const [value] = cell.values;
     const error = typeof value === 'object' ? value.error : '';
     if (RULES.unsupportedErrors.includes(error)) return true;
-    // The engine's INDIRECT resolves no names.
-    if (error === '#REF!' && cell.translation?.includes('INDIRECT(')) return true;
+    // The engine's INDIRECT resolves no names, and its functions return one cell as a value.
+    const pattern = RULES.unsupportedErrorSources[error];
+    if (pattern && new RegExp(pattern).test(cell.translation ?? '')) return true;
     // A formula from before dynamic arrays never spills in Excel.
     return !cell.content.mode && (error === '#SPILL!' || cell.values.length > 1);
   }
@@ -228,6 +270,10 @@ export class Engine {
     });
     return response;
   }
+}
+
+function isNumericText(value: unknown): boolean {
+  return typeof value === 'string' && NUMERIC_TEXT.test(value);
 }
 
 function areResultsEqual(first: CellResult | undefined, second: CellResult): boolean {

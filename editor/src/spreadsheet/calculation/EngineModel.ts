@@ -4,7 +4,7 @@ import { formatArea, spanSize, type Area, type Position } from '../model/areas';
 import type { CellValue } from '../model/schema';
 import { convertRule, readAppearance, translateRule } from './conditionalFormats';
 import type { ConditionalAppearance, EngineWorkbook } from './protocol';
-import { RULES } from './rules';
+import { findUsedLambdas, RULES } from './rules';
 
 /** IronCalc only returns formatted numbers. With one digit fewer it shows 9.99…9 as 0. */
 const FULL_PRECISION_FORMAT = '0.000000000000000E+00';
@@ -22,6 +22,8 @@ function ignoreRefusal(callEngine: () => void): void {
 /** IronCalc's model, with typed values in place of its text input and output. */
 export class EngineModel {
   private readonly model = new Model('workbook', 'en', RULES.timeZone, 'en');
+  private readonly lambdaNames = new Set<string>();
+  private hasFormulas = false;
 
   // IronCalc drops parentheses when a new sheet or name makes it parse the cells again.
   constructor(workbook: EngineWorkbook) {
@@ -32,10 +34,11 @@ export class EngineModel {
       if (sheet > 0) model.newSheet();
       model.renameSheet(sheet, name);
     });
-    const globalNames = names.filter(({ sheet }) => sheet === undefined);
-    const lambdas = Object.entries(RULES.lambdas).map(([name, formula]) => ({ name, formula }));
+    const globalNames = names.filter(
+      ({ sheet, name }) => sheet === undefined && !(name.toUpperCase() in RULES.lambdas),
+    );
     // The engine accepts only ranges and lambdas. The translation inlines the other names.
-    for (const { name, formula } of [...lambdas, ...globalNames]) {
+    for (const { name, formula } of globalNames) {
       ignoreRefusal(() => model.newDefinedName(name, null, formula));
     }
     sheets.forEach(({ hiddenRows, conditionalFormats }, sheet) => {
@@ -43,15 +46,28 @@ export class EngineModel {
       // The rule that is added last has the highest priority.
       for (const rule of [...conditionalFormats].reverse()) {
         const areas = rule.areas.map(formatArea).join(' ');
+        const translatedRule = translateRule(rule, workbook, sheet);
+        const { formulas, thresholds } = translatedRule;
+        this.defineLambdas([...formulas, ...thresholds.map(({ formula }) => formula)]);
         ignoreRefusal(() =>
-          model.addConditionalFormatting(
-            sheet,
-            areas,
-            convertRule(translateRule(rule, workbook, sheet)),
-          ),
+          model.addConditionalFormatting(sheet, areas, convertRule(translatedRule)),
         );
       }
     });
+  }
+
+  /**
+   * Defines the lambdas that `formulas` call, and no others, since each new name parses all earlier
+   * ones again. Returns false if one is missing after a formula has been set.
+   */
+  defineLambdas(formulas: string[]): boolean {
+    for (const [name, definition] of findUsedLambdas(formulas)) {
+      if (this.lambdaNames.has(name)) continue;
+      if (this.hasFormulas) return false;
+      this.lambdaNames.add(name);
+      ignoreRefusal(() => this.model.newDefinedName(name, null, definition));
+    }
+    return true;
   }
 
   setValue(sheet: number, position: Position, value: CellValue | undefined): void {
@@ -68,6 +84,7 @@ export class EngineModel {
     formula: string,
     fixedSize?: [number, number],
   ): void {
+    this.hasFormulas = true;
     if (!fixedSize) return this.setInput(sheet, position, `=${formula}`);
     const [height, width] = fixedSize;
     ignoreRefusal(() =>

@@ -9,10 +9,28 @@ interface WrappedArguments {
   step: number;
 }
 
-export const RULES: Omit<typeof rules, 'wrappedArguments' | 'unsupportedArguments'> & {
-  unsupportedArguments: Record<string, string>;
-  wrappedArguments: Record<string, WrappedArguments>;
-} = rules;
+type TextTableName =
+  'lambdas' | 'orderOperators' | 'unsupportedArguments' | 'unsupportedErrorSources';
+
+export const RULES: Omit<typeof rules, TextTableName | 'wrappedArguments'> &
+  Record<TextTableName, Record<string, string>> & {
+    wrappedArguments: Record<string, WrappedArguments>;
+  } = rules;
 
 /** By function, the indexes of the parameters in which the engine cannot take an array. */
 export const SCALAR_PARAMETERS: Record<string, number[]> = scalarParameters;
+
+/** Returns the definitions of the lambdas that `formulas` call, directly or not. */
+export function findUsedLambdas(formulas: string[]): Map<string, string> {
+  const lambdas = new Map<string, string>();
+  const texts = [formulas.join()];
+  for (const text of texts) {
+    for (const [name] of text.matchAll(/_[A-Z_]+/g)) {
+      const definition = RULES.lambdas[name];
+      if (definition === undefined || lambdas.has(name)) continue;
+      lambdas.set(name, definition);
+      texts.push(definition);
+    }
+  }
+  return lambdas;
+}

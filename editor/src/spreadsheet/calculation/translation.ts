@@ -2,28 +2,44 @@
  * Rewrites a formula so that IronCalc gives Excel's result, or finds that it cannot.
  * Mirrored by server/ranzen/ooxml/xlsx/calculation/translation.py.
  */
-import { isFunction, isRange, isReference, isWhitespace, tokenTypes, type Token } from '@borgar/fx';
+import { isRange, isReference, type Token } from '@borgar/fx';
 
-import { countCells, type Area } from '../model/areas';
+import type { Area } from '../model/areas';
 import type { Formula } from '../model/schema';
 import {
+  formatSheetPrefix,
   offsetFormula,
   parseArea,
   splitSheetPrefix,
   tokenizeFormula,
 } from '../model/storedFormulas';
-import { findFunction, normalizeFunctionName } from '../notation/vocabulary';
 import type { EngineWorkbook } from './protocol';
 import { RULES, SCALAR_PARAMETERS } from './rules';
+import {
+  canBeText,
+  COMPARISON_OPERATORS,
+  countReferencedCells,
+  getReferenceSize,
+  hasUnknownShape,
+  isArray,
+  isBuiltInFunction,
+  isCall,
+  isComputedArray,
+  isElementwise,
+  listMappedIndexes,
+  listUnknownShapeIndexes,
+  parseCalls,
+  splitOperands,
+  UnsupportedFormulaError,
+  VARIABLE_PREFIX,
+  type Call,
+  type FormulaNode,
+} from './syntax';
 import { resolveTableReference } from './tableReferences';
 
-const MAX_NESTING_DEPTH = 64;
 const MAX_NAME_DEPTH = 8;
 const MAX_TOKEN_COUNT = 8192;
-/** The operators that bind no tighter than concatenation. */
-const OPERAND_BOUNDARIES = ['&', '=', '<>', '<', '>', '<=', '>='];
-/** The file format's spelling of the operators @ and #. */
-const OPERATOR_FUNCTIONS = ['SINGLE', 'ANCHORARRAY'];
+const ARITHMETIC_OPERATORS = ['+', '-', '*', '/', '^', '%'];
 const MAP_PARAMETER = '_element';
 /** LOOKUP can read past the end of its result range. */
 const VOLATILE_FUNCTIONS = [
@@ -37,16 +53,6 @@ const VOLATILE_FUNCTIONS = [
   'TODAY',
 ];
 
-interface Call {
-  /** Empty for plain parentheses. */
-  spelling: string;
-  name: string;
-  arguments: FormulaNode[][];
-}
-type FormulaNode = Token | Call;
-
-/** IronCalc would fail on the formula or return a wrong result. */
-class UnsupportedFormulaError extends Error {}
 /** The formula would build an array that exhausts a phone's memory. */
 class OversizedResultError extends Error {}
 
@@ -61,6 +67,8 @@ export class FormulaTranslator {
     private readonly sheet: number,
     private readonly row: number,
     private readonly formula: Formula,
+    /** Whether any cell holds text such as "1,5". If none does, references need no conversion. */
+    private readonly hasNumericText: boolean,
   ) {}
 
   /** Returns undefined if the engine cannot compute the formula. */
@@ -89,6 +97,8 @@ export class FormulaTranslator {
 
   private expandReference(token: Token, depth: number): Token[] {
     const { sheetName, target } = splitSheetPrefix(token.value);
+    if (sheetName?.includes(':'))
+      return this.expandReferences(this.formatUnion(sheetName, target), depth + 1);
     const sheet =
       sheetName === undefined
         ? this.sheet
@@ -96,13 +106,23 @@ export class FormulaTranslator {
     if (sheet < 0) throw new UnsupportedFormulaError();
     const area = isRange(token) ? parseArea(target) : undefined;
     if (area) this.precedents.push({ sheet, area });
-    if (area || target.startsWith('_xlpm.')) return [token];
+    if (area || target.startsWith(VARIABLE_PREFIX)) return [token];
     const definition =
-      resolveTableReference(target, this.workbook, this.row) ?? this.findDefinition(target, sheet);
+      resolveTableReference(target, this.workbook, this.sheet, this.row) ??
+      this.findDefinition(target, sheet);
     const tokens = this.expandReferences(definition, depth + 1);
     return tokens.length === 1
       ? tokens
       : [...tokenizeFormula('('), ...tokens, ...tokenizeFormula(')')];
+  }
+
+  /** Returns `target` on each sheet of a `sheetRange` such as `Jan:Dec`. */
+  private formatUnion(sheetRange: string, target: string): string {
+    const names = this.workbook.sheets.map(({ name }) => name);
+    const indexes = sheetRange.split(':').map((name) => names.indexOf(name));
+    if (indexes.includes(-1)) throw new UnsupportedFormulaError();
+    const spannedNames = names.slice(Math.min(...indexes), Math.max(...indexes) + 1);
+    return `(${spannedNames.map((name) => formatSheetPrefix(name) + target).join()})`;
   }
 
   private findDefinition(name: string, sheet: number): string {
@@ -118,23 +138,39 @@ export class FormulaTranslator {
   }
 
   private translateExpression(nodes: FormulaNode[], isScalar: boolean): string {
-    if (nodes.length > 1) requireSmallRanges(nodes);
-    const operands: FormulaNode[][] = [[]];
-    const operators = [''];
-    for (const node of nodes) {
-      if (!isCall(node) && OPERAND_BOUNDARIES.includes(node.value)) {
-        operands.push([]);
-        operators.push(node.value);
-      } else {
-        operands.at(-1)?.push(node);
-      }
-    }
-    const texts = operands.map((operand, index) => {
+    if (nodes[0] && nodes.length === 1) return this.translateNode(nodes[0], isScalar);
+    requireSmallRanges(nodes);
+    const { operands, operators } = splitOperands(nodes, COMPARISON_OPERATORS);
+    const texts = operands.map((operand) => this.translateConcatenation(operand, isScalar));
+    const result = joinOperands(texts, operators);
+    const name = RULES.orderOperators[operators.join()];
+    if (!name || !operands.every((operand) => canBeText(operand, true))) return result;
+    return callForText(name, operands, texts, result);
+  }
+
+  private translateConcatenation(nodes: FormulaNode[], isScalar: boolean): string {
+    const { operands, operators } = splitOperands(nodes, ['&']);
+    if (operators.length === 0) return this.translateArithmetic(nodes, isScalar);
+    return operands
+      .map((operand) => this.wrapInLambda('_STRING', this.translateArithmetic(operand, isScalar)))
+      .join('&');
+  }
+
+  private translateArithmetic(nodes: FormulaNode[], isScalar: boolean): string {
+    const { operands, operators } = splitOperands(nodes, ARITHMETIC_OPERATORS);
+    // A leading plus sign alone leaves text as it is.
+    const isNumeric =
+      operators.length > 0 && (operators.join() !== '+' || operands[0]?.length !== 0);
+    const texts = operands.map((operand) => {
       const text = operand.map((node) => this.translateNode(node, isScalar)).join('');
-      const isConcatenated = operators.slice(index, index + 2).includes('&') && !isArray(operand);
-      return operators[index] + (isConcatenated ? this.wrapInLambda('_STRING', text) : text);
+      return isNumeric ? this.convertToNumber(operand, text) : text;
     });
-    return texts.join('');
+    return joinOperands(texts, operators);
+  }
+
+  private convertToNumber(nodes: FormulaNode[], text: string): string {
+    const name = canBeText(nodes, this.hasNumericText) && this.findLambda('_NUMBER');
+    return name ? callForText(name, [nodes], [text], text) : text;
   }
 
   private translateNode(node: FormulaNode, isScalar: boolean): string {
@@ -148,7 +184,9 @@ export class FormulaTranslator {
   }
 
   private translateCall(call: Call, isScalar: boolean): string {
-    const isKnown = call.name ? this.isKnownFunction(call.name) : call.arguments.length === 1;
+    const isKnown = call.name
+      ? isBuiltInFunction(call.name) || this.isDefinedName(call.name)
+      : call.arguments.length === 1;
     if (!isKnown || (this.workbook.isDate1904 && RULES.dateFunctions.includes(call.name))) {
       throw new UnsupportedFormulaError();
     }
@@ -161,52 +199,74 @@ export class FormulaTranslator {
     const texts = call.arguments.map((nodes, index) =>
       this.translateExpression(nodes, isScalar && (staysScalar || index === mappedIndex)),
     );
-    if (mappedIndex === undefined) return this.formatCall(call, texts);
-    const [array] = texts.splice(mappedIndex, 1, MAP_PARAMETER);
-    return `MAP(${array},LAMBDA(${MAP_PARAMETER},${this.formatCall(call, texts)}))`;
+    // A formula from before dynamic arrays intersects a range here, and so does the engine.
+    const isIntersected = isScalar && !this.formula.mode;
+    const appliedIndexes = isIntersected ? [] : listUnknownShapeIndexes(call);
+    const iterators = new Map(mappedIndex === undefined ? [] : [[mappedIndex, 'MAP']]);
+    appliedIndexes.forEach((index) => iterators.set(index, '_APPLY'));
+    let result = this.formatCall(
+      call,
+      texts.map((text, index) => (iterators.has(index) ? `${MAP_PARAMETER}${index}` : text)),
+    );
+    for (const [index, iterator] of iterators)
+      result = `${iterator}(${texts[index]},LAMBDA(${MAP_PARAMETER}${index},${result}))`;
+    return result;
   }
 
   private formatCall(call: Call, argumentTexts: string[]): string {
-    const texts = argumentTexts.map((text, index) => this.wrapArgument(call, index, text));
+    // The engine takes (2^3)^2 and 2^(3^2) for the same formula, and calculates only one.
+    if (!call.name) return `IF(TRUE,${argumentTexts[0]})`;
+    if (call.name === 'COUNT' && call.arguments.some(canBeComputedArray))
+      return `(${argumentTexts.map((text) => `_COUNT_NUMBERS(${text || 0})`).join('+')})`;
+    let texts = argumentTexts.map((text, index) => this.wrapArgument(call, index, text));
     if (call.name === 'SUBTOTAL' && this.workbook.sheets[this.sheet]?.isFiltered) {
       // The engine knows hidden rows but no filters, and the codes from 101 skip those.
       texts[0] = `MOD(${texts[0]},100)+100`;
     }
+    if (call.name === 'CONCAT' || call.name === 'TEXTJOIN') texts = joinArrays(call, texts);
+    if (call.name === 'OFFSET') {
+      // The engine reads an empty height or width as 0.
+      if (texts[3] === '') texts[3] = `ROWS(${texts[0]})`;
+      if (texts[4] === '') texts[4] = `COLUMNS(${texts[0]})`;
+    }
     const replacement = this.findLambda(`_${call.name}`);
-    // Excel reads the empty argument of VLOOKUP(A1,B:C,2,) as 0, a lambda as omitted.
-    if (replacement) return `${replacement}(${texts.map((text) => text || '0').join()})`;
-    return `${call.spelling}(${texts.join()})`;
-  }
-
-  private isKnownFunction(name: string): boolean {
-    return (
-      findFunction(name)?.en === name ||
-      OPERATOR_FUNCTIONS.includes(name) ||
-      this.isDefinedName(name)
-    );
+    if (replacement && !RULES.defaultArgumentFunctions.includes(call.name)) {
+      // Excel reads the empty argument of VLOOKUP(A1,B:C,2,) as 0, a lambda as omitted.
+      texts = texts.map((text) => text || '0');
+    }
+    return `${replacement ?? call.spelling}(${texts.join()})`;
   }
 
   private isDefinedName(name: string): boolean {
     return this.workbook.names.some((entry) => entry.name.toUpperCase() === name);
   }
 
-  private wrapArgument(call: Call, index: number, text: string): string {
-    if (
-      RULES.booleanCountingFunctions.includes(call.name) &&
-      isComputedArray(call.arguments[index])
-    )
-      return this.wrapInLambda('_WITHOUT_BOOLEANS', text);
-    const isMapped = listMappedIndexes(call).includes(index);
+  private wrapArgument(call: Call, index: number, argumentText: string): string {
+    const nodes = call.arguments[index] ?? [];
+    if (RULES.booleanCountingFunctions.includes(call.name) && canBeComputedArray(nodes))
+      return `_WITHOUT_BOOLEANS(${argumentText})`;
+    if (RULES.referenceFunctions.includes(call.name) && hasUnknownShape(nodes))
+      return `_REFERENCE(${argumentText})`;
+    const isUnmappedArray = isArray(nodes) && !listMappedIndexes(call).includes(index);
     if (
       RULES.columnScanningFunctions.includes(call.name) &&
-      !isMapped &&
-      isLargeRange(call.arguments[index])
+      isUnmappedArray &&
+      getReferenceSize(nodes) > RULES.maxResultCells
     )
-      return this.wrapInLambda('_USED_ROWS', text);
+      return `_USED_ROWS(${argumentText})`;
+    const text = isNumberParameter(call, index)
+      ? this.convertToNumber(nodes, argumentText)
+      : argumentText;
     const rule = RULES.wrappedArguments[call.name];
-    if (!rule || !text || index < rule.start) return text;
-    if ((index - rule.start) % (rule.step || call.arguments.length) !== 0) return text;
-    if (isMapped || !isArray(call.arguments[index])) return this.wrapInLambda(rule.lambda, text);
+    if (!rule || !text) return text;
+    if (index < rule.start || (index - rule.start) % (rule.step || call.arguments.length) !== 0) {
+      // Beside a criterion, the engine accepts A1:A1 but not A1.
+      const isCell = getReferenceSize(nodes) === 1 && !text.includes(':');
+      const needsRange = isCell && rule.lambda === '_CRITERION';
+      return needsRange ? `${text}:${splitSheetPrefix(text).target}` : text;
+    }
+    if (!isUnmappedArray || RULES.elementwiseLambdas.includes(rule.lambda))
+      return this.wrapInLambda(rule.lambda, text);
     if (rule.lambda === '_CRITERION') throw new UnsupportedFormulaError();
     return text;
   }
@@ -222,25 +282,55 @@ export class FormulaTranslator {
   }
 }
 
-function isCall(node: FormulaNode): node is Call {
-  return 'spelling' in node;
-}
-
 function hasRelativeReference(formula: string): boolean {
   return (
     offsetFormula(formula, { row: 1, column: 1 }) !== offsetFormula(formula, { row: 0, column: 0 })
   );
 }
 
-function countReferencedCells(node: FormulaNode): number {
-  if (isCall(node) || !isRange(node)) return 0;
-  const area = node.value.includes(':') ? parseArea(node.value) : undefined;
-  return area ? countCells(area) : 1;
+function joinOperands(texts: string[], operators: string[]): string {
+  return texts.map((text, index) => text + (operators[index] ?? '')).join('');
 }
 
-/** Lists the arrays that stand where the engine takes a single value. */
-function listMappedIndexes(call: Call): number[] {
-  return SCALAR_PARAMETERS[call.name]?.filter((index) => isArray(call.arguments[index])) ?? [];
+/** Calls the lambda `name`. Single cells are tested first, which is ten times faster. */
+function callForText(
+  name: string,
+  operands: FormulaNode[][],
+  texts: string[],
+  plainText: string,
+): string {
+  const call = `${name}(${texts.join()})`;
+  const areCells = operands.every((operand) => getReferenceSize(operand) === 1);
+  return areCells ? `IF(ISTEXT(${texts[0]}),${call},${plainText})` : call;
+}
+
+/** Joins each array argument to one text, since the engine joins only ranges. */
+function joinArrays(call: Call, texts: string[]): string[] {
+  const options = call.name === 'TEXTJOIN' ? texts.slice(0, 2).join() : '"",TRUE';
+  return texts.map((text, index) => {
+    const nodes = call.arguments[index];
+    return isArray(nodes) || hasUnknownShape(nodes) ? `_JOIN(${options},${text})` : text;
+  });
+}
+
+/** Returns whether the function reads text in the argument at `index` as a number. */
+function isNumberParameter(call: Call, index: number): boolean {
+  const groups = [
+    RULES.textFunctions,
+    RULES.textParameterFunctions,
+    RULES.selectionFunctions,
+    RULES.arrayResultFunctions,
+  ];
+  if (!isBuiltInFunction(call.name) || groups.some((group) => group.includes(call.name)))
+    return false;
+  if (isElementwise(call) || SCALAR_PARAMETERS[call.name]?.includes(index)) return true;
+  // Functions such as SUM skip the text in cells and arrays.
+  const nodes = call.arguments[index] ?? [];
+  return canBeText(nodes, false) && !canBeComputedArray(nodes);
+}
+
+function canBeComputedArray(nodes: FormulaNode[]): boolean {
+  return isComputedArray(nodes) || hasUnknownShape(nodes);
 }
 
 /** Returns whether IronCalc is known to differ from Excel or LibreOffice on such a call. */
@@ -275,60 +365,4 @@ function requireSmallRanges(nodes: FormulaNode[]): void {
   if (nodes.some((node) => countReferencedCells(node) > RULES.maxOperandCells)) {
     throw new OversizedResultError();
   }
-}
-
-function isArray(nodes: FormulaNode[] = []): boolean {
-  return nodes.some((node) =>
-    isCall(node) ? returnsArray(node) : node.value === '{' || countReferencedCells(node) > 1,
-  );
-}
-
-function returnsArray(call: Call): boolean {
-  if (!call.name || RULES.elementwiseFunctions.includes(call.name))
-    return call.arguments.some((nodes) => isArray(nodes));
-  return RULES.arrayResultFunctions.includes(call.name) || listMappedIndexes(call).length > 0;
-}
-
-function isLargeRange(nodes: FormulaNode[] = []): boolean {
-  return (
-    nodes.length === 1 && nodes.every((node) => countReferencedCells(node) > RULES.maxResultCells)
-  );
-}
-
-function isComputedArray(nodes: FormulaNode[] = []): boolean {
-  const isSingleReference =
-    nodes.length === 1 && nodes.every((node) => !isCall(node) || node.name === 'ANCHORARRAY');
-  return !isSingleReference && isArray(nodes);
-}
-
-/** Nests the tokens by their parentheses. An array constant stays a flat run of tokens. */
-function parseCalls(allTokens: Token[]): FormulaNode[] {
-  const tokens = allTokens.filter((token) => !isWhitespace(token));
-  const root: Call = { spelling: '', name: '', arguments: [[]] };
-  const stack = [root];
-  let isInArray = false;
-  for (const [index, token] of tokens.entries()) {
-    const previous = tokens[index - 1];
-    const current = stack.at(-1);
-    const isIntersection = isRange(token) && previous !== undefined && isRange(previous);
-    if (
-      !current ||
-      token.type === tokenTypes.UNKNOWN ||
-      isIntersection ||
-      stack.length > MAX_NESTING_DEPTH
-    ) {
-      throw new UnsupportedFormulaError();
-    }
-    if (token.value === '{' || token.value === '}') isInArray = token.value === '{';
-    if (token.value === '(') {
-      const spelling = previous && isFunction(previous) ? previous.value : '';
-      const call: Call = { spelling, name: normalizeFunctionName(spelling), arguments: [[]] };
-      current.arguments.at(-1)?.push(call);
-      stack.push(call);
-    } else if (token.value === ')') stack.pop();
-    else if (token.value === ',' && !isInArray) current.arguments.push([]);
-    else if (!isFunction(token)) current.arguments.at(-1)?.push(token);
-  }
-  if (stack.length !== 1 || root.arguments.length > 1) throw new UnsupportedFormulaError();
-  return root.arguments.flat();
 }

@@ -83,14 +83,13 @@ function CellRemarks(): ReactNode {
   const restriction = isEditable ? findContentRestriction(sheet, spanPositions(active)) : undefined;
   const value = calculator.getValue(sheet, active);
   const error = typeof value === 'object' ? value.error : undefined;
+  const isUncomputed =
+    calculator.getResult(sheet, active)?.isUncomputed || error === '#N/IMPL!' || error === '#NAME?';
   const uncomputedText = error ? texts.uncomputable : texts.uncomputed;
   const errorText = Object.entries(texts.errors).find(([name]) => name === error)?.[1];
   return (
     <>
-      <Remark
-        icon={warningIcon}
-        text={calculator.getResult(sheet, active)?.isUncomputed ? uncomputedText : errorText}
-      />
+      <Remark icon={warningIcon} text={isUncomputed ? uncomputedText : errorText} />
       <Remark icon={noteIcon} text={note} />
       <Remark icon={infoIcon} text={findValidation(sheet, active, calculator.getValue)?.prompt} />
       <Remark icon={lockIcon} text={restriction && texts.refusals[restriction]} />

@@ -53,11 +53,15 @@ def test_saved_values_follow_an_edit_through_names_tables_and_sheets():
         "[1]Extern!A1",
         "A1+1",
         'INDIRECT("Faktor")',
+        "ROW(INDEX(C1:C3,2))",
+        "SUM([Punkte])",
         "SUMIF(C1:C3,1,D1:D9)",
         "PRICE(46000,47000,0.03,0.04,100,2)",
         "SUM(C1:INDEX(C1:C3,2))",
         'COUNTIFS(C1:C3,"<>x",D1:D3,1)',
-        "COUNT(1/C1:C3)",
+        "NPV(0.1,C1:C3*2)",
+        "_xlfn.LET(_xlpm.x,C1:C3*2,NPV(0.1,_xlpm.x))",
+        "SUM(ROUND(OFFSET(C1,0,0,3),D1:D3))",
         "SUM(ROUND(C1:C3,D1:D3))",
     ],
 )
@@ -67,6 +71,35 @@ def test_uncomputable_formula_keeps_its_stored_value(formula):
     edited.sheet["cells"]["1,2"] = create_formula("|1,1|*2")
 
     assert [cell.value for cell in edited.load_saved(data_only=True).active[1]] == [7, 14]
+
+
+def test_text_from_another_formula_is_read_as_a_german_number():
+    edited = EditedWorkbook(create_workbook())
+    edited.sheet["cells"]["1,1"] = create_formula('1&","&234')
+    edited.sheet["cells"]["1,2"] = create_formula("|1,1|*2")
+
+    assert edited.load_saved(data_only=True).active["B1"].value == 2.468
+
+
+def test_column_without_a_table_name_belongs_to_the_table_in_its_row():
+    workbook = create_grade_workbook()
+    workbook["Noten"]["C4"] = "=SUM([Punkte])"
+
+    assert EditedWorkbook(workbook).load_saved(data_only=True)["Noten"]["C4"].value == 42
+
+
+def test_formulas_that_differ_only_in_their_parentheses_have_their_own_results():
+    edited = EditedWorkbook(create_workbook(["=(2^3)^2", "=2^(3^2)", "=(1+2)%", "=1+2%"]))
+
+    assert next(edited.load_saved(data_only=True).active.values) == (64, 512, 0.03, 1.02)
+
+
+def test_range_of_sheets_includes_those_between_its_ends():
+    workbook = create_workbook([1, "=SUM(Noten:Juni!A1)"])
+    for name, value in (("Mai", 2), ("Juni", 4), ("Juli", 8)):
+        workbook.create_sheet(name).append([value])
+
+    assert EditedWorkbook(workbook).load_saved(data_only=True)["Noten"]["B1"].value == 7
 
 
 def test_old_formula_intersects_a_range_with_its_row():
@@ -91,7 +124,12 @@ def test_spilling_formula_is_saved_as_a_dynamic_array():
 
 @pytest.mark.parametrize(
     ("formula", "is_array"),
-    [("LARGE(|1,1,2,1|,1)", False), ("SUM(LARGE(|1,1,2,1|,|1,1,2,1|))", True)],
+    [
+        ("LARGE(|1,1,2,1|,1)", False),
+        ("SUM(LARGE(|1,1,2,1|,|1,1,2,1|))", True),
+        ("ROUND(INDEX(|1,1,2,1|,2),0)", False),
+        ("SUM(ROUND(OFFSET(|1,1|,0,0,2),0))", True),
+    ],
 )
 def test_range_in_a_scalar_parameter_makes_an_array_formula(formula, is_array):
     edited = EditedWorkbook(create_workbook([2], [1]))

@@ -1,6 +1,7 @@
 """Runs IronCalc. Some formulas hang or crash it, so this runs only in a limited subprocess."""
 
 import contextlib
+import re
 import signal
 from dataclasses import dataclass, field
 from typing import Any
@@ -8,7 +9,7 @@ from typing import Any
 import ironcalc
 
 from ranzen.ooxml.xlsx.areas import Position, span_size
-from ranzen.ooxml.xlsx.calculation.rules import RULES
+from ranzen.ooxml.xlsx.calculation.rules import RULES, find_used_lambdas
 from ranzen.ooxml.xlsx.schema import CellValue, ErrorValue
 
 
@@ -80,7 +81,9 @@ def _create_model(sheets: list[EngineSheet], names: dict[str, str]) -> ironcalc.
         if index > 0:
             model.new_sheet()
         model.rename_sheet(index, sheet.name)
-    for name, formula in (names | RULES["lambdas"]).items():
+    texts = (formula.text or "" for sheet in sheets for formula in sheet.formulas.values())
+    # Each new name parses all earlier ones again, so unused lambdas are left out.
+    for name, formula in (names | find_used_lambdas(texts)).items():
         # The engine accepts only ranges and lambdas. The translation inlines the other names.
         with contextlib.suppress(ironcalc.WorkbookError):
             model.new_defined_name(name, None, formula)
@@ -133,8 +136,9 @@ def _has_failed(
     model: ironcalc.UserModel, index: int, position: Position, formula: EngineFormula
 ) -> bool:
     value = model.get_cell_value(index, *position)
-    # The engine's INDIRECT resolves no names.
-    if value == "#REF!" and "INDIRECT(" in (formula.text or ""):
+    # The engine's INDIRECT resolves no names, and its functions return one cell as a value.
+    pattern = RULES["unsupportedErrorSources"].get(value)
+    if pattern and re.search(pattern, formula.text or ""):
         return True
     spills = value == "#SPILL!" or _get_result_size(model, index, position) != (1, 1)
     # A formula from before dynamic arrays never spills in Excel.

@@ -2,6 +2,7 @@
 
 import json
 import re
+from collections.abc import Iterable
 from pathlib import Path
 from typing import Any
 
@@ -22,3 +23,15 @@ SCALAR_PARAMETERS: dict[str, list[int]] = _read_json("scalar_parameters.json")
 FUNCTION_NAMES = {"SINGLE", "ANCHORARRAY"} | {
     normalize_function_name(name) for name in _read_json("functions.json")
 }
+
+
+def find_used_lambdas(formulas: Iterable[str]) -> dict[str, str]:
+    """Return the definitions of the lambdas that `formulas` call, directly or not."""
+    lambdas: dict[str, str] = {}
+    pending_texts = [" ".join(formulas)]
+    while pending_texts:
+        for name in re.findall(r"_[A-Z_]+", pending_texts.pop()):
+            if name in RULES["lambdas"] and name not in lambdas:
+                lambdas[name] = RULES["lambdas"][name]
+                pending_texts.append(lambdas[name])
+    return lambdas

@@ -2,6 +2,7 @@
 
 import re
 from bisect import bisect_left
+from collections.abc import Iterable
 from dataclasses import replace
 
 from ranzen.ooxml.xlsx.areas import Position
@@ -12,8 +13,9 @@ from ranzen.ooxml.xlsx.calculation.engine import (
     evaluate_sheets,
 )
 from ranzen.ooxml.xlsx.calculation.rules import RULES
-from ranzen.ooxml.xlsx.calculation.translation import FormulaTranslator, UnsupportedFormulaError
-from ranzen.ooxml.xlsx.schema import CellValue, Formula, RichText
+from ranzen.ooxml.xlsx.calculation.syntax import UnsupportedFormulaError
+from ranzen.ooxml.xlsx.calculation.translation import FormulaTranslator
+from ranzen.ooxml.xlsx.schema import CellContent, CellValue, Formula, RichText
 from ranzen.ooxml.xlsx.state import SheetState, WorkbookState
 from ranzen.subprocess_limits import SubprocessLimitError, run_with_limits
 
@@ -23,15 +25,32 @@ TIMEOUT_SECONDS = 60
 MEMORY_LIMIT_BYTES = 1_000_000_000
 MAX_EXCLUDED_PATTERNS = 2
 CELL_REFERENCE = re.compile(r"\$?[A-Z]{1,3}\$?[0-9]+")
+NUMERIC_TEXT = re.compile(RULES["numericText"])
 
 
 def calculate_workbook(workbook: WorkbookState) -> dict[str, SheetResults]:
     """Return the results by sheet id. A formula that cannot be computed keeps its stored value."""
-    sheets = [_build_engine_sheet(workbook, sheet) for sheet in workbook.sheets.values()]
+    sheets = workbook.sheets.values()
+    if not any(_has_numeric_text(sheet.cells.values()) for sheet in sheets):
+        results = _calculate_sheets(workbook, has_numeric_text=False)
+        if not any(_has_numeric_text(entry.values.values()) for entry in results.values()):
+            return results
+    return _calculate_sheets(workbook, has_numeric_text=True)
+
+
+def _has_numeric_text(contents: Iterable[CellContent]) -> bool:
+    values = (entry.text if isinstance(entry, RichText) else entry for entry in contents)
+    return any(isinstance(value, str) and NUMERIC_TEXT.match(value) for value in values)
+
+
+def _calculate_sheets(workbook: WorkbookState, has_numeric_text: bool) -> dict[str, SheetResults]:
+    sheets = [
+        _build_engine_sheet(workbook, sheet, has_numeric_text) for sheet in workbook.sheets.values()
+    ]
     names = {
         entry.name: workbook.render_formula(entry.formula, None)
         for entry in workbook.settings.names
-        if entry.sheet_id is None
+        if entry.sheet_id is None and entry.name.upper() not in RULES["lambdas"]
     }
     return dict(zip(workbook.sheets, _evaluate_safe_formulas(sheets, names), strict=True))
 
@@ -88,13 +107,16 @@ def _read_stored_results(sheet: EngineSheet) -> SheetResults:
     return results
 
 
-def _build_engine_sheet(workbook: WorkbookState, sheet: SheetState) -> EngineSheet:
+def _build_engine_sheet(
+    workbook: WorkbookState, sheet: SheetState, has_numeric_text: bool
+) -> EngineSheet:
     constants: dict[Position, CellValue] = {}
     formulas: dict[Position, EngineFormula] = {}
     for position, content in sheet.cells.items():
         if isinstance(content, Formula):
+            translator = FormulaTranslator(workbook, sheet, position[0], content, has_numeric_text)
             try:
-                text = FormulaTranslator(workbook, sheet, position[0], content).translate()
+                text = translator.translate()
             except UnsupportedFormulaError:
                 text = None
             is_oversized = content.size[0] * content.size[1] > RULES["maxResultCells"]

@@ -15,9 +15,13 @@ def unescape_column_name(specifier: str) -> str:
     return re.sub("'(.)", r"\1", specifier)
 
 
-def resolve_table_reference(reference: str, workbook: WorkbookState, own_row: int) -> str | None:
-    """Return the A1 form of `reference`, or None for a plain name."""
-    table_name = reference.partition("[")[0].lower()
+def resolve_table_reference(
+    reference: str, workbook: WorkbookState, own_sheet: SheetState, own_row: int
+) -> str | None:
+    """Return the A1 form of `reference`, or None for a plain name or an ambiguous table."""
+    table_name = (reference.partition("[")[0] or _find_table_name(own_sheet, own_row)).lower()
+    if not table_name:
+        return None
     for sheet in workbook.sheets.values():
         for table in sheet.settings.tables:
             if table.name.lower() == table_name:
@@ -26,6 +30,13 @@ def resolve_table_reference(reference: str, workbook: WorkbookState, own_row: in
                     format_sheet_prefix(sheet.name) + format_area(area) if area else REFERENCE_ERROR
                 )
     return REFERENCE_ERROR if "[" in reference else None
+
+
+def _find_table_name(sheet: SheetState, row: int) -> str:
+    """Excel 2007 omits the name of a formula's own table, as in SUM([Points])."""
+    areas = {table.name: sheet.resolve_area(table.area) for table in sheet.settings.tables}
+    names = [name for name, area in areas.items() if area and area.top <= row <= area.bottom]
+    return names[0] if len(names) == 1 else ""
 
 
 def _resolve_area(

@@ -4,19 +4,29 @@ Mirrors editor/src/spreadsheet/calculation/translation.ts.
 """
 
 import re
-from dataclasses import dataclass, field
-from functools import cached_property
+from dataclasses import dataclass
 
 from ranzen.ooxml.xlsx.areas import parse_area
-from ranzen.ooxml.xlsx.calculation.rules import (
-    FUNCTION_NAMES,
-    RULES,
-    SCALAR_PARAMETERS,
-    normalize_function_name,
+from ranzen.ooxml.xlsx.calculation.rules import FUNCTION_NAMES, RULES, SCALAR_PARAMETERS
+from ranzen.ooxml.xlsx.calculation.syntax import (
+    COMPARISON_OPERATORS,
+    VARIABLE_PREFIX,
+    Call,
+    Node,
+    UnsupportedFormulaError,
+    can_be_text,
+    count_referenced_cells,
+    get_reference_size,
+    has_unknown_shape,
+    is_array,
+    is_computed_array,
+    parse_calls,
+    split_operands,
 )
 from ranzen.ooxml.xlsx.calculation.table_references import resolve_table_reference
 from ranzen.ooxml.xlsx.formulas import (
     Token,
+    format_sheet_prefix,
     is_relative_reference,
     split_sheet_prefix,
     tokenize_formula,
@@ -24,48 +34,14 @@ from ranzen.ooxml.xlsx.formulas import (
 from ranzen.ooxml.xlsx.schema import Formula
 from ranzen.ooxml.xlsx.state import SheetState, WorkbookState
 
-MAX_NESTING_DEPTH = 64
 MAX_NAME_DEPTH = 8
 MAX_TOKEN_COUNT = 8192
-# The operators that bind no tighter than concatenation.
-OPERAND_BOUNDARIES = ("&", "=", "<>", "<", ">", "<=", ">=")
+ARITHMETIC_OPERATORS = ("+", "-", "*", "/", "^", "%")
 MAP_PARAMETER = "_element"
-
-
-class UnsupportedFormulaError(Exception):
-    """IronCalc would fail on the formula or return a wrong result."""
 
 
 class _OversizedResultError(Exception):
     """The formula would build an array that exhausts a phone's memory."""
-
-
-@dataclass
-class _Call:
-    # Empty for plain parentheses.
-    spelling: str
-    arguments: list[list["Token | _Call"]] = field(default_factory=lambda: [[]])
-
-    @cached_property
-    def name(self) -> str:
-        return normalize_function_name(self.spelling)
-
-    @cached_property
-    def mapped_indexes(self) -> list[int]:
-        """The indexes of the arrays that stand where the engine takes a single value."""
-        indexes = SCALAR_PARAMETERS.get(self.name, [])
-        return [i for i, nodes in enumerate(self.arguments) if i in indexes and _is_array(nodes)]
-
-    @property
-    def returns_array(self) -> bool:
-        if not self.name or self.name in RULES["elementwiseFunctions"]:
-            return any(map(_is_array, self.arguments))
-        return self.name in RULES["arrayResultFunctions"] or bool(self.mapped_indexes)
-
-
-def count_referenced_cells(token: Token) -> int:
-    area = parse_area(split_sheet_prefix(token.text)[1]) if token.subtype == "Range" else None
-    return area.cell_count if area else 0
 
 
 @dataclass(frozen=True)
@@ -74,10 +50,12 @@ class FormulaTranslator:
     sheet: SheetState
     row: int
     formula: Formula
+    # Whether any cell holds text such as "1,5". If none does, references need no conversion.
+    has_numeric_text: bool
 
     def translate(self) -> str:
         text = self.workbook.render_formula(self.formula.formula, self.sheet, self.row)
-        nodes = _parse_calls(self._expand_references(text, depth=0))
+        nodes = parse_calls(self._expand_references(text, depth=0))
         try:
             return self._translate_expression(nodes, is_scalar=True)
         except _OversizedResultError:
@@ -97,19 +75,30 @@ class FormulaTranslator:
 
     def _expand_reference(self, token: Token, depth: int) -> list[Token]:
         sheet_name, target = split_sheet_prefix(token.text)
+        if sheet_name and ":" in sheet_name:
+            return self._expand_references(self._format_union(sheet_name, target), depth + 1)
         sheets = self.workbook.sheets.values()
         sheet = next((entry for entry in sheets if entry.name == sheet_name), None)
         if sheet_name is not None and sheet is None:
             raise UnsupportedFormulaError
-        if parse_area(target) or target.startswith("_xlpm."):
+        if parse_area(target) or target.startswith(VARIABLE_PREFIX):
             return [token]
-        if resolved := resolve_table_reference(target, self.workbook, self.row):
+        if resolved := resolve_table_reference(target, self.workbook, self.sheet, self.row):
             return [token._replace(text=resolved)]
         definition = self._find_definition(target, sheet or self.sheet)
         tokens = self._expand_references(definition, depth + 1)
         if len(tokens) == 1:
             return tokens
         return [Token("(", "Paren", "Open"), *tokens, Token(")", "Paren", "Close")]
+
+    def _format_union(self, sheet_range: str, target: str) -> str:
+        """Return `target` on each sheet of a `sheet_range` such as `Jan:Dec`."""
+        names = [sheet.name for sheet in self.workbook.sheets.values()]
+        if not set(sheet_range.split(":")) <= set(names):
+            raise UnsupportedFormulaError
+        indexes = [names.index(name) for name in sheet_range.split(":")]
+        prefixes = map(format_sheet_prefix, names[min(indexes) : max(indexes) + 1])
+        return f"({','.join(prefix + target for prefix in prefixes)})"
 
     def _find_definition(self, name: str, sheet: SheetState) -> str:
         definitions = {
@@ -124,27 +113,43 @@ class FormulaTranslator:
             raise UnsupportedFormulaError
         return text
 
-    def _translate_expression(self, nodes: list[Token | _Call], is_scalar: bool) -> str:
-        if len(nodes) > 1:
-            _require_small_ranges(nodes)
-        operands: list[list[Token | _Call]] = [[]]
-        operators = [""]
-        for node in nodes:
-            if isinstance(node, Token) and node.text in OPERAND_BOUNDARIES:
-                operands.append([])
-                operators.append(node.text)
-            else:
-                operands[-1].append(node)
+    def _translate_expression(self, nodes: list[Node], is_scalar: bool) -> str:
+        if len(nodes) == 1:
+            return self._translate_node(nodes[0], is_scalar)
+        _require_small_ranges(nodes)
+        operands, operators = split_operands(nodes, COMPARISON_OPERATORS)
+        texts = [self._translate_concatenation(operand, is_scalar) for operand in operands]
+        result = "".join(map("".join, zip(texts, [*operators, ""], strict=True)))
+        name = RULES["orderOperators"].get(operators[0]) if len(operators) == 1 else None
+        if not name or not all(can_be_text(operand, includes_cells=True) for operand in operands):
+            return result
+        return _call_for_text(name, operands, texts, result)
+
+    def _translate_concatenation(self, nodes: list[Node], is_scalar: bool) -> str:
+        operands, operators = split_operands(nodes, ("&",))
+        if not operators:
+            return self._translate_arithmetic(nodes, is_scalar)
+        return "&".join(
+            self._wrap_in_lambda("_STRING", self._translate_arithmetic(operand, is_scalar))
+            for operand in operands
+        )
+
+    def _translate_arithmetic(self, nodes: list[Node], is_scalar: bool) -> str:
+        operands, operators = split_operands(nodes, ARITHMETIC_OPERATORS)
+        # A leading plus sign alone leaves text as it is.
+        is_numeric = bool(operators) and (operators != ["+"] or bool(operands[0]))
         result = ""
-        for index, operand in enumerate(operands):
+        for operand, operator in zip(operands, [*operators, ""], strict=True):
             text = "".join(self._translate_node(node, is_scalar) for node in operand)
-            if "&" in operators[index : index + 2] and not _is_array(operand):
-                text = self._wrap_in_lambda("_STRING", text)
-            result += operators[index] + text
+            result += (self._convert_to_number(operand, text) if is_numeric else text) + operator
         return result
 
-    def _translate_node(self, node: Token | _Call, is_scalar: bool) -> str:
-        if isinstance(node, _Call):
+    def _convert_to_number(self, nodes: list[Node], text: str) -> str:
+        name = can_be_text(nodes, self.has_numeric_text) and self._find_lambda("_NUMBER")
+        return _call_for_text(name, [nodes], [text], text) if name else text
+
+    def _translate_node(self, node: Node, is_scalar: bool) -> str:
+        if isinstance(node, Call):
             return self._translate_call(node, is_scalar)
         # The engine fails on the range operator, as in A1:INDEX(…).
         if node.text == ":":
@@ -156,7 +161,7 @@ class FormulaTranslator:
             raise _OversizedResultError
         return node.text
 
-    def _translate_call(self, call: _Call, is_scalar: bool) -> str:
+    def _translate_call(self, call: Call, is_scalar: bool) -> str:
         is_known = self._is_known_function(call.name) if call.name else len(call.arguments) == 1
         has_other_epoch = self.workbook.settings.is_date_1904
         if not is_known or (has_other_epoch and call.name in RULES["dateFunctions"]):
@@ -172,46 +177,70 @@ class FormulaTranslator:
             )
             for index, nodes in enumerate(call.arguments)
         ]
-        if not call.mapped_indexes:
-            return self._format_call(call, texts)
-        index = call.mapped_indexes[0]
-        array, texts[index] = texts[index], MAP_PARAMETER
-        return f"MAP({array},LAMBDA({MAP_PARAMETER},{self._format_call(call, texts)}))"
+        # A formula from before dynamic arrays intersects a range here, and so does the engine.
+        is_intersected = is_scalar and self.formula.mode is None
+        applied_indexes = [] if is_intersected else call.unknown_shape_indexes
+        iterators = dict.fromkeys(call.mapped_indexes, "MAP")
+        iterators |= dict.fromkeys(applied_indexes, "_APPLY")
+        result = self._format_call(
+            call,
+            [f"{MAP_PARAMETER}{i}" if i in iterators else text for i, text in enumerate(texts)],
+        )
+        for index, iterator in iterators.items():
+            result = f"{iterator}({texts[index]},LAMBDA({MAP_PARAMETER}{index},{result}))"
+        return result
 
-    def _format_call(self, call: _Call, texts: list[str]) -> str:
+    def _format_call(self, call: Call, texts: list[str]) -> str:
+        if not call.name:
+            # The engine takes (2^3)^2 and 2^(3^2) for the same formula, and calculates only one.
+            return f"IF(TRUE,{texts[0]})"
+        if call.name == "COUNT" and any(map(_can_be_computed_array, call.arguments)):
+            return f"({'+'.join(f'_COUNT_NUMBERS({text or 0})' for text in texts)})"
         arguments = [self._wrap_argument(call, index, text) for index, text in enumerate(texts)]
         if call.name == "SUBTOTAL" and self.sheet.settings.is_filtered:
             # The engine knows hidden rows but no filters, and the codes from 101 skip those.
             arguments[0] = f"MOD({arguments[0]},100)+100"
-        if replacement := self._find_lambda(f"_{call.name}"):
+        if call.name in ("CONCAT", "TEXTJOIN"):
+            arguments = _join_arrays(call, arguments)
+        if call.name == "OFFSET":
+            # The engine reads an empty height or width as 0.
+            sizes = zip(arguments[3:], ("ROWS", "COLUMNS"), strict=False)
+            arguments[3:5] = [text or f"{name}({arguments[0]})" for text, name in sizes]
+        replacement = self._find_lambda(f"_{call.name}")
+        if replacement and call.name not in RULES["defaultArgumentFunctions"]:
             # Excel reads the empty argument of VLOOKUP(A1,B:C,2,) as 0, a lambda as omitted.
-            return f"{replacement}({','.join(text or '0' for text in arguments)})"
-        return f"{call.spelling}({','.join(arguments)})"
+            arguments = [text or "0" for text in arguments]
+        return f"{replacement or call.spelling}({','.join(arguments)})"
 
     def _is_known_function(self, name: str) -> bool:
         defined_names = (entry.name.upper() for entry in self.workbook.settings.names)
         return name in FUNCTION_NAMES or name in defined_names
 
-    def _wrap_argument(self, call: _Call, index: int, text: str) -> str:
-        if call.name in RULES["booleanCountingFunctions"] and _is_computed_array(
-            call.arguments[index]
-        ):
-            return self._wrap_in_lambda("_WITHOUT_BOOLEANS", text)
+    def _wrap_argument(self, call: Call, index: int, text: str) -> str:
+        nodes = call.arguments[index]
+        if call.name in RULES["booleanCountingFunctions"] and _can_be_computed_array(nodes):
+            return f"_WITHOUT_BOOLEANS({text})"
+        if call.name in RULES["referenceFunctions"] and has_unknown_shape(nodes):
+            return f"_REFERENCE({text})"
+        is_unmapped_array = index not in call.mapped_indexes and is_array(nodes)
         if (
             call.name in RULES["columnScanningFunctions"]
-            and index not in call.mapped_indexes
-            and _is_large_range(call.arguments[index])
+            and is_unmapped_array
+            and get_reference_size(nodes) > RULES["maxResultCells"]
         ):
-            return self._wrap_in_lambda("_USED_ROWS", text)
+            return f"_USED_ROWS({text})"
+        if _is_number_parameter(call, index):
+            text = self._convert_to_number(nodes, text)
         rule = RULES["wrappedArguments"].get(call.name)
         count = len(call.arguments)
-        if (
-            rule is None
-            or not text
-            or index not in range(rule["start"], count, rule["step"] or count)
-        ):
+        if rule is None or not text:
             return text
-        if index in call.mapped_indexes or not _is_array(call.arguments[index]):
+        if index not in range(rule["start"], count, rule["step"] or count):
+            # Beside a criterion, the engine accepts A1:A1 but not A1.
+            is_cell = get_reference_size(nodes) == 1 and ":" not in text
+            needs_range = is_cell and rule["lambda"] == "_CRITERION"
+            return f"{text}:{split_sheet_prefix(text)[1]}" if needs_range else text
+        if not is_unmapped_array or rule["lambda"] in RULES["elementwiseLambdas"]:
             return self._wrap_in_lambda(rule["lambda"], text)
         if rule["lambda"] == "_CRITERION":
             raise UnsupportedFormulaError
@@ -227,7 +256,44 @@ class FormulaTranslator:
         return next((entry for entry in candidates if entry in RULES["lambdas"]), None)
 
 
-def _is_miscalculated(call: _Call) -> bool:
+def _call_for_text(name: str, operands: list[list[Node]], texts: list[str], plain_text: str) -> str:
+    """Call the lambda `name`. Single cells are tested first, which is ten times faster."""
+    call = f"{name}({','.join(texts)})"
+    are_cells = all(get_reference_size(operand) == 1 for operand in operands)
+    return f"IF(ISTEXT({texts[0]}),{call},{plain_text})" if are_cells else call
+
+
+def _join_arrays(call: Call, texts: list[str]) -> list[str]:
+    """Join each array argument to one text, since the engine joins only ranges."""
+    options = ",".join(texts[:2]) if call.name == "TEXTJOIN" else '"",TRUE'
+    return [
+        f"_JOIN({options},{text})" if is_array(nodes) or has_unknown_shape(nodes) else text
+        for nodes, text in zip(call.arguments, texts, strict=True)
+    ]
+
+
+def _is_number_parameter(call: Call, index: int) -> bool:
+    """Return whether the function reads text in the argument at `index` as a number."""
+    groups = (
+        "textFunctions",
+        "textParameterFunctions",
+        "selectionFunctions",
+        "arrayResultFunctions",
+    )
+    if call.name not in FUNCTION_NAMES or any(call.name in RULES[group] for group in groups):
+        return False
+    if call.is_elementwise or index in SCALAR_PARAMETERS.get(call.name, []):
+        return True
+    # Functions such as SUM skip the text in cells and arrays.
+    nodes = call.arguments[index]
+    return can_be_text(nodes, includes_cells=False) and not _can_be_computed_array(nodes)
+
+
+def _can_be_computed_array(nodes: list[Node]) -> bool:
+    return is_computed_array(nodes) or has_unknown_shape(nodes)
+
+
+def _is_miscalculated(call: Call) -> bool:
     """Return whether IronCalc is known to differ from Excel or LibreOffice on such a call."""
     pattern = RULES["unsupportedArguments"].get(call.name)
     return (
@@ -239,16 +305,16 @@ def _is_miscalculated(call: _Call) -> bool:
     )
 
 
-def _has_computed_array(call: _Call) -> bool:
+def _has_computed_array(call: Call) -> bool:
     arguments = enumerate(call.arguments)
-    return any(i not in call.mapped_indexes and _is_computed_array(nodes) for i, nodes in arguments)
+    return any(i not in call.mapped_indexes and is_computed_array(nodes) for i, nodes in arguments)
 
 
-def _join_tokens(nodes: list[Token | _Call]) -> str:
+def _join_tokens(nodes: list[Node]) -> str:
     return "".join(node.text for node in nodes if isinstance(node, Token))
 
 
-def _has_unequal_ranges(call: _Call) -> bool:
+def _has_unequal_ranges(call: Call) -> bool:
     """Excel resizes the values of SUMIF to the shape of its range, and IronCalc does not."""
     if call.name not in ("SUMIF", "AVERAGEIF"):
         return False
@@ -256,55 +322,6 @@ def _has_unequal_ranges(call: _Call) -> bool:
     return len(set(map(count_referenced_cells, tokens))) > 1
 
 
-def _require_small_ranges(nodes: list[Token | _Call]) -> None:
-    tokens = (node for node in nodes if isinstance(node, Token))
-    if any(count_referenced_cells(token) > RULES["maxOperandCells"] for token in tokens):
+def _require_small_ranges(nodes: list[Node]) -> None:
+    if any(count_referenced_cells(node) > RULES["maxOperandCells"] for node in nodes):
         raise _OversizedResultError
-
-
-def _is_array(nodes: list[Token | _Call]) -> bool:
-    return any(
-        node.returns_array
-        if isinstance(node, _Call)
-        else node.type == "Array" or count_referenced_cells(node) > 1
-        for node in nodes
-    )
-
-
-def _is_large_range(nodes: list[Token | _Call]) -> bool:
-    return (
-        len(nodes) == 1
-        and isinstance(nodes[0], Token)
-        and count_referenced_cells(nodes[0]) > RULES["maxResultCells"]
-    )
-
-
-def _is_computed_array(nodes: list[Token | _Call]) -> bool:
-    is_reference = len(nodes) == 1 and (
-        isinstance(nodes[0], Token) or nodes[0].name == "ANCHORARRAY"
-    )
-    return not is_reference and _is_array(nodes)
-
-
-def _parse_calls(tokens: list[Token]) -> list[Token | _Call]:
-    """Nest the tokens by their parentheses. An array constant stays a flat run of tokens."""
-    stack = [_Call("")]
-    is_in_array = False
-    for token in tokens:
-        is_intersection = token.type == "OpInfix" and token.text.isspace()
-        if token.type == "Invalid" or is_intersection or len(stack) > MAX_NESTING_DEPTH:
-            raise UnsupportedFormulaError
-        is_in_array = token.subtype == "Open" if token.type == "Array" else is_in_array
-        if token.type in ("Func", "Paren") and token.subtype == "Open":
-            call = _Call(token.text[:-1])
-            stack[-1].arguments[-1].append(call)
-            stack.append(call)
-        elif token.type in ("Func", "Paren"):
-            stack.pop()
-        elif token.text == "," and not is_in_array:
-            stack[-1].arguments.append([])
-        elif token.type != "Whitespace":
-            stack[-1].arguments[-1].append(token)
-    if len(stack[0].arguments) > 1:
-        raise UnsupportedFormulaError
-    return stack[0].arguments[0]

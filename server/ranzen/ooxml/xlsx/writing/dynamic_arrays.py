@@ -1,7 +1,14 @@
 """Excel evaluates a formula over whole ranges only if the file marks it as an array formula."""
 
-from ranzen.ooxml.xlsx.calculation.rules import RULES, SCALAR_PARAMETERS, normalize_function_name
-from ranzen.ooxml.xlsx.calculation.translation import count_referenced_cells
+from ranzen.ooxml.xlsx.calculation.rules import RULES, SCALAR_PARAMETERS
+from ranzen.ooxml.xlsx.calculation.syntax import (
+    Call,
+    Node,
+    UnsupportedFormulaError,
+    count_referenced_cells,
+    has_unknown_shape,
+    parse_calls,
+)
 from ranzen.ooxml.xlsx.formulas import tokenize_formula
 from ranzen.ooxml.xlsx.markup import get_attribute
 from ranzen.ooxml.xlsx.new_package import add_workbook_part
@@ -21,32 +28,34 @@ METADATA_XML = (
 
 
 def has_range_operation(formula: str) -> bool:
-    """Return whether a range is the operand of an operator or of a scalar function."""
-    tokens = [token for token in tokenize_formula(formula) if token.type != "Whitespace"]
-    open_calls: list[str] = []
-    argument_indexes: list[int] = []
-    for index, token in enumerate(tokens):
-        if token.subtype == "Open":
-            open_calls.append(normalize_function_name(token.text[:-1]))
-            argument_indexes.append(0)
-        elif token.subtype == "Close":
-            open_calls.pop()
-            argument_indexes.pop()
-        elif token.text == "," and argument_indexes:
-            argument_indexes[-1] += 1
-        elif count_referenced_cells(token) > 1:
-            neighbors = tokens[max(index - 1, 0) : index + 2]
-            is_operand = any(neighbor.type in ("OpInfix", "OpPrefix") for neighbor in neighbors)
-            if is_operand or not open_calls or _is_scalar(open_calls[-1], argument_indexes[-1]):
-                return True
-    return False
+    """Return whether a range can be the operand of an operator or of a scalar function."""
+    try:
+        nodes = parse_calls(tokenize_formula(formula))
+    except UnsupportedFormulaError:
+        return False
+    return _has_range_operand(nodes, is_scalar=True, is_result=True)
 
 
-def _is_scalar(function_name: str, argument_index: int) -> bool:
+def _has_range_operand(nodes: list[Node], is_scalar: bool, is_result: bool) -> bool:
+    """With `is_result`, an array would have spilled, so a call such as INDEX does not count."""
+    if (is_scalar or len(nodes) > 1) and (
+        any(count_referenced_cells(node) > 1 for node in nodes)
+        or (has_unknown_shape(nodes) and not is_result)
+    ):
+        return True
+    return any(
+        _has_range_operand(argument, _is_scalar(node, index), is_result and _is_scalar(node, index))
+        for node in nodes
+        if isinstance(node, Call)
+        for index, argument in enumerate(node.arguments)
+    )
+
+
+def _is_scalar(call: Call, argument_index: int) -> bool:
     return (
-        function_name in RULES["scalarFunctions"]
-        or function_name in RULES["elementwiseFunctions"]
-        or argument_index in SCALAR_PARAMETERS.get(function_name, [])
+        call.is_elementwise
+        or call.name in RULES["scalarFunctions"]
+        or argument_index in SCALAR_PARAMETERS.get(call.name, [])
     )
 
 
