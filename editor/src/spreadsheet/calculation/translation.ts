@@ -41,6 +41,7 @@ const MAX_NAME_DEPTH = 8;
 const MAX_TOKEN_COUNT = 8192;
 const ARITHMETIC_OPERATORS = ['+', '-', '*', '/', '^', '%'];
 const MAP_PARAMETER = '_element';
+const TEXT_LIMIT = /^"[<>]=?[^-=>0-9]/;
 /** LOOKUP can read past the end of its result range. */
 const VOLATILE_FUNCTIONS = [
   'INDIRECT',
@@ -234,7 +235,8 @@ export class FormulaTranslator {
       // Excel reads the empty argument of VLOOKUP(A1,B:C,2,) as 0, a lambda as omitted.
       texts = texts.map((text) => text || '0');
     }
-    return `${replacement ?? call.spelling}(${texts.join()})`;
+    if (replacement) return `${replacement}(${texts.join()})`;
+    return guardTextLimits(call, argumentTexts, `${call.spelling}(${texts.join()})`);
   }
 
   private isDefinedName(name: string): boolean {
@@ -302,6 +304,17 @@ function callForText(
   const call = `${name}(${texts.join()})`;
   const areCells = operands.every((operand) => getReferenceSize(operand) === 1);
   return areCells ? `IF(ISTEXT(${texts[0]}),${call},${plainText})` : call;
+}
+
+/** Makes `callText` fail if a criterion such as ">M" would have to order an umlaut. */
+function guardTextLimits(call: Call, texts: string[], callText: string): string {
+  if (RULES.wrappedArguments[call.name]?.lambda !== '_CRITERION') return callText;
+  let result = callText;
+  for (const [index, nodes] of call.arguments.entries()) {
+    if (index > 0 && TEXT_LIMIT.test(joinTokens(nodes)))
+      result = `IF(_IS_MISORDERED(${texts[index - 1]},${texts[index]}),#NAME?,${result})`;
+  }
+  return result;
 }
 
 /** Joins each array argument to one text, since the engine joins only ranges. */

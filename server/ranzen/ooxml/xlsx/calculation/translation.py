@@ -38,6 +38,7 @@ MAX_NAME_DEPTH = 8
 MAX_TOKEN_COUNT = 8192
 ARITHMETIC_OPERATORS = ("+", "-", "*", "/", "^", "%")
 MAP_PARAMETER = "_element"
+TEXT_LIMIT = re.compile('"[<>]=?[^-=>0-9]')
 
 
 class _OversizedResultError(Exception):
@@ -210,7 +211,9 @@ class FormulaTranslator:
         if replacement and call.name not in RULES["defaultArgumentFunctions"]:
             # Excel reads the empty argument of VLOOKUP(A1,B:C,2,) as 0, a lambda as omitted.
             arguments = [text or "0" for text in arguments]
-        return f"{replacement or call.spelling}({','.join(arguments)})"
+        if replacement:
+            return f"{replacement}({','.join(arguments)})"
+        return _guard_text_limits(call, texts, f"{call.spelling}({','.join(arguments)})")
 
     def _is_known_function(self, name: str) -> bool:
         defined_names = (entry.name.upper() for entry in self.workbook.settings.names)
@@ -261,6 +264,16 @@ def _call_for_text(name: str, operands: list[list[Node]], texts: list[str], plai
     call = f"{name}({','.join(texts)})"
     are_cells = all(get_reference_size(operand) == 1 for operand in operands)
     return f"IF(ISTEXT({texts[0]}),{call},{plain_text})" if are_cells else call
+
+
+def _guard_text_limits(call: Call, texts: list[str], result: str) -> str:
+    """Make `result` fail if a criterion such as ">M" would have to order an umlaut."""
+    if RULES["wrappedArguments"].get(call.name, {}).get("lambda") != "_CRITERION":
+        return result
+    for index, nodes in enumerate(call.arguments[1:], 1):
+        if TEXT_LIMIT.match(_join_tokens(nodes)):
+            result = f"IF(_IS_MISORDERED({texts[index - 1]},{texts[index]}),#NAME?,{result})"
+    return result
 
 
 def _join_arrays(call: Call, texts: list[str]) -> list[str]:
