@@ -1,4 +1,5 @@
 /** Works out how a cell's value is set inside it. */
+import { maxBy } from 'es-toolkit';
 import type { CSSProperties } from 'react';
 
 import { getTextCssColor, isNearlyBlack } from '@/richText/colors';
@@ -12,6 +13,7 @@ import type { GridLayout } from './GridLayout';
 import { CELL_PADDING, getFont, measureText } from './metrics';
 
 const INDENT_WIDTH = 10;
+const MAX_PADDING_FRACTION = 0.1;
 const MIN_NUMBER_SCALE = 0.6;
 const MIN_TEXT_SCALE = 0.75;
 const SCRIPT_SCALE = 0.7;
@@ -46,7 +48,7 @@ export function describeContent(context: CellContext, value: CellValue): Content
   const { width, height } = layout.getRectangle(area);
   const alignment = getAlignment(style, value);
   const indent = (style.indent ?? 0) * INDENT_WIDTH * layout.zoom;
-  const padding = CELL_PADDING * layout.zoom;
+  const padding = Math.min(CELL_PADDING * layout.zoom, width * MAX_PADDING_FRACTION);
   const availableWidth = width - 2 * padding - indent;
   const { text, scale, overflow } = fitValue(context, value, availableWidth);
   const font = getFont(style, sheet, layout.zoom * scale);
@@ -118,7 +120,9 @@ function fitValue(
   const font = getFont(style, sheet, layout.zoom);
   const text = formatToWidth(context, value, font, width);
   const isText = typeof value === 'string';
-  const textWidth = style.rotation || (isText && style.isWrapped) ? 0 : measureText(text, font);
+  if (style.rotation) return { text, scale: 1 };
+  if (isText && style.isWrapped) return { text, scale: fitLongestWord(text, font, width) };
+  const textWidth = measureText(text, font);
   if (textWidth <= Math.max(width, 0)) return { text, scale: 1 };
   if (!isText && width / textWidth >= MIN_NUMBER_SCALE) return { text, scale: width / textWidth };
 
@@ -134,6 +138,13 @@ function fitValue(
   };
   if (scale >= MIN_TEXT_SCALE) return { text, scale, overflow };
   return isText ? { text, scale: 1, overflow } : { text: '###', scale: 1 };
+}
+
+/** Wrapped text shrinks a little if that saves its longest word from breaking. */
+function fitLongestWord(text: string, font: string, width: number): number {
+  const longestWord = maxBy(text.split(/[\s-]/), (word) => word.length) ?? '';
+  const scale = (width - 1) / measureText(longestWord, font);
+  return scale >= MIN_TEXT_SCALE ? Math.min(scale, 1) : 1;
 }
 
 function measureFreeWidth(

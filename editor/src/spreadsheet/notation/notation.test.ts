@@ -76,6 +76,10 @@ describe('number formats', () => {
     ]);
   });
 
+  it('shows a foreign currency with the separators of the user', () => {
+    expect(formatValue(1234.5, '[$$-409]#,##0.00', GERMAN)).toBe('$1.234,50');
+  });
+
   it('counts dates from 1904 in a workbook that does', () => {
     expect(formatValue(45059, 14, { ...GERMAN, isDate1904: true })).toBe('14.05.2027');
   });

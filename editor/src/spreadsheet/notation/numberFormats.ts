@@ -36,6 +36,8 @@ export const DATE_TIME_FORMAT = 22;
 
 const FIRST_CUSTOM_FORMAT_ID = 164;
 const DAYS_FROM_1900_TO_1904 = 1462;
+/** In Excel, the locale in `[$€-413]` does not change the user's separators. */
+const CURRENCY_WITH_LOCALE = /(\[\$[^\]-]+)-[^\]]*\]/g;
 const KINDS_BY_TYPE: Record<string, FormatKind> = {
   general: 'general',
   percent: 'percent',
@@ -78,7 +80,8 @@ export function formatValue(
   if (typeof value === 'object') return localizeError(value.error, language);
   const shifted =
     typeof value === 'number' ? value + getEpochOffset(numberFormat, notation) : value;
-  return format(getPattern(numberFormat, language), shifted, { locale: language, throws: false });
+  const pattern = getPattern(numberFormat, language).replace(CURRENCY_WITH_LOCALE, '$1]');
+  return format(pattern, shifted, { locale: language, throws: false });
 }
 
 /** Returns the CSS colour that a pattern such as `0;[Red]-0` gives to `value`. */
