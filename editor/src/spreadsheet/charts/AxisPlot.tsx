@@ -1,17 +1,21 @@
+import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import type { Rectangle } from '../grid/GridLayout';
-import type { Chart, NumberFormat } from '../model/schema';
+import type { Chart, NumberFormat, Scale } from '../model/schema';
 import { formatValue } from '../notation/numberFormats';
 import styles from './Chart.module.css';
-import { isStacked, type ChartPoint, type ChartValues, type SeriesValues } from './chartValues';
+import { isStacked, type ChartValues, type SeriesValues } from './chartValues';
 import { CHARACTER_WIDTH, LINE_SPACING, shortenLabel } from './labels';
-import { computeTicks, fitTrendline, getFraction } from './scales';
+import { computeScaledTicks, getFraction } from './scales';
+import { SeriesPlot, type Coordinates } from './SeriesPlot';
 
 const TICK_COUNT = 5;
 /** The part of a category's width that its bars fill. */
 const BAR_GROUP_FRACTION = 0.72;
-const MAX_MARKERS_ON_LINE = 40;
+const MIN_NARROW_RATIO = 5 / 6;
+/** Leaves room for a marker on the edge of the plot. */
+const CLIP_MARGIN = 4;
 const MAX_LABEL_WIDTH = 72;
 
 /** `fraction` runs from 0 to 1 along the axis. */
@@ -31,13 +35,18 @@ export function AxisPlot({ chart, values, bounds }: AxisPlotProps): ReactNode {
   const { categories, series, notation } = values;
   const isScatter = chart.type === 'scatter';
   const points = series.flatMap((entry) => entry.points);
-  const yTicks = computeTicks([0, ...points.map(({ y }) => y)], TICK_COUNT);
+  const [secondarySeries, primarySeries] = partition(series, (entry) => entry.isSecondary);
+  const yTicks = computeValueTicks(primarySeries, chart.valueScale);
+  const secondaryTicks =
+    secondarySeries.length > 0 ? computeValueTicks(secondarySeries, chart.secondaryScale) : [];
   const xTicks = isScatter
-    ? computeTicks(
+    ? computeScaledTicks(
         points.map(({ x }) => x),
         TICK_COUNT,
+        chart.categoryScale,
       )
     : [-0.5, Math.max(1, categories.length) - 0.5];
+  if (!isScatter && chart.categoryScale?.isReversed) xTicks.reverse();
   const labelTicks = (ticks: number[], format?: NumberFormat): AxisLabel[] =>
     ticks.map((tick) => ({
       text: formatValue(tick, format, notation).trim(),
@@ -49,56 +58,32 @@ export function AxisPlot({ chart, values, bounds }: AxisPlotProps): ReactNode {
   const xAxis = { labels: xLabels, title: chart.categoryTitle };
   const yAxis = { labels: labelTicks(yTicks, values.valueFormat), title: chart.valueTitle };
   const [leftAxis, bottomAxis] = chart.isHorizontal ? [xAxis, yAxis] : [yAxis, xAxis];
+  const rightAxis = {
+    labels: labelTicks(secondaryTicks, values.secondaryFormat),
+    title: chart.secondaryTitle,
+  };
+  const hasRightAxis = secondarySeries.length > 0 && !chart.isHorizontal;
 
-  const leftMargin = measureLabels(leftAxis.labels) + (leftAxis.title ? LINE_SPACING : 0);
+  const leftMargin = measureAxis(leftAxis);
   const plot = {
     left: bounds.left + leftMargin,
     top: bounds.top + 6,
-    width: Math.max(0, bounds.width - leftMargin - 8),
+    width: Math.max(0, bounds.width - leftMargin - (hasRightAxis ? measureAxis(rightAxis) : 8)),
     height: Math.max(0, bounds.height - 6 - LINE_SPACING * (bottomAxis.title ? 2 : 1)),
   };
-  const project = ({ x, y }: Pick<ChartPoint, 'x' | 'y'>): [number, number] => {
-    const fractions = [getFraction(x, xTicks), getFraction(y, yTicks)];
+  const project = ({ x, y }: Coordinates, ticks: number[]): [number, number] => {
+    const fractions = [getFraction(x, xTicks), getFraction(y, ticks)];
     const [across = 0, up = 0] = chart.isHorizontal ? fractions.reverse() : fractions;
     return [plot.left + across * plot.width, plot.top + (1 - up) * plot.height];
   };
-  const formatPoints = (corners: Pick<ChartPoint, 'x' | 'y'>[]): string =>
-    corners.map(project).join(' ');
-
-  const barSeries = chart.type === 'bar' ? series.filter(({ hasLine }) => !hasLine) : [];
+  const barSeries = series.filter(({ hasBars }) => hasBars);
   const barWidth = BAR_GROUP_FRACTION / (isStacked(chart) ? 1 : barSeries.length);
-  const renderBars = (entry: SeriesValues): ReactNode =>
-    entry.points.map(({ x, y, base }) => {
-      const start =
-        x - BAR_GROUP_FRACTION / 2 + (isStacked(chart) ? 0 : barSeries.indexOf(entry) * barWidth);
-      const end = start + barWidth * 0.92;
-      return (
-        <polygon
-          key={x}
-          points={formatPoints([
-            { x: start, y: base },
-            { x: start, y },
-            { x: end, y },
-            { x: end, y: base },
-          ])}
-        />
-      );
-    });
-  const renderPoints = (entry: SeriesValues): ReactNode => (
-    <>
-      {entry.hasLine && (
-        <polyline
-          className={styles.line}
-          stroke={entry.color}
-          points={formatPoints(entry.points)}
-        />
-      )}
-      {(!entry.hasLine || entry.points.length <= MAX_MARKERS_ON_LINE) &&
-        entry.points
-          .map(project)
-          .map(([x, y], index) => <circle key={index} cx={x} cy={y} r={3.5} />)}
-    </>
-  );
+  const clip = {
+    x: plot.left - CLIP_MARGIN,
+    y: plot.top - LINE_SPACING,
+    width: plot.width + 2 * CLIP_MARGIN,
+    height: plot.height + LINE_SPACING + CLIP_MARGIN,
+  };
 
   return (
     <>
@@ -107,22 +92,34 @@ export function AxisPlot({ chart, values, bounds }: AxisPlotProps): ReactNode {
           key={y}
           className={styles.gridLine}
           data-zero={y === 0}
-          points={formatPoints(xTicks.map((x) => ({ x, y })))}
+          points={xTicks.map((x) => project({ x, y }, yTicks)).join(' ')}
         />
       ))}
-      {series.map((entry, index) => (
-        <g key={index} fill={entry.color}>
-          {barSeries.includes(entry) ? renderBars(entry) : renderPoints(entry)}
-          {entry.hasTrendline && (
-            <polyline
-              className={styles.trendline}
-              stroke={entry.color}
-              points={formatPoints(fitTrendline(entry.points))}
+      <svg {...clip} viewBox={Object.values(clip).join(' ')}>
+        {[...barSeries, ...series.filter(({ hasBars }) => !hasBars)].map((entry, index) => {
+          const ticks = entry.isSecondary ? secondaryTicks : yTicks;
+          const barOffset = (isStacked(chart) ? 0 : index * barWidth) - BAR_GROUP_FRACTION / 2;
+          return (
+            <SeriesPlot
+              key={index}
+              series={entry}
+              ticks={ticks}
+              barOffset={barOffset}
+              barWidth={barWidth}
+              project={(point) => project(point, ticks)}
             />
-          )}
-        </g>
-      ))}
-      <LeftAxis {...leftAxis} plot={plot} titleOffset={bounds.left + 5} />
+          );
+        })}
+      </svg>
+      <VerticalAxis {...leftAxis} plot={plot} titleOffset={bounds.left + 5} />
+      {hasRightAxis && (
+        <VerticalAxis
+          {...rightAxis}
+          plot={plot}
+          titleOffset={bounds.left + bounds.width - 5}
+          isRight
+        />
+      )}
       <BottomAxis {...bottomAxis} plot={plot} titleOffset={bounds.top + bounds.height - 5} />
     </>
   );
@@ -135,15 +132,21 @@ interface AxisProps {
   plot: Rectangle;
 }
 
-function LeftAxis({ labels, title, titleOffset, plot }: AxisProps): ReactNode {
+function VerticalAxis({
+  labels,
+  title,
+  titleOffset,
+  plot,
+  isRight,
+}: AxisProps & { isRight?: boolean }): ReactNode {
   return (
     <>
       {thinLabels(labels, plot.height / 12).map(({ text, fraction }) => (
         <text
           key={fraction}
-          x={plot.left - 6}
+          x={isRight ? plot.left + plot.width + 6 : plot.left - 6}
           y={plot.top + (1 - fraction) * plot.height}
-          textAnchor="end"
+          textAnchor={isRight ? 'start' : 'end'}
         >
           {shortenLabel(text, MAX_LABEL_WIDTH)}
         </text>
@@ -180,6 +183,20 @@ function BottomAxis({ labels, title, titleOffset, plot }: AxisProps): ReactNode 
       </text>
     </>
   );
+}
+
+/** As in Excel, lines and points that lie close together get an axis without zero. */
+function computeValueTicks(series: SeriesValues[], scale: Scale): number[] {
+  const values = series.flatMap(({ points }) => points.map(({ y }) => y));
+  const maximum = values.reduce((first, second) => Math.max(first, second), 0);
+  const minimum = values.reduce((first, second) => Math.min(first, second), maximum);
+  const isNarrow = minimum < maximum && minimum > maximum * MIN_NARROW_RATIO;
+  const includesZero = !isNarrow || series.some(({ hasBars }) => hasBars);
+  return computeScaledTicks(includesZero ? [0, ...values] : values, TICK_COUNT, scale);
+}
+
+function measureAxis({ labels, title }: Pick<AxisProps, 'labels' | 'title'>): number {
+  return measureLabels(labels) + (title ? LINE_SPACING : 0);
 }
 
 function measureLabels(labels: AxisLabel[]): number {

@@ -20,7 +20,7 @@
   font-weight: 600;
 }
 
-.chart .share {
+.chart .innerLabel {
   fill: white;
   stroke: rgb(0 0 0 / 35%);
   stroke-width: 2px;

@@ -88,8 +88,13 @@ function listLegendEntries(
   chart: Chart,
   { categories, series }: ChartValues,
 ): { name: string; color: string }[] {
-  if (chart.type === 'pie')
-    return categories.map((name, index) => ({ name, color: getChartColor(chart, index) }));
+  if (chart.type === 'pie') {
+    const colors = chart.series[0]?.pointColors;
+    return categories.map((name, index) => ({
+      name,
+      color: colors?.[index] ?? getChartColor(chart, index),
+    }));
+  }
   if (series.length < 2) return [];
   return series.map(({ name, color }, index) => ({
     name: name || texts.seriesName(index + 1),
@@ -118,7 +123,7 @@ function PiePlot({
 
   return (
     <g transform={`translate(${bounds.left + bounds.width / 2} ${bounds.top + bounds.height / 2})`}>
-      {points.map(({ x: category, y }, index) => {
+      {points.map(({ x: category, y, color, label }, index) => {
         const start = starts[index] ?? 0;
         const share = Math.abs(y) / total;
         // An arc whose ends coincide is not drawn, so a full circle stops just short.
@@ -130,11 +135,11 @@ function PiePlot({
             <path
               className={styles.slice}
               d={`M0,0 L${getPoint(start, radius).join()} ${arc} Z`}
-              fill={getChartColor(chart, category)}
+              fill={color ?? getChartColor(chart, category)}
             />
             {share >= MIN_LABELED_SLICE && (
-              <text className={styles.share} x={labelX} y={labelY} textAnchor="middle">
-                {formatValue(share, '0%', values.notation)}
+              <text className={styles.innerLabel} x={labelX} y={labelY} textAnchor="middle">
+                {label ?? formatValue(share, '0%', values.notation)}
               </text>
             )}
           </g>

@@ -1,5 +1,7 @@
+import { groupBy } from 'es-toolkit';
+
 import { CHART_COLORS } from '../edits/charts';
-import { limitArea, listPositions } from '../model/areas';
+import { limitArea, listPositions, type Dimension, type Position } from '../model/areas';
 import type { ValueReader } from '../model/regions';
 import type { Chart, ChartData, NumberFormat } from '../model/schema';
 import type { Sheet } from '../model/Sheet';
@@ -12,11 +14,16 @@ export interface ChartPoint {
   y: number;
   /** Where the point's bar starts in a stacked chart. */
   base: number;
+  /** Set if the point differs from its series. */
+  color?: string;
+  label?: string;
 }
 
 export interface SeriesValues {
   name: string;
   color: string;
+  isSecondary: boolean;
+  hasBars: boolean;
   hasLine: boolean;
   hasTrendline: boolean;
   points: ChartPoint[];
@@ -27,6 +34,7 @@ export interface ChartValues {
   series: SeriesValues[];
   categoryFormat?: NumberFormat;
   valueFormat?: NumberFormat;
+  secondaryFormat?: NumberFormat;
   notation: Notation;
 }
 
@@ -34,6 +42,7 @@ interface Datum {
   text: string;
   number?: number;
   numberFormat?: NumberFormat;
+  position?: Position;
 }
 
 export function getChartColor({ colors }: Chart, index: number): string {
@@ -52,33 +61,55 @@ export function readChartValues(
     const xValues = chart.type === 'scatter' ? read(entry.categories) : [];
     const hasXValues = xValues.some(({ number }) => number !== undefined);
     const firstX = chart.type === 'scatter' ? 1 : 0;
-    const points = read(entry.values).flatMap(({ number: y }, index) => {
+    const points = read(entry.values).flatMap(({ number: y, text }, index) => {
       const x = hasXValues ? xValues[index]?.number : firstX + index;
-      return x === undefined || y === undefined ? [] : { x, y, base: 0 };
+      if (x === undefined || y === undefined) return [];
+      const label = entry.hasLabels ? text : undefined;
+      return { x, y, base: 0, color: entry.pointColors?.[index], label };
     });
     return {
       name: read(entry.name)
         .map(({ text }) => text)
         .join(' '),
       color: entry.color ?? getChartColor(chart, seriesIndex),
+      isSecondary: Boolean(entry.isSecondary),
+      hasBars: entry.hasBars ?? (chart.type === 'bar' && !entry.hasLine),
       hasLine: Boolean(entry.hasLine),
       hasTrendline: Boolean(entry.hasTrendline),
       points,
     };
   });
   const [labels, values] = [read(chart.series[0]?.categories), read(chart.series[0]?.values)];
+  const categories = joinLevels(labels, values);
+  const secondaryValues = read(chart.series.find((entry) => entry.isSecondary)?.values);
   const isPercent = chart.grouping === 'percentStacked';
   return {
-    categories: values.map((_value, index) => labels[index]?.text ?? String(index + 1)),
+    categories: values.map((_value, index) => categories[index] ?? String(index + 1)),
     series: isStacked(chart) ? stackSeries(series, isPercent) : series,
     categoryFormat: labels[0]?.numberFormat,
     valueFormat: isPercent ? '0%' : values[0]?.numberFormat,
+    secondaryFormat: secondaryValues[0]?.numberFormat,
     notation,
   };
 }
 
 export function isStacked({ grouping }: Chart): boolean {
   return grouping === 'stacked' || grouping === 'percentStacked';
+}
+
+/** Categories can span several lines, such as a first name and a last name. */
+function joinLevels(labels: Datum[], [first, second]: Datum[]): string[] {
+  const groupLabels = (dimension: Dimension): Datum[][] =>
+    Object.values(groupBy(labels, ({ position }) => position?.[dimension] ?? 0));
+  const [rows, columns] = [groupLabels('row'), groupLabels('column')];
+  if (rows.length < 2 || columns.length < 2) return labels.map(({ text }) => text);
+  const lines = first?.position?.row === second?.position?.row ? columns : rows;
+  return lines.map((line) =>
+    line
+      .map(({ text }) => text)
+      .join(' ')
+      .trim(),
+  );
 }
 
 /** As in Excel, hidden rows and columns are not plotted. */
@@ -104,26 +135,32 @@ function readData(
         const value = getValue(sheet, position);
         const { numberFormat } = sheet.getStyle(position);
         const number = typeof value === 'number' ? value : undefined;
-        return { text: formatValue(value, numberFormat, notation).trim(), number, numberFormat };
+        const text = formatValue(value, numberFormat, notation).trim();
+        return { text, number, numberFormat, position };
       }),
   );
 }
 
+/** In a combined chart, only the series of the first plot are stacked. */
 function stackSeries(series: SeriesValues[], isPercent: boolean): SeriesValues[] {
+  const isInStack = ({ hasBars, isSecondary }: SeriesValues): boolean =>
+    hasBars === series[0]?.hasBars && !isSecondary;
   const totals = new Map<number, number>();
   series
+    .filter(isInStack)
     .flatMap(({ points }) => points)
     .forEach(({ x, y }) => totals.set(x, (totals.get(x) ?? 0) + Math.abs(y)));
   // Positive and negative values stack in opposite directions.
   const ends = new Map<string, number>();
-  return series.map((entry) => ({
-    ...entry,
-    points: entry.points.map(({ x, y }) => {
-      const key = `${x},${y < 0}`;
-      const base = ends.get(key) ?? 0;
-      const end = base + (isPercent ? y / (totals.get(x) || 1) : y);
-      ends.set(key, end);
-      return { x, y: end, base };
-    }),
-  }));
+  const stackPoint = (point: ChartPoint): ChartPoint => {
+    const { x, y } = point;
+    const key = `${x},${y < 0}`;
+    const base = ends.get(key) ?? 0;
+    const end = base + (isPercent ? y / (totals.get(x) || 1) : y);
+    ends.set(key, end);
+    return { ...point, y: end, base };
+  };
+  return series.map((entry) =>
+    isInStack(entry) ? { ...entry, points: entry.points.map(stackPoint) } : entry,
+  );
 }

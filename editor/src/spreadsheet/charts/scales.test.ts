@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { computeTicks, fitTrendline } from './scales';
+import { computeScaledTicks, computeTicks, fitTrendline } from './scales';
 
 it.each([
   [
@@ -19,6 +19,14 @@ it.each([
   ],
 ])('covers %j with round ticks', (values, expected) => {
   expect(computeTicks(values, 5)).toEqual(expected);
+});
+
+it.each([
+  [{ minimum: 1, maximum: 6, isReversed: true }, [6, 5, 4, 3, 2, 1]],
+  [{ maximum: 9 }, [0, 2, 4, 6, 8, 9]],
+  [{ minimum: 3, maximum: 3 }, [0, 1, 2, 3, 4]],
+])('follows the scale %j', (scale, expected) => {
+  expect(computeScaledTicks([0, 2.3, 3.7], 5, scale)).toEqual(expected);
 });
 
 it('fits a line through scattered points', () => {

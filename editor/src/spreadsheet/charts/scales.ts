@@ -1,5 +1,6 @@
-import { meanBy, range, sumBy } from 'es-toolkit';
+import { clamp, meanBy, range, sumBy, uniq } from 'es-toolkit';
 
+import type { Scale } from '../model/schema';
 import { roundToPrecision } from '../notation/numberFormats';
 import type { ChartPoint } from './chartValues';
 
@@ -16,6 +17,18 @@ export function computeTicks(values: number[], count: number): number[] {
   const first = Math.floor(roundToPrecision(minimum / step));
   const stepCount = Math.max(1, Math.ceil(roundToPrecision(maximum / step)) - first);
   return range(stepCount + 1).map((index) => roundToPrecision((first + index) * step));
+}
+
+/** Like `computeTicks`, with the limits and the direction that the file prescribes. */
+export function computeScaledTicks(values: number[], count: number, scale: Scale = {}): number[] {
+  const { minimum = -Infinity, maximum = Infinity } = scale;
+  const limits = [minimum, maximum].filter(Number.isFinite);
+  const clampAll = (numbers: number[]): number[] =>
+    minimum < maximum ? numbers.map((number) => clamp(number, minimum, maximum)) : numbers;
+  const roundTicks = computeTicks([...limits, ...clampAll(values)], count);
+  const limitedTicks = uniq(clampAll(roundTicks));
+  const ticks = limitedTicks.length > 1 ? limitedTicks : roundTicks;
+  return scale.isReversed ? ticks.reverse() : ticks;
 }
 
 /** Returns where `value` lies between the first and the last tick, from 0 to 1. */

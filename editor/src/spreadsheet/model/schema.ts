@@ -103,12 +103,21 @@ const chartDataSchema = z.optional(
 );
 export type ChartData = z.infer<typeof chartDataSchema>;
 
+const scaleSchema = z.optional(
+  z.object({ minimum: optionalNumber, maximum: optionalNumber, isReversed: flag }),
+);
+export type Scale = z.infer<typeof scaleSchema>;
+
 export const CHART_TYPES = ['bar', 'line', 'scatter', 'pie'] as const;
 const chartSchema = z.object({
   type: z.enum(CHART_TYPES),
   title: optionalText,
   categoryTitle: optionalText,
   valueTitle: optionalText,
+  secondaryTitle: optionalText,
+  categoryScale: scaleSchema,
+  valueScale: scaleSchema,
+  secondaryScale: scaleSchema,
   isHorizontal: flag,
   grouping: optionalText,
   colors: listOf(color),
@@ -120,6 +129,10 @@ const chartSchema = z.object({
       categories: chartDataSchema,
       values: chartDataSchema,
       color: z.optional(color),
+      pointColors: z.optional(z.record(z.string(), color)),
+      isSecondary: flag,
+      hasBars: flag,
+      hasLabels: flag,
       hasLine: flag,
       hasTrendline: flag,
     }),

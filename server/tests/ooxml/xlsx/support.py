@@ -5,7 +5,10 @@ import zipfile
 
 import openpyxl
 from lxml import etree
-from openpyxl.chart import BarChart, Reference
+from openpyxl.chart import BarChart, LineChart, Reference
+from openpyxl.chart.label import DataLabelList
+from openpyxl.chart.marker import DataPoint
+from openpyxl.chart.shapes import GraphicalProperties
 from openpyxl.comments import Comment
 from openpyxl.drawing.image import Image as SheetImage
 from openpyxl.formatting.rule import FormulaRule
@@ -80,6 +83,26 @@ def create_grade_workbook():
     picture = io.BytesIO()
     Image.new("RGB", (40, 40), "navy").save(picture, "PNG")
     sheet.add_image(SheetImage(picture), "E2")
+    return workbook
+
+
+def create_climate_workbook():
+    """Temperatures as a line, and rainfall as labelled bars on a secondary axis."""
+    workbook = create_workbook(
+        ["Monat", "°C", "mm"], ["Jan", -1, 42], ["Apr", 9, 37], ["Jul", 19, 85]
+    )
+    sheet = workbook.active
+    line, bars = LineChart(), BarChart()
+    for column, chart in enumerate((line, bars), 2):
+        chart.add_data(Reference(sheet, column, 1, column, 4), titles_from_data=True)
+        chart.set_categories(Reference(sheet, 1, 2, 1, 4))
+        chart.y_axis.title = sheet.cell(1, column).value
+    bars.y_axis.axId = 200
+    bars.y_axis.scaling.max = 120
+    bars.series[0].dLbls = DataLabelList(showVal=True)
+    bars.series[0].dPt = [DataPoint(idx=2, spPr=GraphicalProperties(solidFill="000080"))]
+    line += bars
+    sheet.add_chart(line, "A6")
     return workbook
 
 

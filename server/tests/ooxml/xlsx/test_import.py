@@ -8,6 +8,7 @@ from ranzen.ooxml.errors import UnsupportedPackageError
 from tests.ooxml.mutation import generate_mutations
 from tests.ooxml.xlsx.support import (
     EditedWorkbook,
+    create_climate_workbook,
     create_grade_workbook,
     create_package_with_sheet,
     create_workbook,
@@ -71,6 +72,19 @@ def test_chart_and_image_become_drawings():
     drawings = edited.sheet["drawings"]
     assert drawings["d0"]["chart"]["type"] == "bar"
     assert [drawings["d1"]["resourceId"]] == [entry.id for entry in edited.imported.resources]
+
+
+def test_combined_chart_keeps_its_secondary_axis():
+    chart = EditedWorkbook(create_climate_workbook()).sheet["drawings"]["d0"]["chart"]
+
+    assert ["isSecondary" in series for series in chart["series"]] == [False, True]
+    assert (chart["secondaryTitle"], chart["secondaryScale"]) == ("mm", {"maximum": 120})
+
+
+def test_series_keeps_its_labels_and_point_colors():
+    bars = EditedWorkbook(create_climate_workbook()).sheet["drawings"]["d0"]["chart"]["series"][1]
+
+    assert (bars["hasLabels"], bars["pointColors"]) == (True, {"2": "#000080"})
 
 
 def test_more_than_200_000_filled_cells_are_refused():
