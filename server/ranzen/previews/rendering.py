@@ -45,6 +45,7 @@ def load_image(file_path: Path, max_size: int) -> Image.Image:
 
 def _render_first_page(file_path: Path, max_size: int) -> Image.Image:
     with pypdfium2.PdfDocument(file_path) as document:
+        document.init_forms()
         page = document[0]
         image: Image.Image = page.render(scale=max_size / max(page.get_size())).to_pil()
         return image.copy()

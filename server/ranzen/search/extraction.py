@@ -7,11 +7,11 @@ from collections.abc import Callable, Iterator
 from datetime import date
 from pathlib import Path
 
-import pypdfium2
 from lxml import etree
 from python_calamine import CalamineWorkbook, SheetTypeEnum
 
 from ranzen.ooxml.package import parse_xml
+from ranzen.search.pdf_text import read_pdf
 from ranzen.text_decoding import read_text_prefix
 
 MAX_TEXT_LENGTH = 2_000_000
@@ -77,13 +77,6 @@ def _read_plain_text(file_path: Path) -> Iterator[str]:
         yield read_text_prefix(file, MAX_PLAIN_TEXT_BYTES)
 
 
-def _read_pdf(file_path: Path) -> Iterator[str]:
-    with pypdfium2.PdfDocument(file_path) as document:
-        for page in document:
-            yield page.get_textpage().get_text_bounded()
-            page.close()
-
-
 def _read_workbook(file_path: Path) -> Iterator[str]:
     with file_path.open("rb") as file, CalamineWorkbook.from_filelike(file) as workbook:
         for sheet in workbook.sheets_metadata:
@@ -138,7 +131,7 @@ def _read_open_document(file_path: Path) -> Iterator[str]:
 
 
 TEXT_READERS: dict[str, Callable[[Path], Iterator[str]]] = {
-    ".pdf": _read_pdf,
+    ".pdf": read_pdf,
     ".docx": _read_ooxml,
     ".pptx": _read_ooxml,
     ".xlsx": _read_workbook,

@@ -17,7 +17,7 @@ from tests.support.files import (
     update_node,
     upload_file,
 )
-from tests.support.pdfs import create_pdf
+from tests.support.pdfs import create_form_pdf, create_pdf
 
 ROTATED_90_DEGREES = 6
 
@@ -54,6 +54,14 @@ def test_iphone_photo_gets_a_thumbnail(teacher):
 
 def test_pdf_thumbnail_shows_the_first_page(teacher):
     assert open_thumbnail(teacher, upload_file(teacher, "a.pdf", create_pdf())).height == 768
+
+
+def test_pdf_thumbnail_shows_a_filled_form_field(teacher):
+    node = upload_file(teacher, "a.pdf", create_form_pdf(question=" ", answer="Hypotenuse"))
+
+    darkest_value, _ = open_thumbnail(teacher, node).convert("L").getextrema()
+
+    assert darkest_value < 128
 
 
 def test_pdf_with_only_an_owner_password_gets_a_thumbnail(teacher):

@@ -15,6 +15,7 @@ from ranzen.search.extraction import (
     extract_text,
     supports_extraction,
 )
+from tests.support.pdfs import create_form_pdf
 
 SENTENCE = "Größere Übungen für die Straße"
 
@@ -91,6 +92,14 @@ def test_reads_every_pdf_page(extract):
         pdf.cell(text=text)
 
     assert extract("a.pdf", pdf.output()) == f"{SENTENCE} Seite zwei"
+
+
+def test_reads_filled_pdf_form_field(extract):
+    assert extract("a.pdf", create_form_pdf("Antwort:", SENTENCE)) == f"Antwort: {SENTENCE}"
+
+
+def test_skips_hidden_pdf_form_field(extract):
+    assert extract("a.pdf", create_form_pdf("Antwort:", SENTENCE, is_hidden=True)) == "Antwort:"
 
 
 def test_joins_pdf_word_that_is_hyphenated_at_a_line_end(extract):
