@@ -1,6 +1,8 @@
 import { Extension, type Extensions } from '@tiptap/core';
 import { Document } from '@tiptap/extension-document';
-import { Gapcursor, Placeholder, Selection } from '@tiptap/extensions';
+import { Gapcursor } from '@tiptap/extensions/gap-cursor';
+import { Placeholder } from '@tiptap/extensions/placeholder';
+import { Selection } from '@tiptap/extensions/selection';
 import type { Awareness } from 'y-protocols/awareness';
 
 import { createCollaborationExtensions } from '@/richText/collaboration';
