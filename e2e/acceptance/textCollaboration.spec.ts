@@ -34,6 +34,25 @@ test('text typed offline is offered for copying if its paragraph is gone', async
   await expect.poll(() => teacher.session.clipboardText).toBe('Hund und Katze');
 });
 
+test('a paragraph joined offline offers what a co-editor typed into it before leaving', async ({
+  createTextDocument,
+}) => {
+  const document = await createTextDocument();
+  const { teacher, student } = await startCoEditing(document, 'Tiere\nHund');
+
+  await teacher.session.disconnect();
+  await teacher.joinParagraph('Hund');
+  await student.selectText('Hund', 'end');
+  await student.typeText(' und Katze');
+  await student.session.sendMessage({ type: 'back' });
+  await student.session.waitForMessage('close');
+  await student.page.close();
+  await teacher.session.reconnect();
+  await teacher.tapButtons('Show', 'Copy text');
+
+  await expect.poll(() => teacher.session.clipboardText).toBe('Hund und Katze');
+});
+
 test('a character typed while a co-editor joins its paragraph is offered for copying', async ({
   createTextDocument,
 }) => {

@@ -14,12 +14,14 @@ class FakeSocket extends EventEmitter {
   losesAcknowledgements = false;
   refusesUpdates = false;
   sequence = 0;
+  discardedTexts?: string[];
+  receivedBaseSequence?: number;
 
   timeout() {
     return this;
   }
 
-  async emitWithAck(event: string, payload: string | Uint8Array) {
+  async emitWithAck(event: string, payload: string | Uint8Array, baseSequence?: number) {
     if (event === 'sync') {
       const update = encodeStateAsUpdate(this.serverDocument, payload as Uint8Array);
       return { sequence: this.sequence, update };
@@ -27,8 +29,9 @@ class FakeSocket extends EventEmitter {
     if (this.refusesUpdates) return { error: 'permission_denied' };
     applyUpdate(this.serverDocument, fromBase64(payload as string));
     this.sequence += 1;
+    this.receivedBaseSequence = baseSequence;
     if (this.losesAcknowledgements) throw new Error('socket has been disconnected');
-    return { sequence: this.sequence };
+    return { sequence: this.sequence, discardedTexts: this.discardedTexts };
   }
 
   broadcastChange(changeDocument: (document: Doc) => void) {
@@ -174,6 +177,27 @@ it('does not offer a paragraph whose deleter had received all of it', async () =
   receiveDeletion();
 
   expect(store.getState().discardedTexts).toEqual([]);
+});
+
+it('sends queued edits with the sequence at which the oldest was made', async () => {
+  const { socket, typeText } = startSynchronizer({ connected: false });
+  for (const word of ['Hund', 'Katze']) {
+    socket.broadcastChange((document) => document.getText().insert(0, 'Maus'));
+    await typeText(word);
+  }
+
+  socket.connected = true;
+  await socket.sendStatus();
+
+  expect(socket.receivedBaseSequence).toBe(1);
+});
+
+it('offers the texts that the server reports as discarded by an own edit', async () => {
+  const { store, typeText } = startSynchronizer({ discardedTexts: ['Katze'] });
+
+  await typeText('Hund');
+
+  expect(store.getState().discardedTexts).toEqual(['Katze']);
 });
 
 it('gives the app the paragraphs that the unsent edits type into', async () => {

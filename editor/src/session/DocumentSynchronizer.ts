@@ -28,7 +28,7 @@ interface DocumentSynchronizerOptions {
 export class DocumentSynchronizer {
   private readonly tracker = new SequenceTracker();
   private readonly sender = new UpdateSender({
-    transmitUpdate: (update) => this.transmitUpdate(update),
+    transmitUpdate: (update, baseSequence) => this.transmitUpdate(update, baseSequence),
     onUnsentChange: (update) => {
       const texts = update ? this.editedTexts.listUnconfirmedTexts() : [];
       this.options.persistUnsentUpdate(update && toBase64(update), texts);
@@ -55,7 +55,8 @@ export class DocumentSynchronizer {
   }
 
   private readonly handleDocumentUpdate = (update: Uint8Array, origin: unknown): void => {
-    if (origin === SERVER_ORIGIN || this.sender.enqueueUpdate(update)) return;
+    if (origin === SERVER_ORIGIN) return;
+    if (this.sender.enqueueUpdate(update, this.tracker.getContiguousSequence())) return;
     // Later edits would depend on the refused one, so the document has to be reloaded.
     this.options.document.off('update', this.handleDocumentUpdate);
     this.options.store.setState({ failure: 'update_too_large' });
@@ -79,15 +80,16 @@ export class DocumentSynchronizer {
 
   // A request that fails is repeated at the next status, which arrives every few seconds.
 
-  private async transmitUpdate(update: Uint8Array): Promise<boolean> {
+  private async transmitUpdate(update: Uint8Array, baseSequence: number): Promise<boolean> {
     const { socket } = this.options;
     if (!socket.connected) return false;
     const response = await socket
       .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
-      .emitWithAck('update', toBase64(update))
+      .emitWithAck('update', toBase64(update), baseSequence)
       .catch(() => null);
     if (!response || 'error' in response) return false;
     this.tracker.addSequence(response.sequence);
+    this.offerDiscardedTexts(response.discardedTexts ?? []);
     return true;
   }
 

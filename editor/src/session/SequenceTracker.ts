@@ -15,6 +15,10 @@ export class SequenceTracker {
     }
   }
 
+  getContiguousSequence(): number {
+    return this.contiguousSequence;
+  }
+
   hasSequencesUpTo(sequence: number): boolean {
     return this.contiguousSequence >= sequence;
   }

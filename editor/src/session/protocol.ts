@@ -48,7 +48,12 @@ interface ServerEvents {
 
 // Updates are base64 text, because Socket.IO sends a binary argument as a second frame.
 interface ClientEvents {
-  update: (update: string, acknowledge: Acknowledge<{ sequence: number }>) => void;
+  /** `discardedTexts` are those that the update deletes with characters from after `baseSequence`. */
+  update: (
+    update: string,
+    baseSequence: number,
+    acknowledge: Acknowledge<{ sequence: number; discardedTexts?: string[] }>,
+  ) => void;
   sync: (
     stateVector: Uint8Array,
     acknowledge: Acknowledge<{ sequence: number; update: ArrayBuffer }>,

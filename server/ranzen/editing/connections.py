@@ -40,6 +40,10 @@ class Connection:
     drive_id: UUID
     user: Participant
     accepts_updates: bool
+    # The newest update at the latest status, and at the one before it or at the connect. A client
+    # that lacks the latter has missed more than the broadcasts in flight.
+    status_sequence: int
+    expected_sequence: int
     has_new_input: bool = False
     # Keeps the result of an earlier check from overwriting that of a later one.
     check_lock: threading.Lock = field(default_factory=threading.Lock)
@@ -64,6 +68,8 @@ def open_connection(
         drive_id=rights.node.drive_id,
         user=rights.participant,
         accepts_updates=rights.accepts_updates,
+        status_sequence=rights.generation.last_sequence,
+        expected_sequence=rights.generation.last_sequence,
     )
 
 
@@ -115,6 +121,8 @@ def _check_connection(context: ServiceContext, connection: Connection) -> Docume
 
     connection.accepts_updates = rights.accepts_updates
     connection.drive_id = rights.node.drive_id
+    connection.expected_sequence = connection.status_sequence
+    connection.status_sequence = rights.generation.last_sequence
     _renew_lease(context, rights, connection.socket_id)
     return DocumentStatus(
         access=compute_access(context, rights),

@@ -14,7 +14,7 @@ from ranzen.editing.connections import (
 )
 from ranzen.editing.document_state import compact_state, compute_missing_update
 from ranzen.editing.schemas import SocketCredentials
-from ranzen.editing.updates import NAMESPACE, accept_update
+from ranzen.editing.updates import NAMESPACE, accept_update, preserve_discarded_content
 from ranzen.errors import (
     ApiError,
     PermissionDeniedError,
@@ -72,18 +72,25 @@ def handle_disconnect(_reason: str) -> None:
             close_connection(context, connection)
 
 
-def handle_update(encoded_update: str) -> dict[str, int]:
+def handle_update(encoded_update: str, base_sequence: object = None) -> dict[str, object]:
+    """`base_sequence` is the update up to which the author had received all when they edited."""
     connection = connections[get_socket_id()]
     if not connection.accepts_updates:
         raise PermissionDeniedError(f"edit_session_id={connection.edit_session_id} is read-only")
     connection.has_new_input = True
+    acknowledgement: dict[str, object] = {}
+    if isinstance(base_sequence, int) and base_sequence < connection.expected_sequence:
+        with open_context() as context:
+            acknowledgement["discardedTexts"] = preserve_discarded_content(
+                context, connection.generation_id, encoded_update
+            )
     with open_context() as context:
         # One statement commits by itself, so its row lock never waits for this busy process.
         context.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
-        sequence = accept_update(
+        acknowledgement["sequence"] = accept_update(
             context, connection.generation_id, connection.user.id, encoded_update, get_socket_id()
         )
-    return {"sequence": sequence}
+    return acknowledgement
 
 
 def handle_sync(state_vector: bytes) -> dict[str, int | bytes]:

@@ -70,8 +70,8 @@ class EditorClient:
         if self.is_connected:
             self.socket.disconnect(NAMESPACE)
 
-    def emit(self, event, payload):
-        return self.socket.emit(event, payload, namespace=NAMESPACE, callback=True)
+    def emit(self, event, *arguments):
+        return self.socket.emit(event, *arguments, namespace=NAMESPACE, callback=True)
 
     def type_text(self, text):
         return self.emit("update", append_text(self.document, text))

@@ -37,9 +37,9 @@ export const de = {
     stay: 'Hierbleiben',
   },
   discardedText: {
-    title: 'Dein Text braucht einen neuen Platz',
+    title: 'Ein Text braucht einen neuen Platz',
     message:
-      'Jemand hat den Absatz entfernt oder zusammengefügt, in dem du geschrieben hast. Deshalb fehlt, was du dort getippt hast. Kopiere den Text und füge ihn wieder ein.',
+      'Ein Absatz wurde entfernt oder zusammengefügt, während jemand darin geschrieben hat. Deshalb fehlt, was dort getippt wurde. Kopiere den Text und füge ihn wieder ein.',
     show: 'Anzeigen',
     copy: 'Kopieren',
   },

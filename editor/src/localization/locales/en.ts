@@ -37,9 +37,9 @@ export const en: typeof de = {
     stay: 'Stay here',
   },
   discardedText: {
-    title: 'Your text needs a new place',
+    title: 'Some text needs a new place',
     message:
-      'Someone removed or joined the paragraph you were writing in, so what you typed there is missing. Copy the text and paste it back.',
+      'A paragraph was removed or joined while someone was writing in it, so what was typed there is missing. Copy the text and paste it back.',
     show: 'Show',
     copy: 'Copy text',
   },
