@@ -3,6 +3,7 @@ import type { EditorView, NodeView } from '@tiptap/pm/view';
 
 import { texts } from '../texts';
 import { applyGeometry, createElement } from './dom';
+import { convertMetafileToDataUrl } from './metafiles';
 
 /** Enlarges and shifts the image, so that its frame shows only the part that is not cropped. */
 function getCropStyle(crop: unknown): string {
@@ -10,13 +11,6 @@ function getCropStyle(crop: unknown): string {
   const [top = 0, right = 0, bottom = 0, left = 0] = crop.map(Number);
   const scale = `scale(${100 / (100 - left - right)}, ${100 / (100 - top - bottom)})`;
   return `transform: ${scale} translate(${-left}%, ${-top}%)`;
-}
-
-/** Browsers draw no EMF or WMF, the formats of clip art and of older equations. */
-async function convertMetafileToDataUrl(url: string): Promise<string> {
-  const { convertMetafileToSvg } = await import('emf-converter');
-  const svg = await convertMetafileToSvg(new Uint8Array(await (await fetch(url)).arrayBuffer()));
-  return `data:image/svg+xml,${encodeURIComponent(svg ?? '')}`;
 }
 
 export function createImageView(node: Node, getResourceUrl: (id: string) => string): NodeView {

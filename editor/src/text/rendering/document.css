@@ -33,13 +33,28 @@
   );
 }
 
-.text-document .ProseMirror > :first-child,
-.text-document [data-joins-previous] {
+.text-document .ProseMirror > :first-child {
   margin-top: 0;
 }
 
+.text-document [data-joins-previous] {
+  --space-before: 0 !important;
+}
+
 .text-document [data-joins-next] {
+  --space-after: 0 !important;
+}
+
+.text-document [data-box-continues] {
   margin-bottom: 0;
+  padding-bottom: calc(var(--space-after, 0) * var(--point)) !important;
+  border-bottom: 0 !important;
+}
+
+.text-document [data-box-continues] + * {
+  margin-top: 0;
+  padding-top: calc(var(--space-before, 0) * var(--point)) !important;
+  border-top: 0 !important;
 }
 
 .text-document [style*='--mark-font-size']:has(> br:only-child) {
@@ -93,10 +108,20 @@
 
 .text-document [data-node='table'] {
   --min-indent: 0px;
+  --table-width: min(100%, var(--width-ratio) * var(--page-text-width) * var(--point));
 
   clear: both;
-  width: min(100%, var(--width-ratio) * var(--page-text-width) * var(--point));
+  width: var(--table-width);
   overflow: auto hidden;
+}
+
+/* Word fits columns to their words, which a substitute font would otherwise break. */
+.text-document [data-node='table'][data-can-grow='true'] {
+  --table-layout: auto;
+
+  width: min-content;
+  min-width: var(--table-width);
+  max-width: 100%;
 }
 
 .text-document [data-node='table'][data-alignment='center'] {

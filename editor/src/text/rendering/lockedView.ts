@@ -1,3 +1,4 @@
+import type { JSONContent } from '@tiptap/core';
 import type { Node } from '@tiptap/pm/model';
 import type { NodeView } from '@tiptap/pm/view';
 
@@ -11,11 +12,17 @@ const FRAMED_KINDS = ['chart', 'diagram', 'picture', 'shape', 'textBox'];
 
 type Appearance = 'note' | 'separator' | 'frame' | 'content' | 'chip';
 
+function isBlank(preview: unknown): boolean {
+  const isEmptyParagraph = (node?: JSONContent) =>
+    node?.type === 'paragraph' && !node.content?.length;
+  return !Array.isArray(preview) || preview.every(isEmptyParagraph);
+}
+
 function chooseAppearance({ attrs: { kind, preview, math } }: Node): Appearance {
   if (NOTE_KINDS.includes(kind)) return 'note';
   if (kind === 'sectionBreak') return 'separator';
-  if (FRAMED_KINDS.includes(kind) && (preview || kind === 'chart')) return 'frame';
-  return preview || math ? 'content' : 'chip';
+  if (FRAMED_KINDS.includes(kind) && (!isBlank(preview) || kind === 'chart')) return 'frame';
+  return !isBlank(preview) || math ? 'content' : 'chip';
 }
 
 const ROLES: Record<Appearance, string> = {

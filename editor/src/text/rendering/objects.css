@@ -37,14 +37,17 @@
   visibility: hidden;
 }
 
-.text-document [data-placement='left'] {
+/* Several floats in a row would leave the text a gap of a few letters. */
+.text-document [data-placement='left']:not([data-locked='chip']) {
   float: left;
+  clear: left;
   max-width: 50%;
   margin: 0 var(--space-md) var(--space-xs) 0;
 }
 
-.text-document [data-placement='right'] {
+.text-document [data-placement='right']:not([data-locked='chip']) {
   float: right;
+  clear: right;
   max-width: 50%;
   margin: 0 0 var(--space-xs) var(--space-md);
 }
@@ -123,11 +126,15 @@
 }
 
 /* A frame lacks the fill of its shape, on which white text was readable. */
-.text-document [data-locked='frame'] [data-mark='color'][data-value='"#FFFFFF"'] {
+.text-document [data-locked='frame']:not(.figure-item) [data-mark='color'][data-value='"#FFFFFF"'] {
   color: inherit !important;
 }
 
 @media (max-width: 699px) {
+  .text-document .ProseMirror [data-placement] {
+    clear: both;
+  }
+
   .text-document [data-locked='frame'][data-placement] {
     display: block;
     float: none;

@@ -5,6 +5,8 @@ import { compact, isEqual, mean, range, sum } from 'es-toolkit';
 
 import { createElement } from './dom';
 
+const MAX_GROWING_WIDTH_RATIO = 0.85;
+
 /** Returns each column's share of the table. A new column gets the mean width, as on export. */
 function getColumnPercentages(table: Node): number[] {
   const map = TableMap.get(table);
@@ -26,9 +28,11 @@ export function createTableView(table: Node): NodeView {
     createElement('col', { style: `width: ${percent}%` }),
   );
   const contentDOM = createElement('tbody', {});
+  const widthRatio = Number(table.attrs.widthRatio) || 1;
   const attributes = {
     'data-node': 'table',
-    style: `--width-ratio: ${Number(table.attrs.widthRatio) || 1}`,
+    style: `--width-ratio: ${widthRatio}`,
+    'data-can-grow': String(widthRatio < MAX_GROWING_WIDTH_RATIO),
     'data-alignment': table.attrs.alignment ?? 'left',
   };
   const element = createElement('table', {}, createElement('colgroup', {}, ...columns), contentDOM);
