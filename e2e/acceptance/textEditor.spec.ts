@@ -187,3 +187,29 @@ test('the caret and the toolbar stay visible when the keyboard opens', async ({ 
   await expect(editor.body.getByText('Ergebnis')).toBeInViewport();
   await expect(editor.page.getByRole('toolbar', { name: 'Formatting' })).toBeInViewport();
 });
+
+test('an answer replaces the prompt of a control', async ({ createTextDocument }) => {
+  const editor = await (await createTextDocument('quiz')).open();
+
+  await editor.body.getByText('Hier tippen').tap();
+  await editor.page.waitForFunction(() => String(getSelection()) === 'Hier tippen');
+  await editor.typeText('Proton');
+
+  await expect(editor.body.getByRole('paragraph').last()).toHaveText('Antwort: Proton');
+});
+
+test('a shape covers the same corner of a picture as in the file', async ({
+  createTextDocument,
+}) => {
+  const { body } = await (await createTextDocument('quiz')).open();
+  const objects = body.locator('[data-kind=shape], [data-node=image]');
+  await expect(objects).toHaveCount(2);
+
+  const [shapeCorner, pictureCorner] = await objects.evaluateAll((elements) =>
+    elements
+      .map((element) => element.getBoundingClientRect())
+      .map(({ right, bottom }) => [right, bottom]),
+  );
+
+  expect(shapeCorner).toEqual(pictureCorner.map((pixels) => expect.closeTo(pixels, 0)));
+});

@@ -6,7 +6,7 @@ import type { EditorOptions, EditorPage } from './EditorPage';
 import { expect, test as baseTest } from './fixtures';
 import { runPythonModule } from './python';
 
-type SampleName = 'worksheet' | 'long';
+type SampleName = 'worksheet' | 'quiz' | 'long';
 
 export const buildSample = memoize((name: SampleName) =>
   runPythonModule('tests.ooxml.docx.samples', name),

@@ -15,6 +15,7 @@ import { insertPageBreak } from './editing/insertion';
 import { AutomaticLinks } from './editing/links';
 import { createLockedContentGuard, type DeletionRequest } from './editing/lockedContentGuard';
 import { createParagraphEditing, getListAttributes } from './editing/paragraphs';
+import { createPromptReplacement } from './editing/prompts';
 import { Search } from './editing/search';
 import { TableEditing } from './editing/tables';
 import { getInheritedFormat } from './model/blockFormat';
@@ -60,6 +61,7 @@ export function createTextExtensions(options: TextExtensionOptions): Extensions 
     Search,
     TableEditing,
     AutomaticLinks,
+    createPromptReplacement(definitions.prompts),
     createClipboard({
       generationId: options.generationId,
       page: definitions.page,

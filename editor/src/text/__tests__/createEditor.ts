@@ -33,6 +33,11 @@ const DEFINITIONS: Definitions = {
   ],
   lists: {},
   cellFormats: [{ shading: '#FFEE00' }],
+  figureItems: {
+    21: { figureId: 20, layer: 0, left: 0, top: 0, width: 160, height: 80 },
+    22: { figureId: 20, layer: 1, left: 120, top: 60, width: 40, height: 20 },
+  },
+  prompts: [{ runSources: [30], text: 'Hier tippen' }],
 };
 
 export const EQUATION =

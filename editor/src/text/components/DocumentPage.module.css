@@ -2,7 +2,26 @@
  * A document's lengths are numbers of points, which these units turn into CSS lengths:
  * --point for text, --image-point for pictures, and --column-point for horizontal positions.
  * A phone enlarges the first and shrinks the last. On a page, all three are equal.
+ * Registering them resolves their cqw against the viewport, and not against a figure inside it.
  */
+@property --point {
+  syntax: '<length>';
+  inherits: true;
+  initial-value: 1pt;
+}
+
+@property --image-point {
+  syntax: '<length>';
+  inherits: true;
+  initial-value: 1pt;
+}
+
+@property --column-point {
+  syntax: '<length>';
+  inherits: true;
+  initial-value: 1pt;
+}
+
 .viewport {
   --point: calc(1rem / 11);
   --image-point: 1.1px;

@@ -1,5 +1,6 @@
 import '../rendering/document.css';
 import '../rendering/objects.css';
+import '../rendering/figures.css';
 
 import type { Node } from '@tiptap/pm/model';
 import { kebabCase } from 'es-toolkit';

@@ -26,6 +26,8 @@ export interface LineSpacing {
 }
 
 interface Layout extends Record<`border${Side}`, Border>, Record<`padding${Side}`, number> {
+  /** Separates paragraphs that would otherwise share one box, such as lines to write on. */
+  borderBetween: Border;
   listId: string;
   indentLeft: number;
   indentRight: number;
@@ -36,7 +38,7 @@ interface Layout extends Record<`border${Side}`, Border>, Record<`padding${Side}
   lineSpacing: LineSpacing;
   /** Removes the space between paragraphs of the same style. */
   hasContextualSpacing: boolean;
-  /** Removes the space between items of the same list. */
+  /** Removes the space between items of the same list, and at the edges of a cell. */
   hasAutomaticSpacing: boolean;
   isRightToLeft: boolean;
   shading: string;
@@ -71,6 +73,23 @@ export interface ListDefinition {
   levels: ListLevel[];
 }
 
+/** A picture or shape that keeps its position relative to the others of its paragraph. */
+export interface FigureItem extends Record<'left' | 'top' | 'width' | 'height', number> {
+  figureId: number;
+  layer: number;
+  /** In degrees. */
+  rotation?: number;
+  svg?: string;
+  isTextCentered?: boolean;
+  isTextWhite?: boolean;
+}
+
+/** What an empty content control shows. */
+export interface Prompt {
+  runSources: number[];
+  text: string;
+}
+
 export interface Definitions {
   page: Record<'width' | 'height' | 'textWidth' | `margin${Side}`, number>;
   defaultFormat: BlockFormat;
@@ -78,6 +97,9 @@ export interface Definitions {
   styles: ParagraphStyle[];
   lists: Record<string, ListDefinition>;
   cellFormats: BlockFormat[];
+  /** By the `source` of the node. */
+  figureItems?: Record<string, FigureItem>;
+  prompts?: Prompt[];
   header?: JSONContent[];
   footer?: JSONContent[];
 }

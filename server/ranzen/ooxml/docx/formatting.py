@@ -69,6 +69,7 @@ SIDES = {
     "end": "Right",
     "insideH": "InsideH",
     "insideV": "InsideV",
+    "between": "Between",
 }
 
 

@@ -17,10 +17,13 @@ NAMESPACES = {
     "pic": f"{SCHEMAS}/drawingml/2006/picture",
     "wps": "http://schemas.microsoft.com/office/word/2010/wordprocessingShape",
     "w14": "http://schemas.microsoft.com/office/word/2010/wordml",
+    "mc": f"{SCHEMAS}/markup-compatibility/2006",
+    "v": "urn:schemas-microsoft-com:vml",
 }
 DECLARATIONS = " ".join(f'xmlns:{prefix}="{uri}"' for prefix, uri in NAMESPACES.items())
 ROOT_NAMES = {"header": "w:hdr", "footer": "w:ftr", "theme": "a:theme", "chart": "c:chartSpace"}
 CONTENT_TYPE = "application/vnd.openxmlformats-officedocument.wordprocessingml.{}+xml"
+PICTURE = '<pic:pic><pic:blipFill><a:blip r:embed="image"/></pic:blipFill></pic:pic>'
 LINK_ADDRESS = "https://example.org/"
 
 
@@ -135,6 +138,10 @@ def build_control(content, properties=""):
     )
 
 
+def build_prompt(text):
+    return build_control(build_run(text, '<w:color w:val="808080"/>'), "<w:showingPlcHdr/>")
+
+
 def build_checkbox():
     return build_control(build_run("☐"), '<w14:checkbox><w14:checked w14:val="0"/></w14:checkbox>')
 
@@ -175,8 +182,33 @@ def build_drawing(graphic, prefix, alignment=None):
 
 
 def build_picture(alignment=None):
-    graphic = '<pic:pic><pic:blipFill><a:blip r:embed="image"/></pic:blipFill></pic:pic>'
-    return build_drawing(graphic, "pic", alignment)
+    return build_drawing(PICTURE, "pic", alignment)
+
+
+def build_anchor(graphic, left, top):
+    """A drawing of 40 by 20 points, at `left` and `top` points within its paragraph."""
+    position = "".join(
+        f'<wp:position{axis} relativeFrom="{origin}">'
+        f"<wp:posOffset>{points * 12_700}</wp:posOffset></wp:position{axis}>"
+        for axis, origin, points in (("H", "column", left), ("V", "paragraph", top))
+    )
+    return (
+        f'<w:drawing><wp:anchor>{position}<wp:extent cx="508000" cy="254000"/>'
+        f"<a:graphic><a:graphicData>{graphic}</a:graphicData></a:graphic></wp:anchor></w:drawing>"
+    )
+
+
+def build_anchored_picture(left, top):
+    return f"<w:r>{build_anchor(PICTURE, left, top)}</w:r>"
+
+
+def build_anchored_shape(left, top, geometry="rect", vml_attributes=""):
+    shape = f'<wps:wsp><wps:spPr><a:prstGeom prst="{geometry}"/></wps:spPr></wps:wsp>'
+    return (
+        f'<w:r><mc:AlternateContent><mc:Choice Requires="wps">{build_anchor(shape, left, top)}'
+        f'</mc:Choice><mc:Fallback><w:pict><v:rect style="position:absolute" {vml_attributes}/>'
+        "</w:pict></mc:Fallback></mc:AlternateContent></w:r>"
+    )
 
 
 def build_text_box(text):

@@ -113,6 +113,13 @@ def build_worksheet():
     )
 
 
+def build_quiz():
+    """A picture whose bottom right corner is covered, and a control for the answer."""
+    figure = xml.build_paragraph(xml.build_anchored_shape(120, 60), xml.build_picture())
+    answer = xml.build_paragraph("Antwort: ", xml.build_prompt("Hier tippen"))
+    return xml.build_docx(figure + answer)
+
+
 def build_long_document():
     """Twenty pages of about 400 words, with paragraphs split into runs as Word leaves them."""
     generator = random.Random(1)
@@ -137,5 +144,5 @@ def build_long_document():
 
 
 if __name__ == "__main__":
-    builders = {"worksheet": build_worksheet, "long": build_long_document}
+    builders = {"worksheet": build_worksheet, "quiz": build_quiz, "long": build_long_document}
     sys.stdout.buffer.write(builders[sys.argv[1]]())

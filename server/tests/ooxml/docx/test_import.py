@@ -197,3 +197,10 @@ def test_unusable_main_part_is_refused(main_part):
     package.write_part("word/document.xml", main_part)
     with pytest.raises(UnsupportedPackageError, match="damaged"):
         docx.import_package(package.serialize())
+
+
+def test_only_an_empty_control_has_a_prompt():
+    filled_control = xml.build_control(xml.build_run("Emma"))
+    document = open_document(xml.build_paragraph(xml.build_prompt("Hier tippen"), filled_control))
+    run_source = document.inlines[0].marks["runSource"]
+    assert document.definitions["prompts"] == [{"runSources": [run_source], "text": "Hier tippen"}]

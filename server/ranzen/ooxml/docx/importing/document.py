@@ -6,7 +6,9 @@ from pycrdt import Doc, Map, XmlFragment
 
 from ranzen.ooxml.docx.importing.blocks import read_blocks
 from ranzen.ooxml.docx.importing.context import ImportContext, encode_preview
+from ranzen.ooxml.docx.importing.figures import read_figure_items
 from ranzen.ooxml.docx.importing.inlines import read_part_preview
+from ranzen.ooxml.docx.importing.prompts import read_prompts
 from ranzen.ooxml.docx.markup import find_child, get_toggle, get_value
 from ranzen.ooxml.docx.source import SourceDocument
 from ranzen.ooxml.office_format import ImportedDocument
@@ -33,6 +35,8 @@ def import_package(content: bytes, *, is_public: bool = False) -> ImportedDocume
         "header": encode_preview(_read_margin_content(context, "header")),
         "footer": encode_preview(_read_margin_content(context, "footer")),
         "cellFormats": context.cell_formats,
+        "figureItems": read_figure_items(context),
+        "prompts": None if is_public else read_prompts(source),
     }
     document: Doc[Any] = Doc()
     with document.transaction():
