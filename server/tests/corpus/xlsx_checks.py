@@ -120,7 +120,8 @@ def assert_recalculation_agrees(original, saved, edited_sheet_name):
         is_disputed = not is_first_result and not are_values_equal(
             original_values.get(original_key), original_recalculated.get(original_key)
         )
-        if not is_disputed and not are_values_equal(saved_value, value):
+        # #NAME? means that LibreOffice lacks the function or notation.
+        if not is_disputed and value != "#NAME?" and not are_values_equal(saved_value, value):
             differences[sheet_name, row, column] = saved_value, value
     assert not differences, f"saved and recalculated values differ: {differences}"
 
