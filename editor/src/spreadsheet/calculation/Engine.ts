@@ -1,8 +1,9 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, union } from 'es-toolkit';
 
 import {
   countCells,
   countLines,
+  listLines,
   listPositions,
   spanPositions,
   spanSize,
@@ -54,7 +55,7 @@ export class Engine {
   private readonly formulas = new Map<string, FormulaCell>();
   private dependencies = new DependencyIndex<FormulaCell>();
   private results: Results = new Map();
-  private hasNumericText = false;
+  private numericTextColumns: number[] = [];
 
   constructor(private readonly workbook: EngineWorkbook) {
     this.model = new EngineModel(workbook);
@@ -62,14 +63,11 @@ export class Engine {
 
   calculate(changedCells: EngineCell[]): EngineResponse {
     changedCells.forEach((cell) => this.cells.set(getResultKey(cell.sheet, cell), cell));
-    const hadNumericText = this.hasNumericText;
-    this.hasNumericText ||= changedCells.some(({ content }) => isNumericText(content));
-    const isOutdated = this.hasNumericText !== hadNumericText && this.formulas.size > 0;
-    let cells = isOutdated ? this.reload() : this.calculateCells(changedCells);
-    if (!this.hasNumericText && cells.some(({ values }) => values.some(isNumericText))) {
-      this.hasNumericText = true;
-      cells = this.reload();
-    }
+    const textCells = changedCells.filter(({ content }) => isNumericText(content));
+    const isOutdated = this.addNumericTextColumns(textCells.map(({ column }) => column));
+    let cells =
+      isOutdated && this.formulas.size > 0 ? this.reload() : this.calculateCells(changedCells);
+    while (this.addNumericTextColumns(listNumericTextColumns(cells))) cells = this.reload();
     const results = this.collectResults(cells);
     this.readAppearances(results);
     return this.replaceResults(results);
@@ -77,6 +75,13 @@ export class Engine {
 
   free(): void {
     this.model.free();
+  }
+
+  /** Returns whether one of the `columns` is new. */
+  private addNumericTextColumns(columns: number[]): boolean {
+    const previousCount = this.numericTextColumns.length;
+    this.numericTextColumns = union(this.numericTextColumns, columns);
+    return this.numericTextColumns.length > previousCount;
   }
 
   /** Translates and calculates all cells in a new model. */
@@ -121,7 +126,7 @@ export class Engine {
       sheet,
       row,
       content,
-      this.hasNumericText,
+      this.numericTextColumns,
     );
     const storedArea = spanSize(cell, ...(content.size ?? [1, 1]));
     return {
@@ -274,6 +279,12 @@ export class Engine {
 
 function isNumericText(value: unknown): boolean {
   return typeof value === 'string' && NUMERIC_TEXT.test(value);
+}
+
+function listNumericTextColumns(cells: FormulaCell[]): number[] {
+  return cells
+    .filter(({ values }) => values.some(isNumericText))
+    .flatMap(({ area }) => listLines(area, 'column'));
 }
 
 function areResultsEqual(first: CellResult | undefined, second: CellResult): boolean {

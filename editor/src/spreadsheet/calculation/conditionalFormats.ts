@@ -52,7 +52,7 @@ export function translateRule(
 ): EngineConditionalFormat {
   const row = rule.areas[0]?.top ?? 1;
   const translate = (formula: string): string =>
-    new FormulaTranslator(workbook, sheet, row, { formula }, true).translate() ?? formula;
+    new FormulaTranslator(workbook, sheet, row, { formula }).translate() ?? formula;
   return {
     ...rule,
     formulas: rule.formulas.map(translate),

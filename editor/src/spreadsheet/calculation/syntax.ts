@@ -156,20 +156,25 @@ export function hasUnknownShape(nodes: FormulaNode[] = []): boolean {
   });
 }
 
-/** Text that comes unchanged from a cell counts only with `includesCells`. */
-export function canBeText(nodes: FormulaNode[], includesCells: boolean): boolean {
+/** With `textColumns`, a reference counts only if it covers one of them. */
+export function canBeText(nodes: FormulaNode[], textColumns?: number[]): boolean {
   const [node] = nodes;
   if (!node || nodes.length > 1) {
     const { operators } = splitOperands(nodes, ['&', ...COMPARISON_OPERATORS]);
     return operators.length > 0 && operators.every((operator) => operator === '&');
   }
   if (!isCall(node)) {
-    const isCellText = includesCells && isRange(node);
+    const isCellText = isRange(node) && (!textColumns || coversColumn(node, textColumns));
     return isCellText || node.value.includes('"') || node.value.startsWith(VARIABLE_PREFIX);
   }
   const { name } = node;
   if (RULES.textFunctions.includes(name)) return true;
   if (!name || RULES.selectionFunctions.includes(name) || RULES.arrayResultFunctions.includes(name))
-    return node.arguments.some((argument) => canBeText(argument, includesCells));
+    return node.arguments.some((argument) => canBeText(argument, textColumns));
   return !isBuiltInFunction(name);
+}
+
+function coversColumn(reference: Token, columns: number[]): boolean {
+  const area = columns.length > 0 && parseArea(reference.value);
+  return columns.some((column) => area && area.left <= column && column <= area.right);
 }

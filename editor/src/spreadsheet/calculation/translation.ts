@@ -68,8 +68,8 @@ export class FormulaTranslator {
     private readonly sheet: number,
     private readonly row: number,
     private readonly formula: Formula,
-    /** Whether any cell holds text such as "1,5". If none does, references need no conversion. */
-    private readonly hasNumericText: boolean,
+    /** Where any sheet holds text such as "1,5", if known. Other references need no conversion. */
+    private readonly numericTextColumns?: number[],
   ) {}
 
   /** Returns undefined if the engine cannot compute the formula. */
@@ -145,7 +145,7 @@ export class FormulaTranslator {
     const texts = operands.map((operand) => this.translateConcatenation(operand, isScalar));
     const result = joinOperands(texts, operators);
     const name = RULES.orderOperators[operators.join()];
-    if (!name || !operands.every((operand) => canBeText(operand, true))) return result;
+    if (!name || !operands.every((operand) => canBeText(operand))) return result;
     return callForText(name, operands, texts, result);
   }
 
@@ -170,7 +170,7 @@ export class FormulaTranslator {
   }
 
   private convertToNumber(nodes: FormulaNode[], text: string): string {
-    const name = canBeText(nodes, this.hasNumericText) && this.findLambda('_NUMBER');
+    const name = canBeText(nodes, this.numericTextColumns) && this.findLambda('_NUMBER');
     return name ? callForText(name, [nodes], [text], text) : text;
   }
 
@@ -215,8 +215,8 @@ export class FormulaTranslator {
   }
 
   private formatCall(call: Call, argumentTexts: string[]): string {
-    // The engine takes (2^3)^2 and 2^(3^2) for the same formula, and calculates only one.
-    if (!call.name) return `IF(TRUE,${argumentTexts[0]})`;
+    // The engine takes (1+2)% and 1+2% for the same formula, and calculates only one.
+    if (!call.name) return `(IF(TRUE,${argumentTexts[0]}))`;
     if (call.name === 'COUNT' && call.arguments.some(canBeComputedArray))
       return `(${argumentTexts.map((text) => `_COUNT_NUMBERS(${text || 0})`).join('+')})`;
     let texts = argumentTexts.map((text, index) => this.wrapArgument(call, index, text));
@@ -339,7 +339,7 @@ function isNumberParameter(call: Call, index: number): boolean {
   if (isElementwise(call) || SCALAR_PARAMETERS[call.name]?.includes(index)) return true;
   // Functions such as SUM skip the text in cells and arrays.
   const nodes = call.arguments[index] ?? [];
-  return canBeText(nodes, false) && !canBeComputedArray(nodes);
+  return canBeText(nodes, []) && !isArray(nodes) && !hasUnknownShape(nodes);
 }
 
 function canBeComputedArray(nodes: FormulaNode[]): boolean {

@@ -2,7 +2,7 @@
 
 import re
 from bisect import bisect_left
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable, Mapping
 from dataclasses import replace
 
 from ranzen.ooxml.xlsx.areas import Position
@@ -13,7 +13,7 @@ from ranzen.ooxml.xlsx.calculation.engine import (
     evaluate_sheets,
 )
 from ranzen.ooxml.xlsx.calculation.rules import RULES
-from ranzen.ooxml.xlsx.calculation.syntax import UnsupportedFormulaError
+from ranzen.ooxml.xlsx.calculation.syntax import ALL_COLUMNS, UnsupportedFormulaError
 from ranzen.ooxml.xlsx.calculation.translation import FormulaTranslator
 from ranzen.ooxml.xlsx.schema import CellContent, CellValue, Formula, RichText
 from ranzen.ooxml.xlsx.state import SheetState, WorkbookState
@@ -24,6 +24,7 @@ CPU_SECONDS_PER_CELL = 0.0002
 TIMEOUT_SECONDS = 60
 MEMORY_LIMIT_BYTES = 1_000_000_000
 MAX_EXCLUDED_PATTERNS = 2
+MAX_CONVERSION_PASSES = 2
 CELL_REFERENCE = re.compile(r"\$?[A-Z]{1,3}\$?[0-9]+")
 NUMERIC_TEXT = re.compile(RULES["numericText"])
 
@@ -31,21 +32,34 @@ NUMERIC_TEXT = re.compile(RULES["numericText"])
 def calculate_workbook(workbook: WorkbookState) -> dict[str, SheetResults]:
     """Return the results by sheet id. A formula that cannot be computed keeps its stored value."""
     sheets = workbook.sheets.values()
-    if not any(_has_numeric_text(sheet.cells.values()) for sheet in sheets):
-        results = _calculate_sheets(workbook, has_numeric_text=False)
-        if not any(_has_numeric_text(entry.values.values()) for entry in results.values()):
+    columns = _find_numeric_text_columns(
+        cells for sheet in sheets for cells in (sheet.cells, sheet.stored_values)
+    )
+    for _ in range(MAX_CONVERSION_PASSES):
+        results = _calculate_sheets(workbook, columns)
+        result_columns = _find_numeric_text_columns(entry.values for entry in results.values())
+        if result_columns <= columns:
             return results
-    return _calculate_sheets(workbook, has_numeric_text=True)
+        columns |= result_columns
+    return _calculate_sheets(workbook, ALL_COLUMNS)
 
 
-def _has_numeric_text(contents: Iterable[CellContent]) -> bool:
-    values = (entry.text if isinstance(entry, RichText) else entry for entry in contents)
-    return any(isinstance(value, str) and NUMERIC_TEXT.match(value) for value in values)
+def _find_numeric_text_columns(sheets: Iterable[Mapping[Position, CellContent]]) -> set[int]:
+    return {
+        column
+        for cells in sheets
+        for (_, column), content in cells.items()
+        if isinstance(content, str | RichText)
+        and NUMERIC_TEXT.match(content if isinstance(content, str) else content.text)
+    }
 
 
-def _calculate_sheets(workbook: WorkbookState, has_numeric_text: bool) -> dict[str, SheetResults]:
+def _calculate_sheets(
+    workbook: WorkbookState, numeric_text_columns: Collection[int]
+) -> dict[str, SheetResults]:
     sheets = [
-        _build_engine_sheet(workbook, sheet, has_numeric_text) for sheet in workbook.sheets.values()
+        _build_engine_sheet(workbook, sheet, numeric_text_columns)
+        for sheet in workbook.sheets.values()
     ]
     names = {
         entry.name: workbook.render_formula(entry.formula, None)
@@ -108,13 +122,15 @@ def _read_stored_results(sheet: EngineSheet) -> SheetResults:
 
 
 def _build_engine_sheet(
-    workbook: WorkbookState, sheet: SheetState, has_numeric_text: bool
+    workbook: WorkbookState, sheet: SheetState, numeric_text_columns: Collection[int]
 ) -> EngineSheet:
     constants: dict[Position, CellValue] = {}
     formulas: dict[Position, EngineFormula] = {}
     for position, content in sheet.cells.items():
         if isinstance(content, Formula):
-            translator = FormulaTranslator(workbook, sheet, position[0], content, has_numeric_text)
+            translator = FormulaTranslator(
+                workbook, sheet, position[0], content, numeric_text_columns
+            )
             try:
                 text = translator.translate()
             except UnsupportedFormulaError:

@@ -3,11 +3,11 @@
 Mirrors editor/src/spreadsheet/calculation/syntax.ts.
 """
 
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass, field
 from functools import cached_property
 
-from ranzen.ooxml.xlsx.areas import parse_area
+from ranzen.ooxml.xlsx.areas import MAX_COLUMN, Area, parse_area
 from ranzen.ooxml.xlsx.calculation.rules import (
     FUNCTION_NAMES,
     RULES,
@@ -17,6 +17,7 @@ from ranzen.ooxml.xlsx.calculation.rules import (
 from ranzen.ooxml.xlsx.formulas import Token, split_sheet_prefix
 
 MAX_NESTING_DEPTH = 64
+ALL_COLUMNS = range(1, MAX_COLUMN + 1)
 COMPARISON_OPERATORS = ("=", "<>", "<", ">", "<=", ">=")
 # The prefix of a variable of LET or LAMBDA.
 VARIABLE_PREFIX = "_xlpm."
@@ -112,10 +113,14 @@ def split_operands(
     return operands, operators
 
 
-def count_referenced_cells(node: Node) -> int:
+def _parse_reference(node: Node) -> Area | None:
     if isinstance(node, Call) or node.subtype != "Range":
-        return 0
-    area = parse_area(split_sheet_prefix(node.text)[1])
+        return None
+    return parse_area(split_sheet_prefix(node.text)[1])
+
+
+def count_referenced_cells(node: Node) -> int:
+    area = _parse_reference(node)
     return area.cell_count if area else 0
 
 
@@ -157,13 +162,16 @@ def _returns_unknown_shape(node: Node) -> bool:
     )
 
 
-def can_be_text(nodes: list[Node], includes_cells: bool) -> bool:
-    """Text that comes unchanged from a cell counts only with `includes_cells`."""
+def can_be_text(nodes: list[Node], text_columns: Collection[int] = ALL_COLUMNS) -> bool:
+    """A reference counts only if it covers one of the `text_columns`."""
     if len(nodes) != 1:
         return set(split_operands(nodes, ("&", *COMPARISON_OPERATORS))[1]) == {"&"}
     [node] = nodes
     if isinstance(node, Token):
-        is_cell_text = includes_cells and node.subtype == "Range"
+        area = _parse_reference(node)
+        is_cell_text = area is not None and any(
+            area.left <= column <= area.right for column in text_columns
+        )
         return is_cell_text or '"' in node.text or node.text.startswith(VARIABLE_PREFIX)
     if node.name in RULES["textFunctions"]:
         return True
@@ -172,5 +180,5 @@ def can_be_text(nodes: list[Node], includes_cells: bool) -> bool:
         or node.name in RULES["selectionFunctions"]
         or node.name in RULES["arrayResultFunctions"]
     ):
-        return any(can_be_text(argument, includes_cells) for argument in node.arguments)
+        return any(can_be_text(argument, text_columns) for argument in node.arguments)
     return node.name not in FUNCTION_NAMES

@@ -4,6 +4,7 @@ Mirrors editor/src/spreadsheet/calculation/translation.ts.
 """
 
 import re
+from collections.abc import Collection
 from dataclasses import dataclass
 
 from ranzen.ooxml.xlsx.areas import parse_area
@@ -51,8 +52,8 @@ class FormulaTranslator:
     sheet: SheetState
     row: int
     formula: Formula
-    # Whether any cell holds text such as "1,5". If none does, references need no conversion.
-    has_numeric_text: bool
+    # Where any sheet holds text such as "1,5". Other references need no conversion, which is slow.
+    numeric_text_columns: Collection[int]
 
     def translate(self) -> str:
         text = self.workbook.render_formula(self.formula.formula, self.sheet, self.row)
@@ -122,7 +123,7 @@ class FormulaTranslator:
         texts = [self._translate_concatenation(operand, is_scalar) for operand in operands]
         result = "".join(map("".join, zip(texts, [*operators, ""], strict=True)))
         name = RULES["orderOperators"].get(operators[0]) if len(operators) == 1 else None
-        if not name or not all(can_be_text(operand, includes_cells=True) for operand in operands):
+        if not name or not all(map(can_be_text, operands)):
             return result
         return _call_for_text(name, operands, texts, result)
 
@@ -146,7 +147,7 @@ class FormulaTranslator:
         return result
 
     def _convert_to_number(self, nodes: list[Node], text: str) -> str:
-        name = can_be_text(nodes, self.has_numeric_text) and self._find_lambda("_NUMBER")
+        name = can_be_text(nodes, self.numeric_text_columns) and self._find_lambda("_NUMBER")
         return _call_for_text(name, [nodes], [text], text) if name else text
 
     def _translate_node(self, node: Node, is_scalar: bool) -> str:
@@ -193,8 +194,8 @@ class FormulaTranslator:
 
     def _format_call(self, call: Call, texts: list[str]) -> str:
         if not call.name:
-            # The engine takes (2^3)^2 and 2^(3^2) for the same formula, and calculates only one.
-            return f"IF(TRUE,{texts[0]})"
+            # The engine takes (1+2)% and 1+2% for the same formula, and calculates only one.
+            return f"(IF(TRUE,{texts[0]}))"
         if call.name == "COUNT" and any(map(_can_be_computed_array, call.arguments)):
             return f"({'+'.join(f'_COUNT_NUMBERS({text or 0})' for text in texts)})"
         arguments = [self._wrap_argument(call, index, text) for index, text in enumerate(texts)]
@@ -299,7 +300,7 @@ def _is_number_parameter(call: Call, index: int) -> bool:
         return True
     # Functions such as SUM skip the text in cells and arrays.
     nodes = call.arguments[index]
-    return can_be_text(nodes, includes_cells=False) and not _can_be_computed_array(nodes)
+    return can_be_text(nodes, text_columns=()) and not (is_array(nodes) or has_unknown_shape(nodes))
 
 
 def _can_be_computed_array(nodes: list[Node]) -> bool:
