@@ -3,7 +3,7 @@ import * as Y from 'yjs';
 import type { Design } from './design';
 import type { SharedRecord } from './entries';
 import { createUndoManager } from './history';
-import { invalidateSnapshot, readSlides, type Slide } from './snapshots';
+import { invalidateSnapshot, isOrphanedCell, readSlides, type Slide } from './snapshots';
 
 /** A presentation's Yjs document. docs/presentations.md describes its structure. */
 export class Presentation {
@@ -17,10 +17,12 @@ export class Presentation {
     this.slideCollection = document.getMap('slides');
     this.undoManager = createUndoManager(this.slideCollection, this);
     this.slideCollection.observeDeep((events, transaction) => {
+      const changedTypes = [...transaction.changedParentTypes.keys()];
       // Typing changes no snapshot, because a snapshot holds the shared text itself.
-      if (!events.some((event) => event instanceof Y.YMapEvent)) return;
+      const isTyping = !events.some((event) => event instanceof Y.YMapEvent);
+      if (isTyping && !changedTypes.some(isOrphanedCell)) return;
       this.slides = null;
-      for (const record of transaction.changedParentTypes.keys()) invalidateSnapshot(record);
+      changedTypes.forEach(invalidateSnapshot);
     });
   }
 

@@ -4,7 +4,13 @@ import * as Y from 'yjs';
 import * as z from 'zod/mini';
 
 import { SHAPE_KINDS, type CellFormat, type Graphic, type ShapeDefinition } from './design';
-import { sortEntries, type SharedRecord } from './entries';
+import { createRecord, sortEntries, type SharedRecord } from './entries';
+import { isTextEmpty } from './sharedText';
+
+/** The server's export restores rows and columns with the same values. */
+const RESTORED_ROW_HEIGHT = 56;
+const RESTORED_COLUMN_WIDTH = 160;
+const LAST_POSITION = 1e6;
 
 /** Checks only the fields of `schema`, and keeps the value's identity for React's memoization. */
 function checkImported<Value>(schema: z.ZodMiniType) {
@@ -93,6 +99,12 @@ export type Slide = Omit<Snapshot<typeof slideSchema>, 'shapes'> & {
 
 const slideCache = new WeakMap<object, Slide>();
 const shapeCache = new WeakMap<object, Shape>();
+const orphanedCells = new WeakSet<object>();
+
+/** The text of such a cell decides whether its deleted row or column is restored. */
+export function isOrphanedCell(record: object): boolean {
+  return orphanedCells.has(record);
+}
 
 export function invalidateSnapshot(record: object): void {
   slideCache.delete(record);
@@ -114,10 +126,17 @@ function readShape(id: string, record: SharedRecord): Shape | undefined {
   if (shape?.definition.kind !== 'table') return shape;
   const collections = parseRecord(tableSchema, id, record);
   if (!collections) return undefined;
-  const [rows, columns] = [readTracks(collections.rows), readTracks(collections.columns)];
+  const [rowsById, columnsById] = [readTracks(collections.rows), readTracks(collections.columns)];
+  const cells = readCollection(collections.cells, (...entry) => parseRecord(cellSchema, ...entry));
+  for (const cell of cells) {
+    const [rowId = '', columnId = ''] = cell.id.split(':');
+    restoreTrack(rowsById, rowId, RESTORED_ROW_HEIGHT, cell);
+    restoreTrack(columnsById, columnId, RESTORED_COLUMN_WIDTH, cell);
+  }
+  const rows = sortEntries([...rowsById.values()]);
+  const columns = sortEntries([...columnsById.values()]);
   if (rows.length === 0 || columns.length === 0) return undefined;
 
-  const cells = readCollection(collections.cells, (...entry) => parseRecord(cellSchema, ...entry));
   const getSize = (track: Track) => track.size;
   return {
     ...shape,
@@ -126,8 +145,21 @@ function readShape(id: string, record: SharedRecord): Shape | undefined {
   };
 }
 
-function readTracks(collection: SharedRecord): Track[] {
-  return sortEntries(readCollection(collection, (...entry) => parseRecord(trackSchema, ...entry)));
+function readTracks(collection: SharedRecord): Map<string, Track> {
+  const tracks = readCollection(collection, (...entry) => parseRecord(trackSchema, ...entry));
+  return new Map(tracks.map((track) => [track.id, track]));
+}
+
+/**
+ * Deleting a row does not delete its cell in a concurrently inserted column, and vice versa.
+ * The row stays for as long as that cell has text. A numeric `id` is a track's initial position.
+ */
+function restoreTrack(tracks: Map<string, Track>, id: string, size: number, cell: Cell): void {
+  if (tracks.has(id)) return;
+  orphanedCells.add(cell.record);
+  if (isTextEmpty(cell.text)) return;
+  const position = /^\d+$/.test(id) ? Number(id) : LAST_POSITION;
+  tracks.set(id, { id, position, size, record: createRecord() });
 }
 
 function readCollection<Item extends object>(

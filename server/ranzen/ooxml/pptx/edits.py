@@ -1,7 +1,7 @@
 """The values of the Yjs document that export reads. Clients can store anything there."""
 
 from collections.abc import Mapping
-from typing import Annotated, Any, TypeVar
+from typing import Annotated, Any, Self, TypeVar
 
 from pycrdt import Doc, Map
 from pydantic import (
@@ -15,6 +15,7 @@ from pydantic import (
     ValidationError,
     ValidatorFunctionWrapHandler,
     field_validator,
+    model_validator,
 )
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticUseDefault
@@ -23,6 +24,11 @@ from ranzen.ooxml.pptx.frames import Frame, Length
 from ranzen.ooxml.pptx.shared_types import SharedText, read_map
 
 Fill = Annotated[str, Field(pattern="^(#[0-9A-Fa-f]{6}|none)$")]
+
+# editor/src/presentation/model/snapshots.ts restores rows and columns with the same values.
+RESTORED_ROW_HEIGHT = 56
+RESTORED_COLUMN_WIDTH = 160
+LAST_POSITION = 1e6
 
 
 class Entry(BaseModel):
@@ -70,6 +76,16 @@ class ShapeEdit(OrderedEntry):
     columns: dict[str, OnErrorOmit[TrackEdit]] = Field(default_factory=dict)
     cells: dict[str, OnErrorOmit[CellEdit]] = Field(default_factory=dict)
 
+    @model_validator(mode="after")
+    def restore_tracks(self) -> Self:
+        """Keep a deleted row or column that has text in a concurrently inserted cell."""
+        for cell_id, cell in self.cells.items():
+            if cell.text and any(paragraph.children for paragraph in cell.text.paragraphs):
+                row_id, _, column_id = cell_id.partition(":")
+                _restore_track(self.rows, row_id, RESTORED_ROW_HEIGHT)
+                _restore_track(self.columns, column_id, RESTORED_COLUMN_WIDTH)
+        return self
+
 
 class SlideEdit(OrderedEntry):
     source: str = ""
@@ -91,3 +107,10 @@ def read_slide_edits(document: Doc[Any]) -> dict[str, SlideEdit]:
 def sort_entries(entries: Mapping[str, EntryType]) -> dict[str, EntryType]:
     """Order by position and then by id, as the editor does."""
     return dict(sorted(entries.items(), key=lambda item: (item[1].position, item[0])))
+
+
+def _restore_track(tracks: dict[str, TrackEdit], track_id: str, size: float) -> None:
+    """A numeric `track_id` is the track's initial position."""
+    if track_id not in tracks:
+        position = float(track_id) if track_id.isdecimal() else LAST_POSITION
+        tracks[track_id] = TrackEdit(position=position, size=size)

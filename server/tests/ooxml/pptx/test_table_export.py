@@ -21,6 +21,17 @@ def export_cell_texts(edited):
     return [[cell.text for cell in row.cells] for row in edited.export_shapes()[-1].table.rows]
 
 
+def delete_column(table, column_id):
+    del table["columns"][column_id]
+    for row_id in table["rows"]:
+        del table["cells"][f"{row_id}:{column_id}"]
+
+
+def append_row(table, first_cell_text):
+    write_map(table["rows"], {"new": SharedMap(position=2, size=50)})
+    write_map(table["cells"], {"new:0": SharedMap(text=create_text(first_cell_text))})
+
+
 def add_table(edited):
     edited.add_shape(
         "table",
@@ -50,9 +61,27 @@ def test_inserted_row_is_saved_even_with_a_missing_cell():
 def test_deleted_column_is_removed():
     edited, table = import_table()
 
-    del table["columns"]["0"]
+    delete_column(table, "0")
 
     assert export_cell_texts(edited) == [["b"], ["d"]]
+
+
+def test_deleted_column_is_restored_for_text_in_a_concurrently_inserted_row():
+    edited, table = import_table()
+
+    delete_column(table, "0")
+    append_row(table, "Lava")
+
+    assert export_cell_texts(edited) == [["", "b"], ["", "d"], ["Lava", ""]]
+
+
+def test_deleted_column_is_not_restored_for_an_empty_cell():
+    edited, table = import_table()
+
+    delete_column(table, "0")
+    append_row(table, "")
+
+    assert export_cell_texts(edited) == [["b"], ["d"], [""]]
 
 
 def test_frame_follows_the_column_widths():
@@ -74,7 +103,7 @@ def test_merged_cell_stays_merged():
 def test_merge_is_shortened_to_the_remaining_columns():
     edited, table = import_table(merges_first_row=True)
 
-    del table["columns"]["1"]
+    delete_column(table, "1")
 
     assert not edited.export_shapes()[-1].table.cell(0, 0).is_merge_origin
 
@@ -91,6 +120,7 @@ def test_table_without_rows_is_removed():
     edited, table = import_table()
 
     table["rows"].clear()
+    table["cells"].clear()
 
     assert not any(shape.has_table for shape in edited.export_shapes())
 
