@@ -19,6 +19,7 @@ from ranzen.ooxml.pptx.page_draft import PageDraft
 from ranzen.ooxml.pptx.parts import add_part
 from ranzen.ooxml.pptx.table_reader import find_cells
 from ranzen.ooxml.pptx.text_formats import read_list_levels
+from ranzen.ooxml.pptx.text_reader import read_paragraphs
 from ranzen.ooxml.pptx.text_writer import TextWriter, ensure_text_body
 
 CELL_PROPERTY_CHILDREN = (*FILL_NAMES, "headers", "extLst")
@@ -60,9 +61,11 @@ class TableWriter:
         cell = create_element(self._table, "a:tc") if source is None else deepcopy(source)
         for name in MERGE_ATTRIBUTES:
             set_optional_attribute(cell, name, merge_attributes.get(name))
-        body = ensure_text_body(cell, "a:txBody")
-        if edit.text:
-            source_body = find_element(self._source_cells.get(edit.source), "txBody")
+        if source is None:
+            ensure_text_body(cell, "a:txBody")
+        source_body = find_element(self._source_cells.get(edit.source), "txBody")
+        if edit.text and edit.text.paragraphs != read_paragraphs(source_body, self._source_page):
+            body = ensure_text_body(cell, "a:txBody")
             writer = TextWriter(self._draft, body, source_body, self._source_page, self._levels)
             writer.write_paragraphs(edit.text.paragraphs)
         if edit.fill:

@@ -128,6 +128,9 @@ class TextWriter:
     def _write_runs(self, paragraph: Element, node: Node) -> None:
         default_marks = read_default_marks(paragraph, self._palette)
         end_properties = find_element(paragraph, "endParaRPr")
+        # A line break has no marks, so it keeps its own properties unless the text is reformatted.
+        is_reformatted = any(map(self._is_reformatted, node.children))
+        line_breaks = [] if is_reformatted else find_elements(paragraph, "br")
         remove_children(paragraph, "r", "fld", "br", "endParaRPr")
         marks = default_marks
         for child in node.children:
@@ -136,6 +139,8 @@ class TextWriter:
                 run = append_element(paragraph, "a:r")
                 run.append(self._build_run_properties(marks))
                 append_element(run, "a:t").text = self._restore_symbols(child)
+            elif child.type == "hardBreak" and line_breaks:
+                paragraph.append(line_breaks.pop(0))
             elif child.type == "hardBreak":
                 append_element(paragraph, "a:br").append(self._build_run_properties(marks))
             elif (field := self._find_field(child)) is not None:
@@ -144,6 +149,15 @@ class TextWriter:
             self._write_marks(append_element(paragraph, "a:endParaRPr"), {}, default_marks)
         elif end_properties is not None:
             paragraph.append(end_properties)
+
+    def _is_reformatted(self, child: Node | Text) -> bool:
+        if not isinstance(child, Text):
+            return False
+        source = find_element(self._runs.get(child.marks.get("runSource", -1)), "rPr")
+        references = {
+            name: child.marks[name] for name in child.marks.keys() & {"runSource", "link"}
+        }
+        return child.marks != read_run_format(source, self._palette) | references
 
     def _restore_symbols(self, text: Text) -> str:
         """An unedited run keeps the symbol font characters that import replaced."""

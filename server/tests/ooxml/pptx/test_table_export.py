@@ -139,3 +139,12 @@ def test_style_of_a_new_table_is_defined_in_the_file():
     add_table(edited)
 
     assert b"Medium Style 2" in Package(edited.export_content()).read_part("ppt/tableStyles.xml")
+
+
+def test_unedited_cell_without_a_text_body_gains_none():
+    presentation = create_presentation()
+    table = presentation.slides[0].shapes.add_table(1, 1, *BOUNDS)
+    [body] = table.element.xpath(".//a:txBody")
+    body.getparent().remove(body)
+
+    assert EditedFile(presentation).export_shapes()[-1].element.xpath(".//a:txBody") == []

@@ -190,3 +190,26 @@ def test_symbol_font_arrow_is_kept_when_its_run_is_formatted():
     format_title(edited, "bold", True)
 
     assert edited.export_shapes()[0].text == "Magma \uf0e0 Lava"
+
+
+def import_title_with_line_break():
+    presentation = create_presentation("Vulkane")
+    [paragraph] = presentation.slides[0].shapes.title.element.xpath(".//a:p")
+    append_xml(paragraph, '<a:br><a:rPr sz="800"/></a:br>')
+    return EditedFile(presentation)
+
+
+def test_line_break_keeps_its_font_size_when_text_is_typed():
+    edited = import_title_with_line_break()
+
+    edited.get_paragraph().children[0].insert(7, "!")
+
+    assert edited.export_shapes()[0].element.xpath(".//a:br/a:rPr/@sz") == ["800"]
+
+
+def test_line_break_takes_the_font_size_of_reformatted_text():
+    edited = import_title_with_line_break()
+
+    format_title(edited, "fontSize", 20)
+
+    assert edited.export_shapes()[0].element.xpath(".//a:br/a:rPr/@sz") == ["2000"]
