@@ -216,6 +216,14 @@ test.describe('presenting', () => {
     await expect(chart).toBeVisible();
   });
 
+  test('an empty placeholder is not drawn', async ({ openDeck }) => {
+    const { editor } = await openDeck('new');
+
+    await editor.tapButtons('Present');
+
+    await expect(editor.slideShow.locator('[data-shape-id]').first()).toHaveCSS('display', 'none');
+  });
+
   test('the app is in landscape from the start of the show until Back', async ({ openDeck }) => {
     const { editor } = await openDeck('new');
     const { session } = editor;

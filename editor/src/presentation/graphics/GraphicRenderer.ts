@@ -8,6 +8,8 @@ import {
 } from '@aiden0z/pptx-renderer';
 import { memoize } from 'es-toolkit';
 
+import { getFontStack } from '@/richText/textStyle';
+
 import type { Appearance, Design, Frame, Graphic } from '../model/design';
 import { loadImage } from './loadImage';
 import {
@@ -91,6 +93,8 @@ export class GraphicRenderer {
     const [slide] = model.slides;
     if (!slide) throw new Error(`pptx-renderer built no slide for layoutId=${layoutId}`);
     materializeSlideNodes(model, slide);
+    // In PowerPoint, `masterClrMapping` on a slide selects the colour map of its layout.
+    if (slide.colorMapOverrideMode === 'master') slide.colorMapOverrideMode = undefined;
     return [model, slide];
   }
 
@@ -101,6 +105,7 @@ export class GraphicRenderer {
       pdfjs: false,
       onNodeError: (nodeId) => failedNodeIds.push(nodeId),
     });
+    addFallbackFonts(element);
     const hasOutput = () => element.querySelector('svg, img, canvas, table, span') !== null;
     const isDrawn = ready.then(() => failedNodeIds.length === 0 && hasOutput());
     return { element, isDrawn, dispose };
@@ -125,5 +130,13 @@ export class GraphicRenderer {
   /** The next rendering requests the image again. */
   private forgetImage(target: string): void {
     this.resolveImage.cache.delete(target);
+  }
+}
+
+/** pptx-renderer names only the file's font, for which a phone would substitute a serif font. */
+function addFallbackFonts(rendering: HTMLElement): void {
+  for (const { style } of rendering.querySelectorAll<HTMLElement>('[style*="font-family"]')) {
+    const [fontFamily = ''] = style.fontFamily.split(',');
+    style.fontFamily = getFontStack(fontFamily);
   }
 }

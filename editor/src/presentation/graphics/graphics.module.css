@@ -5,6 +5,12 @@
   transform-origin: 0 0;
 }
 
+/* A browser paints nothing of an SVG element whose height rounds to 0, as a level line's does. */
+.graphic svg {
+  min-width: 1px;
+  min-height: 1px;
+}
+
 .placeholder {
   position: absolute;
   inset: 0;

@@ -4,6 +4,7 @@ import { escape } from 'es-toolkit';
 
 import type { RelatedParts, XmlPart } from '../model/design';
 import { prepareChart } from './chartMarkup';
+import { prepareDrawing } from './drawingMarkup';
 import { METAFILE_NAME } from './loadImage';
 
 export const MEDIA_DIRECTORY = 'ppt/media/';
@@ -12,8 +13,10 @@ const RELATIONSHIP_TYPES = 'http://schemas.openxmlformats.org/officeDocument/200
 
 export function createPackageFiles(parts: RelatedParts): PptxFiles {
   const entries = Object.entries(parts);
-  const selectParts = (kind: string) =>
-    new Map(entries.flatMap(([name, part]) => (part.kind === kind ? [[name, part.xml]] : [])));
+  const selectParts = (kind: string, prepareXml = prepareDrawing) =>
+    new Map(
+      entries.flatMap(([name, part]) => (part.kind === kind ? [[name, prepareXml(part.xml)]] : [])),
+    );
   const relationships = new Map(
     entries.map(([name, part]) => [
       name.replace(/[^/]+$/, '_rels/$&.rels'),
@@ -29,7 +32,7 @@ export function createPackageFiles(parts: RelatedParts): PptxFiles {
     slideMasters: selectParts('slideMaster'),
     themes: selectParts('theme'),
     themeOverrides: selectParts('themeOverride'),
-    charts: new Map([...selectParts('chart')].map(([name, xml]) => [name, prepareChart(xml)])),
+    charts: selectParts('chart', prepareChart),
     chartStyles: selectParts('chartStyle'),
     chartColors: selectParts('chartColorStyle'),
     diagramDrawings: selectParts('diagramDrawing'),

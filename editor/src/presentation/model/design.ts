@@ -36,10 +36,16 @@ export interface LevelFormat extends Partial<TextFormat & ParagraphFormat> {
   marginLeft?: number;
   indent?: number;
   isRightToLeft?: boolean;
+  tabSize?: number;
+  firstTabStop?: number;
+  /** In points. */
+  letterSpacing?: number;
   lineSpacing?: Spacing;
   spaceBefore?: Spacing;
   spaceAfter?: Spacing;
   bulletCharacter?: string;
+  /** A key of `Design.bulletImages`, or empty. */
+  bulletImage?: string;
   bulletColor?: string;
   bulletScale?: number;
   numberFormat?: string;
@@ -134,4 +140,6 @@ export interface Design {
   parts: RelatedParts;
   templateSets: Record<string, ShapeTemplate[]>;
   textStyles: TextStyle[];
+  /** The resource id of each picture bullet, by part name. */
+  bulletImages?: Record<string, string>;
 }

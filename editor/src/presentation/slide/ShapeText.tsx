@@ -30,7 +30,7 @@ interface ShapeTextProps {
 
 export function ShapeText(props: ShapeTextProps): ReactNode {
   const { shape, text, textStyle, isEditable, textTarget } = props;
-  const { preset, placeholderType = '', source } = shape.definition;
+  const { placeholderType = '', source } = shape.definition;
   const contentRef = useRef<HTMLDivElement>(null);
   useAutofit(isEditable ? shape : undefined, textStyle, contentRef);
   const shrinks = textStyle.autofit === 'shrinkText';
@@ -44,7 +44,7 @@ export function ShapeText(props: ShapeTextProps): ReactNode {
       data-anchor={textStyle.anchor}
       data-direction={textStyle.direction}
       data-autofit={textStyle.autofit}
-      style={{ inset: getTextAreaInset(preset), rotate: isUpsideDown ? '180deg' : undefined }}
+      style={{ inset: getTextAreaInset(shape), rotate: isUpsideDown ? '180deg' : undefined }}
     >
       <TextBody
         text={text}

@@ -39,6 +39,7 @@ export const ShapeView = memo(function ShapeView(props: ShapeViewProps): ReactNo
       className={styles.shape}
       style={getFrameStyle(frame)}
       data-shape-id={shape.id}
+      data-hides-when-empty={Boolean(!isEditable && text && definition.placeholderType)}
       data-address={definition.link}
       onFocus={selectOnKeyboardFocus}
     >

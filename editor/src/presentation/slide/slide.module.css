@@ -5,6 +5,8 @@
   color-scheme: light;
   font-family: Calibri, Carlito, Arial, sans-serif;
   text-align: start;
+  /* Hinted glyph widths would wrap lines differently from PowerPoint. */
+  text-rendering: geometricPrecision;
   user-select: none;
   -webkit-touch-callout: none;
 }
@@ -29,6 +31,11 @@
 
 .shape {
   outline: 0;
+}
+
+/* PowerPoint shows the fill and outline of an empty placeholder only while editing. */
+.shape[data-hides-when-empty='true']:has([data-empty]) {
+  display: none;
 }
 
 /* Gives lines and other thin shapes an area that a finger can hit. */

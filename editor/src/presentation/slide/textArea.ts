@@ -1,3 +1,5 @@
+import type { ShapeTemplate } from '../model/design';
+
 /** The share of a preset's width or height that its text leaves free: top, right, bottom, left. */
 const TEXT_INSET_PERCENTAGES: Record<string, [number, number, number, number]> = {
   ellipse: [14.6, 14.6, 14.6, 14.6],
@@ -23,7 +25,17 @@ const TEXT_INSET_PERCENTAGES: Record<string, [number, number, number, number]> =
   irregularSeal2: [30, 32, 26, 25],
 };
 
-/** Returns the CSS `inset` of the rectangle that holds the text of a `preset` shape. */
-export function getTextAreaInset(preset = ''): string {
+/** A corner radius is given in 100,000ths of the shorter side. */
+const CORNER_RADIUS = /name="adj" fmla="val (\d+)"/;
+const DEFAULT_CORNER_RADIUS = 16_667;
+
+/** Returns the CSS `inset` of the rectangle that holds the text of a shape. */
+export function getTextAreaInset({ definition, frame }: ShapeTemplate): string {
+  const { preset = '', graphic } = definition;
+  if (preset === 'roundRect') {
+    const adjustment = Number(graphic?.xml.match(CORNER_RADIUS)?.[1] ?? DEFAULT_CORNER_RADIUS);
+    const radius = Math.min(adjustment / 100_000, 0.5) * Math.min(frame.width, frame.height);
+    return `${radius * (1 - Math.SQRT1_2)}px`;
+  }
   return TEXT_INSET_PERCENTAGES[preset]?.map((percentage) => `${percentage}%`).join(' ') ?? '0';
 }

@@ -23,10 +23,12 @@ export function StaticText({ text, textStyle, prompt }: StaticTextProps): ReactN
   useLayoutEffect(() => {
     const renderText = () => {
       const document = yXmlFragmentToProseMirrorRootNode(text, slideTextSchema);
-      const showsPrompt = prompt !== undefined && isTextEmpty(text);
+      const isEmpty = isTextEmpty(text);
+      const showsPrompt = prompt !== undefined && isEmpty;
       const content = showsPrompt ? createPromptDocument(document, prompt) : document;
       containerRef.current?.replaceChildren(...renderParagraphs(content, textStyle));
       containerRef.current?.toggleAttribute('data-prompt', showsPrompt);
+      containerRef.current?.toggleAttribute('data-empty', isEmpty);
     };
     renderText();
     text.observeDeep(renderText);

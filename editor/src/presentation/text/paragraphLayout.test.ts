@@ -51,6 +51,20 @@ it('sizes a line by its runs when they are smaller than the inherited font', () 
   expect(style).toContain('font-size: calc(10 *');
 });
 
+it('draws a picture bullet in place of the bullet character', () => {
+  const levelFormat = { listType: 'bullet', bulletImage: 'media/star.png' };
+
+  const [{ style }] = computeAttributes([createParagraph()], levelFormat);
+
+  expect(style).toContain('transparent; --marker-image: var(--bullet-media-star-png)');
+});
+
+it('ends a tab at the first tab stop, measured from the edge of the text box', () => {
+  const [{ style }] = computeAttributes([createParagraph()], { marginLeft: 30, firstTabStop: 330 });
+
+  expect(style).toContain('tab-size: 300px');
+});
+
 it.each([
   [3, 'arabicParenR', '3)'],
   [28, 'alphaLcParenBoth', '(bb)'],

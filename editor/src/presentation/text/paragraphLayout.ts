@@ -6,14 +6,16 @@ import { isListItem, type TextFormat } from '@/richText/format';
 import { formatPoints, getTextDeclarations, serializeDeclarations } from '@/richText/textStyle';
 
 import type { LevelFormat, Spacing, TextStyle } from '../model/design';
+import { getBulletImageProperty } from './bulletImages';
 import { formatListNumber } from './listNumbers';
 
 /** The server's text writer indents new lists by the same amount. */
 const LIST_INDENT_PIXELS = 36;
+const DEFAULT_TAB_SIZE = 96;
 const SINGLE_LINE_HEIGHT = 1.2;
 export const DEFAULT_FONT_SIZE = 18;
 
-const MARKER_FIELDS = ['bulletCharacter', 'numberFormat', 'numberStart'] as const;
+const MARKER_FIELDS = ['bulletCharacter', 'bulletImage', 'numberFormat', 'numberStart'] as const;
 
 /** Returns the format of `paragraph` without the attributes that the user can change. */
 export function getInheritedFormat(paragraph: Node, textStyle: TextStyle): LevelFormat {
@@ -93,6 +95,12 @@ function serializeStyle(paragraph: Node, format: LevelFormat, textStyle: TextSty
     spacing &&
     formatPoints(spacing.value * (spacing.unit === 'lines' ? fontSize * SINGLE_LINE_HEIGHT : 1));
   const lineCount = (lineSpacing?.value ?? 1) - textStyle.lineSpacingReduction;
+  const padding = Math.max(format.marginLeft ?? 0, -indent);
+  // CSS has only evenly spaced tab stops, which start at the padding.
+  const tabStopOffset = (format.firstTabStop ?? 0) - padding;
+  const tabSize = Math.max(tabStopOffset, format.tabSize ?? DEFAULT_TAB_SIZE);
+  const bulletImage = format.listType === 'bullet' && format.bulletImage;
+  const markerColor = getTextDeclarations({ color: format.bulletColor ?? runs[0]?.color }).color;
 
   return serializeDeclarations({
     ...getTextDeclarations({
@@ -104,13 +112,16 @@ function serializeStyle(paragraph: Node, format: LevelFormat, textStyle: TextSty
       lineSpacing?.unit === 'points'
         ? formatSpacing(lineSpacing)
         : String(lineCount * SINGLE_LINE_HEIGHT),
-    'padding-inline-start': `${Math.max(format.marginLeft ?? 0, -indent)}px`,
+    'padding-inline-start': `${padding}px`,
     'text-indent': `${indent}px`,
+    'letter-spacing': formatPoints(format.letterSpacing),
+    'tab-size': `${tabSize}px`,
     '--space-before': formatSpacing(format.spaceBefore),
     '--space-after': formatSpacing(format.spaceAfter),
     '--marker-font': format.listType === 'bullet' && 'Arial, sans-serif',
-    '--marker-width': `${Math.max(-indent, 0)}px`,
+    '--marker-width': `max(${-indent}px, ${bulletImage ? 0.9 : 0}em)`,
     '--marker-size': formatPoints((runSizes[0] ?? inheritedSize) * bulletScale),
-    '--marker-color': getTextDeclarations({ color: format.bulletColor ?? runs[0]?.color }).color,
+    '--marker-color': bulletImage ? 'transparent' : markerColor,
+    '--marker-image': bulletImage && `var(${getBulletImageProperty(bulletImage)})`,
   });
 }

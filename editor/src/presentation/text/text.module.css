@@ -3,7 +3,6 @@
   overflow-wrap: break-word;
   white-space: pre-wrap;
   font-variant-ligatures: none;
-  tab-size: 96px;
 }
 
 .text[data-wraps='false'] {
@@ -50,6 +49,7 @@
   display: inline-block;
   min-width: var(--marker-width);
   padding-inline-end: 0.2em;
+  background: var(--marker-image, none) left center / 0.7em 0.7em no-repeat;
   color: var(--marker-color);
   font-family: var(--marker-font);
   font-size: var(--marker-size);

@@ -1,4 +1,5 @@
 import { ySyncPluginKey } from '@tiptap/y-tiptap';
+import { sumBy, takeRightWhile } from 'es-toolkit';
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 import type * as Y from 'yjs';
 
@@ -64,10 +65,14 @@ export function useAutofit(
 }
 
 export function findFittingFontScale(content: HTMLElement, availableHeight: number): number {
+  // PowerPoint lets empty paragraphs at the end overflow.
+  const paragraphs = [...content.querySelectorAll('p')];
+  const emptyParagraphs = takeRightWhile(paragraphs, ({ textContent }) => !textContent);
   const renderedPoint = content.style.getPropertyValue('--point');
   const fontScale = FONT_SCALES.find((candidate) => {
     content.style.setProperty('--point', `${candidate}pt`);
-    return content.offsetHeight <= availableHeight + 1;
+    const emptyHeight = sumBy(emptyParagraphs, ({ offsetHeight }) => offsetHeight);
+    return content.offsetHeight - emptyHeight <= availableHeight + 1;
   });
   content.style.setProperty('--point', renderedPoint);
   return fontScale ?? MIN_FONT_SCALE;

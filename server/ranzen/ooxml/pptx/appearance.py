@@ -57,8 +57,13 @@ def write_outline(shape: Element, color: str | None, width_points: float | None)
 
 
 def write_background(slide_root: Element, color: str) -> None:
-    for common_data in find_elements(slide_root, "cSld"):
-        remove_children(common_data, "bg")
-        properties = append_element(ensure_first_child(common_data, "p:bg"), "p:bgPr")
-        properties.append(create_fill(slide_root, color))
-        append_element(properties, "a:effectLst")
+    reset_background(slide_root).insert(0, create_fill(slide_root, color))
+
+
+def reset_background(slide_root: Element) -> Element:
+    """Give the slide a background without a fill, and return its `bgPr` element."""
+    common_data = find_elements(slide_root, "cSld")[0]
+    remove_children(common_data, "bg")
+    properties = append_element(ensure_first_child(common_data, "p:bg"), "p:bgPr")
+    append_element(properties, "a:effectLst")
+    return properties

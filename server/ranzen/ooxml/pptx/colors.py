@@ -30,8 +30,9 @@ class Palette:
     def read_color(self, parent: Element | None) -> str | None:
         """Return the colour element inside `parent` as #RRGGBB."""
         color = None if parent is None else next(parent.iterchildren(*COLOR_TAGS), None)
-        if color is None:
-            return None
+        return None if color is None else self.resolve_color(color)
+
+    def resolve_color(self, color: Element) -> str:
         channels = self._read_base_color(color)
         for transform in color.iterchildren("*"):
             amount = get_fraction(transform, "val")
@@ -92,6 +93,8 @@ def _apply_transform(channels: Channels, name: str, amount: float) -> Channels:
             lightness *= amount
         case "lumOff":
             lightness += amount
+        case "hueMod":
+            hue = hue * amount % 1
         case "satMod":
             saturation *= amount
     return colorsys.hls_to_rgb(hue, _clamp(lightness), _clamp(saturation))

@@ -11,10 +11,13 @@ from ranzen.ooxml.pptx.markup import (
     find_elements,
     get_flag,
     get_namespaces,
+    get_pixels,
     get_relationship_id,
 )
 from ranzen.ooxml.theme import read_theme
 
+DEFAULT_SLIDE_WIDTH = 960
+DEFAULT_SLIDE_HEIGHT = 720
 SHAPE_NAMES = ("sp", "cxnSp", "pic", "grpSp", "graphicFrame", "contentPart", "AlternateContent")
 
 
@@ -40,6 +43,11 @@ class Page:
         elements = find_shapes(self.root)
         return {f"{self.part}#{index}": element for index, element in enumerate(elements)}
 
+    def get_owner(self, element: Element) -> "Page":
+        """Return the layout or master that contains `element`, or else this page."""
+        root = element.getroottree().getroot()
+        return next((ancestor for ancestor in self.ancestors if ancestor.root is root), self)
+
 
 class Deck:
     def __init__(self, package: Package) -> None:
@@ -47,6 +55,9 @@ class Deck:
         self.main_part = package.get_main_part()
         self.root = package.read_xml(self.main_part)
         self.namespaces = get_namespaces(self.root)
+        size = find_element(self.root, "sldSz")
+        self.width = abs(get_pixels(size, "cx")) or DEFAULT_SLIDE_WIDTH
+        self.height = abs(get_pixels(size, "cy")) or DEFAULT_SLIDE_HEIGHT
         self.layouts = self._read_layouts()
         if not self.layouts:
             raise UnsupportedPackageError("damaged", "the presentation has no slide layout")

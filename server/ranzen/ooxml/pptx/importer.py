@@ -5,23 +5,23 @@ from typing import Any
 
 from pycrdt import Doc, Map
 
-from ranzen.ooxml.elements import remove_children, remove_element
+from ranzen.ooxml.elements import get_local_name, remove_children, remove_element
 from ranzen.ooxml.office_format import ImportedDocument
 from ranzen.ooxml.package import Element, Package
 from ranzen.ooxml.pptx.animations import read_effects
+from ranzen.ooxml.pptx.appearance import reset_background
+from ranzen.ooxml.pptx.backgrounds import find_background_fill
 from ranzen.ooxml.pptx.deck import SHAPE_NAMES, Deck, Page, get_shape_tree
 from ranzen.ooxml.pptx.graphics import GraphicReader, Json
-from ranzen.ooxml.pptx.markup import find_element, find_elements, get_number, get_pixels
+from ranzen.ooxml.pptx.markup import find_elements, get_number
 from ranzen.ooxml.pptx.notes import read_notes
 from ranzen.ooxml.pptx.parts import create_empty_slide
 from ranzen.ooxml.pptx.placeholders import create_layout_placeholders
 from ranzen.ooxml.pptx.shape_reader import ShapeReader, is_shape_hidden
 from ranzen.ooxml.pptx.shape_templates import create_shape_templates
 from ranzen.ooxml.pptx.shared_types import SharedMap, SharedText, write_map
+from ranzen.ooxml.pptx.text_formats import find_bullet_image
 from ranzen.ooxml.public_pictures import sanitize_pictures
-
-DEFAULT_SLIDE_WIDTH = 960
-DEFAULT_SLIDE_HEIGHT = 720
 
 
 def import_package(content: bytes, *, is_public: bool = False) -> ImportedDocument:
@@ -45,14 +45,15 @@ class _Importer:
     def __init__(self, deck: Deck, *, is_public: bool) -> None:
         self._deck = deck
         self._is_public = is_public
+        slides = deck.slides.values()
+        self._slides = [slide for slide in slides if not (is_public and slide.is_hidden)]
         self.graphics = GraphicReader(deck.package)
         self._shapes = ShapeReader(deck, self.graphics)
 
     def read_slides(self) -> Json:
         return {
             slide.part: self._read_slide(slide, position)
-            for position, slide in enumerate(self._deck.slides.values())
-            if not (self._is_public and slide.is_hidden)
+            for position, slide in enumerate(self._slides)
         }
 
     def read_design(self) -> Json:
@@ -63,15 +64,30 @@ class _Importer:
         for layout in deck.layouts.values():
             self.graphics.collect_part(layout.part, "slideLayout", parts)
             layouts.append(self._read_layout(layout, template_sets))
-        size = find_element(deck.root, "sldSz")
         return {
-            "width": abs(get_pixels(size, "cx")) or DEFAULT_SLIDE_WIDTH,
-            "height": abs(get_pixels(size, "cy")) or DEFAULT_SLIDE_HEIGHT,
+            "width": deck.width,
+            "height": deck.height,
             "firstSlideNumber": get_number(deck.root, "firstSlideNum", 1),
             "layouts": layouts,
             "parts": parts,
             "templateSets": template_sets,
             "textStyles": self._shapes.text_styles,
+            "bulletImages": self._read_bullet_images(),
+        }
+
+    def _read_bullet_images(self) -> dict[str, str]:
+        """Return the resource id of each picture bullet, by part name."""
+        pages = {
+            owner.part: owner
+            for page in (*self._slides, *self._deck.layouts.values())
+            for owner in (page, *page.ancestors)
+        }
+        return {
+            part_name: image_name.partition(".")[0]
+            for page in pages.values()
+            for bullet in page.root.iter("{*}buBlip")
+            if (part_name := find_bullet_image(bullet, page))
+            and (image_name := self.graphics.get_image_name(part_name))
         }
 
     def _read_slide(self, slide: Page, position: int) -> SharedMap:
@@ -115,6 +131,10 @@ class _Importer:
         root = deepcopy(slide.root)
         remove_children(root, "transition", "timing", "AlternateContent", "extLst")
         get_shape_tree(root).clear()
+        fill = find_background_fill(slide, self._deck.package)
+        # The page's renderer draws neither a theme's picture nor a recoloured one.
+        if fill and get_local_name(fill.element) == "blipFill":
+            return self.graphics.read_filled_graphic(root, reset_background(root), fill, slide)
         return self.graphics.read_graphic(root, slide.relationships)
 
 

@@ -1,25 +1,19 @@
 """Conversion of one shape to its entry in the Yjs document."""
 
-from copy import deepcopy
-
-from ranzen.ooxml.elements import remove_children
 from ranzen.ooxml.package import Element
-from ranzen.ooxml.pptx.appearance import read_appearance, write_fill
-from ranzen.ooxml.pptx.colors import NO_FILL
+from ranzen.ooxml.pptx.appearance import read_appearance
 from ranzen.ooxml.pptx.deck import Deck, Page
+from ranzen.ooxml.pptx.drawn_shapes import copy_drawn_shape, find_inherited_fill
 from ranzen.ooxml.pptx.frames import Frame, read_frame
 from ranzen.ooxml.pptx.graphics import GraphicReader, Json
 from ranzen.ooxml.pptx.markup import (
-    create_element,
     find_element,
-    find_elements,
     get_attribute,
     get_flag,
     get_fraction,
 )
 from ranzen.ooxml.pptx.placeholders import find_inheritance_chain, get_placeholder_type
 from ranzen.ooxml.pptx.shape_kinds import (
-    MEDIA_NAMES,
     find_table,
     find_variants,
     get_preset,
@@ -31,8 +25,6 @@ from ranzen.ooxml.pptx.table_reader import read_column_widths, read_row_heights,
 from ranzen.ooxml.pptx.text_formats import find_autofit, read_text_style
 from ranzen.ooxml.pptx.text_reader import read_link, read_paragraphs
 from ranzen.ooxml.rich_text import omit_none
-
-GEOMETRY_TAGS = ("{*}prstGeom", "{*}custGeom")
 
 
 class ShapeReader:
@@ -54,20 +46,21 @@ class ShapeReader:
             "description": get_attribute(identity, "descr") or None,
             "link": read_link(identity, page),
             "isHidden": is_shape_hidden(element) or None,
-            "appearance": read_appearance(variant, page.palette),
         }
         shape = SharedMap(frame=read_shape_frame(element, page).model_dump(by_alias=True))
         if definition["kind"] == "table" and (table := find_table(element)) is not None:
             shape.update(read_table(table, page, self._deck))
+            definition["appearance"] = read_appearance(variant, page.palette)
             definition["tableStyle"] = shape.pop("tableStyle")
             definition["textStyleIndex"] = self._get_text_style_index([table], page)
         elif has_editable_text(element):
             shape["text"] = SharedText(read_paragraphs(find_element(element, "txBody"), page))
             shape["fontScale"] = read_font_scale(element)
             definition["textStyleIndex"] = self._get_text_style_index(chain, page)
-            definition["graphic"] = self._read_graphic(_copy_without_text(chain, page), page)
+            # Editable text is stored only as rich text, so that deleting it leaves no copy behind.
+            definition |= self._read_drawing(chain, page, keeps_text=False)
         else:
-            definition["graphic"] = self._read_graphic(_copy_without_media(variant), page)
+            definition |= self._read_drawing(chain, page, keeps_text=True)
         shape["definition"] = omit_none(definition)
         return shape
 
@@ -75,8 +68,14 @@ class ShapeReader:
         shape = self.read_shape(source, element, page)
         return {"definition": shape["definition"], "frame": shape["frame"]}
 
-    def _read_graphic(self, element: Element, page: Page) -> Json:
-        return self._graphics.read_graphic(element, page.relationships)
+    def _read_drawing(self, chain: list[Element], page: Page, *, keeps_text: bool) -> Json:
+        shape = copy_drawn_shape(chain, keeps_text=keeps_text)
+        properties, fill = find_element(shape, "spPr"), find_inherited_fill(chain, page, self._deck)
+        if fill and properties is not None:
+            graphic = self._graphics.read_filled_graphic(shape, properties, fill, page)
+        else:
+            graphic = self._graphics.read_graphic(shape, page.relationships)
+        return {"graphic": graphic, "appearance": read_appearance(shape, page.palette)}
 
     def _get_text_style_index(self, inheritance_chain: list[Element], page: Page) -> int:
         text_style = read_text_style(inheritance_chain, page)
@@ -100,38 +99,3 @@ def read_shape_frame(element: Element, page: Page) -> Frame:
         frame.width = sum(read_column_widths(table))
         frame.height = sum(read_row_heights(table))
     return frame
-
-
-def _copy_without_text(inheritance_chain: list[Element], page: Page) -> Element:
-    """Editable text is stored only as rich text, so that deleting it leaves no copy behind."""
-    copy = deepcopy(inheritance_chain[0])
-    remove_children(copy, "txBody")
-    _add_inherited_geometry(copy, inheritance_chain)
-    # The page's renderer ignores useBgFill and would paint the theme's accent colour instead.
-    if get_flag(copy, "useBgFill"):
-        write_fill(copy, _read_background_color(page))
-    return copy
-
-
-def _add_inherited_geometry(shape: Element, inheritance_chain: list[Element]) -> None:
-    """The page's renderer draws no outline for a placeholder without a geometry of its own."""
-    geometries = (entry for owner in inheritance_chain for entry in owner.iter(*GEOMETRY_TAGS))
-    geometry = next(geometries, create_element(shape, "a:prstGeom", prst="rect"))
-    for properties in find_elements(shape, "spPr"):
-        remove_children(properties, "prstGeom", "custGeom")
-        properties.append(deepcopy(geometry))
-
-
-def _copy_without_media(element: Element) -> Element:
-    """What remains of a video or sound is drawn as its poster picture."""
-    copy = deepcopy(element)
-    for properties in find_elements(copy, ".//nvPicPr/nvPr"):
-        remove_children(properties, *MEDIA_NAMES, "extLst")
-    return copy
-
-
-def _read_background_color(page: Page) -> str:
-    backgrounds = (find_element(owner.root, "cSld/bg") for owner in (page, *page.ancestors))
-    background = next((entry for entry in backgrounds if entry is not None), None)
-    solid_color = page.palette.read_color(find_element(background, "bgPr/solidFill"))
-    return solid_color or page.palette.read_color(find_element(background, "bgRef")) or NO_FILL

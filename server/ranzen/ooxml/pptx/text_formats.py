@@ -14,6 +14,7 @@ from ranzen.ooxml.pptx.markup import (
     get_fraction,
     get_number,
     get_pixels,
+    get_relationship_id,
 )
 from ranzen.ooxml.pptx.placeholders import get_master_type
 from ranzen.ooxml.rich_text import MAX_FONT_SIZE, MIN_FONT_SIZE, Marks, omit_none
@@ -29,6 +30,7 @@ AUTOFITS = {"normAutofit": "shrinkText", "spAutoFit": "resizeShape", "noAutofit"
 CAPITALIZATIONS = {"all": "uppercase", "small": "smallCaps", "none": "none"}
 DEFAULT_INSETS = {"tIns": 45720, "rIns": 91440, "bIns": 45720, "lIns": 91440}
 LIST_TYPES = {"buNone": "none", "buChar": "bullet", "buBlip": "bullet", "buAutoNum": "number"}
+RASTER_EXTENSIONS = (".png", ".jpg", ".jpeg", ".gif", ".bmp")
 TEXT_DIRECTIONS = {"vert": "down", "eaVert": "down", "wordArtVert": "down", "vert270": "up"}
 
 
@@ -55,31 +57,55 @@ def read_run_format(properties: Element | None, palette: Palette) -> Marks:
     )
 
 
-def read_paragraph_format(properties: Element | None, palette: Palette) -> Format:
+def read_paragraph_format(properties: Element | None, page: Page) -> Format:
     """Return what a `pPr` or `lvl1pPr` element sets. Lengths are in pixels."""
     if properties is None:
         return {}
     children = {get_local_name(child): child for child in properties}
     attributes = properties.attrib
-    bullet = get_attribute(children.get("buChar"), "char")
-    bullet_font = get_attribute(children.get("buFont"), "typeface")
+    bullet_image = find_bullet_image(children.get("buBlip"), page.get_owner(properties))
     return omit_none(
         {
             "textAlign": ALIGNMENTS.get(properties.get("algn", "")),
             "marginLeft": get_pixels(properties, "marL") if "marL" in attributes else None,
             "indent": get_pixels(properties, "indent") if "indent" in attributes else None,
             "isRightToLeft": get_flag(properties, "rtl") if "rtl" in attributes else None,
+            "tabSize": get_pixels(properties, "defTabSz") or None,
+            "firstTabStop": _read_first_tab_stop(children.get("tabLst")),
             "lineSpacing": _read_spacing(children.get("lnSpc")),
             "spaceBefore": _read_spacing(children.get("spcBef")),
             "spaceAfter": _read_spacing(children.get("spcAft")),
             "listType": next((LIST_TYPES[name] for name in children if name in LIST_TYPES), None),
-            "bulletCharacter": convert_symbols(bullet, bullet_font) or None,
-            "bulletColor": palette.read_color(children.get("buClr")),
+            "bulletCharacter": read_bullet_character(properties) or None,
+            "bulletImage": "" if "buChar" in children else bullet_image,
+            "bulletColor": page.palette.read_color(children.get("buClr")),
             "bulletScale": get_fraction(children.get("buSzPct"), "val", 0) or None,
             "numberFormat": get_attribute(children.get("buAutoNum"), "type") or None,
             "numberStart": get_number(children.get("buAutoNum"), "startAt") or None,
         }
     )
+
+
+def read_bullet_character(properties: Element) -> str:
+    """SmartArt stores its bullet twice, and PowerPoint draws only the first character."""
+    character = get_attribute(find_element(properties, "buChar"), "char")[:1]
+    return convert_symbols(character, get_attribute(find_element(properties, "buFont"), "typeface"))
+
+
+def find_bullet_image(bullet: Element | None, owner: Page) -> str | None:
+    """Return the part name of the picture in a `buBlip` element, if it is a raster image."""
+    relationship_id = get_relationship_id(find_element(bullet, "blip"), "embed")
+    relationship = owner.relationships.get(relationship_id)
+    if relationship is None or not relationship.target.lower().endswith(RASTER_EXTENSIONS):
+        return None
+    return relationship.target
+
+
+def read_letter_spacing(properties: Element | None) -> Format:
+    """No mark holds this run property, so it applies to whole paragraphs."""
+    if properties is None or "spc" not in properties.attrib:
+        return {}
+    return {"letterSpacing": get_number(properties, "spc") / FONT_SIZE_UNITS_PER_POINT}
 
 
 def read_text_style(inheritance_chain: list[Element], page: Page) -> Format:
@@ -124,8 +150,8 @@ def read_list_levels(inheritance_chain: list[Element], page: Page) -> list[Forma
     for level in range(LEVEL_COUNT):
         level_format = dict(defaults)
         for list_style in reversed(inherited_styles):
-            level_format |= _read_level(list_style, level, palette)
-        levels.append(level_format | style_color | _read_level(own_style, level, palette))
+            level_format |= _read_level(list_style, level, page)
+        levels.append(level_format | style_color | _read_level(own_style, level, page))
     return levels
 
 
@@ -140,10 +166,19 @@ def _find_body_properties(inheritance_chain: list[Element]) -> list[Element]:
     return [body for shape in inheritance_chain for body in find_elements(shape, "txBody/bodyPr")]
 
 
-def _read_level(list_style: Element | None, level: int, palette: Palette) -> Format:
+def _read_level(list_style: Element | None, level: int, page: Page) -> Format:
     properties = find_element(list_style, f"lvl{level + 1}pPr")
-    run_format = read_run_format(find_element(properties, "defRPr"), palette)
-    return read_paragraph_format(properties, palette) | run_format
+    run_properties = find_element(properties, "defRPr")
+    run_format = read_run_format(run_properties, page.palette) | read_letter_spacing(run_properties)
+    return read_paragraph_format(properties, page) | run_format
+
+
+def _read_first_tab_stop(tab_list: Element | None) -> float | None:
+    """Return 0 if `tab_list` does not start with a left-aligned stop."""
+    if tab_list is None:
+        return None
+    tab_stop = find_element(tab_list, "tab")
+    return get_pixels(tab_stop, "pos") if get_attribute(tab_stop, "algn", "l") == "l" else 0
 
 
 def _read_spacing(spacing: Element | None) -> Format | None:

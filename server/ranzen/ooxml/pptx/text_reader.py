@@ -13,7 +13,12 @@ from ranzen.ooxml.pptx.markup import (
     get_number,
     get_relationship_id,
 )
-from ranzen.ooxml.pptx.text_formats import LEVEL_COUNT, read_paragraph_format, read_run_format
+from ranzen.ooxml.pptx.text_formats import (
+    LEVEL_COUNT,
+    read_letter_spacing,
+    read_paragraph_format,
+    read_run_format,
+)
 from ranzen.ooxml.rich_text import Marks, Node, Text, omit_none
 from ranzen.ooxml.symbols import convert_symbols
 
@@ -29,7 +34,8 @@ def read_paragraphs(body: Element | None, page: Page) -> list[Node]:
     nodes = []
     for index, paragraph in enumerate(find_elements(body, "p")):
         properties = find_element(paragraph, "pPr")
-        imported_format = read_paragraph_format(properties, page.palette)
+        imported_format = read_paragraph_format(properties, page)
+        imported_format |= read_letter_spacing(find_element(paragraph, "r/rPr"))
         imported_format |= read_default_marks(paragraph, page.palette)
         imported_format |= omit_none({"listLevel": read_list_level(properties) or None})
         attributes = {
