@@ -128,9 +128,9 @@ class TextWriter:
     def _write_runs(self, paragraph: Element, node: Node) -> None:
         default_marks = read_default_marks(paragraph, self._palette)
         end_properties = find_element(paragraph, "endParaRPr")
-        # A line break has no marks, so it keeps its own properties unless the text is reformatted.
+        # Line breaks and empty runs have no marks. They are kept unless the text is reformatted.
         is_reformatted = any(map(self._is_reformatted, node.children))
-        line_breaks = [] if is_reformatted else find_elements(paragraph, "br")
+        *line_ends, final_runs = _group_textless_runs(None if is_reformatted else paragraph)
         remove_children(paragraph, "r", "fld", "br", "endParaRPr")
         marks = default_marks
         for child in node.children:
@@ -139,12 +139,13 @@ class TextWriter:
                 run = append_element(paragraph, "a:r")
                 run.append(self._build_run_properties(marks))
                 append_element(run, "a:t").text = self._restore_symbols(child)
-            elif child.type == "hardBreak" and line_breaks:
-                paragraph.append(line_breaks.pop(0))
+            elif child.type == "hardBreak" and line_ends:
+                paragraph.extend(line_ends.pop(0))
             elif child.type == "hardBreak":
                 append_element(paragraph, "a:br").append(self._build_run_properties(marks))
             elif (field := self._find_field(child)) is not None:
                 paragraph.append(deepcopy(field))
+        paragraph.extend(final_runs)
         if not node.children:
             self._write_marks(append_element(paragraph, "a:endParaRPr"), {}, default_marks)
         elif end_properties is not None:
@@ -160,11 +161,16 @@ class TextWriter:
         return child.marks != read_run_format(source, self._palette) | references
 
     def _restore_symbols(self, text: Text) -> str:
-        """An unedited run keeps the symbol font characters that import replaced."""
+        """Return the text with the symbol font characters that import replaced in its run."""
         source = self._runs.get(text.marks.get("runSource", -1))
-        if source is None or read_run_text(source) != text.text:
+        if source is None:
             return text.text
-        return source.findtext("{*}t") or ""
+        original_text, imported_text = source.findtext("{*}t") or "", read_run_text(source)
+        if text.text == imported_text:
+            return original_text
+        pairs = zip(imported_text, original_text, strict=True)
+        symbols = {imported: original for imported, original in pairs if not imported.isascii()}
+        return "".join(symbols.get(character, character) for character in text.text)
 
     def _find_field(self, node: Node) -> Element | None:
         index = node.get_integer("source")
@@ -230,6 +236,17 @@ def write_font_scale(body: Element, font_scale: float) -> None:
         autofit = create_element(body, "a:normAutofit")
         insert_in_order(properties, autofit, ("normAutofit", "scene3d", "sp3d", "flatTx", "extLst"))
     autofit.set("fontScale", str(round(font_scale * PERCENTAGE_UNITS)))
+
+
+def _group_textless_runs(paragraph: Element | None) -> list[list[Element]]:
+    """Return the empty runs of each line, followed by the line's break if it has one."""
+    lines: list[list[Element]] = [[]]
+    for run in find_runs(paragraph):
+        if get_local_name(run) != "fld" and not run.findtext("{*}t"):
+            lines[-1].append(run)
+        if get_local_name(run) == "br":
+            lines.append([])
+    return lines
 
 
 def _get_list_state(paragraph: Node) -> tuple[str | None, int]:

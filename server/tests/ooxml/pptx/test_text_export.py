@@ -195,7 +195,7 @@ def test_symbol_font_arrow_is_kept_when_its_run_is_formatted():
 def import_title_with_line_break():
     presentation = create_presentation("Vulkane")
     [paragraph] = presentation.slides[0].shapes.title.element.xpath(".//a:p")
-    append_xml(paragraph, '<a:br><a:rPr sz="800"/></a:br>')
+    append_xml(paragraph, '<a:r><a:t/></a:r><a:br><a:rPr sz="800"/></a:br>')
     return EditedFile(presentation)
 
 
@@ -213,3 +213,19 @@ def test_line_break_takes_the_font_size_of_reformatted_text():
     format_title(edited, "fontSize", 20)
 
     assert edited.export_shapes()[0].element.xpath(".//a:br/a:rPr/@sz") == ["2000"]
+
+
+def test_empty_run_before_a_line_break_is_kept_when_text_is_typed():
+    edited = import_title_with_line_break()
+
+    edited.get_paragraph().children[0].insert(7, "!")
+
+    assert edited.export_shapes()[0].text_frame.paragraphs[0].runs[-1].text == ""
+
+
+def test_edited_run_keeps_its_symbol_font_character():
+    edited = EditedFile(create_presentation("Magma \uf0e0 Lava"))
+
+    del edited.get_paragraph().children[0][0:6]
+
+    assert edited.export_shapes()[0].text == "\uf0e0 Lava"
