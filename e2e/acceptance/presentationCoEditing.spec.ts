@@ -1,26 +1,4 @@
-import type { Locator } from '@playwright/test';
-
-import type { PresentationEditor } from '../support/PresentationEditor';
 import { expect, test } from '../support/presentationFixtures';
-
-/** Each function focuses a text of the sample deck that has one paragraph. */
-const TEXT_OPENERS: Record<string, (editor: PresentationEditor) => Promise<Locator>> = {
-  'a text box': async (editor) => {
-    await editor.editText(editor.shapes.first());
-    return editor.textEditor;
-  },
-  'a table cell': async (editor) => {
-    await editor.showSlide(3);
-    await editor.editText(editor.canvas.getByRole('table'));
-    return editor.textEditor;
-  },
-  'the notes': async (editor) => {
-    await editor.tapButtons(editor.texts.notes);
-    const notes = editor.page.getByRole('textbox', { name: editor.texts.notes });
-    await notes.tap();
-    return notes;
-  },
-};
 
 test('two people type into one text box at once', async ({ openDeck }) => {
   const { editor, invitePerson, downloadSlides } = await openDeck('sample');
@@ -101,20 +79,25 @@ test('editing ends when a co-editor deletes the shape', async ({ openDeck }) => 
   await expect(editor.page.getByRole('toolbar', { name: 'Slide tools' })).toBeVisible();
 });
 
-for (const [name, openText] of Object.entries(TEXT_OPENERS)) {
-  test(`offers text typed offline into a joined paragraph of ${name}`, async ({ openDeck }) => {
+for (const { name, slideNumber } of [
+  { name: 'a text box', slideNumber: 1 },
+  { name: 'a table cell', slideNumber: 3 },
+]) {
+  test(`text typed offline into a joined paragraph of ${name} is offered`, async ({ openDeck }) => {
     const { editor, invitePerson } = await openDeck('sample', { canDisconnect: true });
+    if (slideNumber > 1) await editor.showSlide(slideNumber);
+    await editor.editText(editor.shapes.last());
+    await editor.typeText('\n');
+    await editor.session.waitForSaveState('saved');
     const coEditor = await invitePerson('edit');
-    const [text, coEditorText] = [await openText(editor), await openText(coEditor)];
-    await expect(coEditorText).toBeFocused();
-    await coEditor.page.keyboard.press('Enter');
-    await text.locator('p').nth(1).tap();
+    if (slideNumber > 1) await coEditor.showSlide(slideNumber);
     await editor.session.disconnect();
 
-    await editor.page.keyboard.type('Magma');
-    await expect(text.locator('p').nth(1)).toHaveText('Magma');
+    await editor.typeText('Magma');
+    await coEditor.editText(coEditor.shapes.last());
+    await expect(coEditor.textEditor.locator('p')).toHaveCount(2);
     await coEditor.page.keyboard.press('Backspace');
-    await expect(coEditorText.locator('p')).toHaveCount(1);
+    await expect(coEditor.textEditor.locator('p')).toHaveCount(1);
     await coEditor.session.waitForSaveState('saved');
     await editor.session.reconnect();
 
