@@ -8,9 +8,10 @@ const URL_LIFETIME_MS = 60_000;
 export function registerEditorHandlers(
   server: FakeServer,
   state: FakeState,
-): { receivedUpdates: UnsentUpdate[]; deletedTextIds: ItemId[] } {
+): { receivedUpdates: UnsentUpdate[]; deletedTextIds: ItemId[]; discardedTexts: string[] } {
   const receivedUpdates: UnsentUpdate[] = [];
   const deletedTextIds: ItemId[] = [];
+  const discardedTexts: string[] = [];
 
   server.handle('post', '/nodes/{id}/edit-session', ({ params, query }) => {
     const pageQuery = new URLSearchParams({
@@ -26,7 +27,7 @@ export function registerEditorHandlers(
 
   server.handle('post', '/nodes/{id}/document-updates', ({ body }) => {
     receivedUpdates.push({ generationId: body.generationId, update: body.update });
-    return { deletedTextIds };
+    return { deletedTextIds, discardedTexts };
   });
 
   server.handle('post', '/nodes/{id}/document-images', ({ body }) => ({
@@ -35,5 +36,5 @@ export function registerEditorHandlers(
     height: 300,
   }));
 
-  return { receivedUpdates, deletedTextIds };
+  return { receivedUpdates, deletedTextIds, discardedTexts };
 }

@@ -56,6 +56,8 @@ class UnsentUpdate(RequestModel):
 class DeliveredUpdate(ApiModel):
     deleted_text_ids: list[ItemId]
     """Those of `textIds` that someone has deleted, together with what was typed into them."""
+    discarded_texts: list[str] = Field(default_factory=list)
+    """The texts that the update deleted without its author having received all of them."""
 
 
 class ImageTarget(RequestModel):

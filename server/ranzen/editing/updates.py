@@ -64,12 +64,13 @@ def accept_unsent_update(
     context: ServiceContext, actor: Actor, node_id: UUID, unsent: UnsentUpdate
 ) -> DeliveredUpdate:
     _, generation = require_editable_generation(context, actor, node_id, unsent.generation_id)
-    preserve_discarded_content(context, generation.id, unsent.update)
+    discarded_texts = preserve_discarded_content(context, generation.id, unsent.update)
     accept_update(context, generation.id, actor.user_id, unsent.update)
     enqueue_due_saves.run(context, generation.id)
     if not unsent.text_ids:
-        return DeliveredUpdate(deleted_text_ids=[])
+        return DeliveredUpdate(deleted_text_ids=[], discarded_texts=discarded_texts)
     # Every editor's next update waits for the row lock.
     context.commit()
     document = load_snapshot(compact_state(context, generation.id).snapshot)
-    return DeliveredUpdate(deleted_text_ids=select_deleted_ids(document, unsent.text_ids))
+    deleted_text_ids = select_deleted_ids(document, unsent.text_ids)
+    return DeliveredUpdate(deleted_text_ids=deleted_text_ids, discarded_texts=discarded_texts)

@@ -93,6 +93,12 @@ def test_unsent_deletion_first_saves_the_co_editors_text(late_editor, teacher, n
     assert download_first_save(teacher, node_id) == f"Hallo {INSERTED_TEXT}"
 
 
+def test_unsent_deletion_returns_the_co_editors_text(late_editor, teacher, node_id):
+    delivery = deliver_unsent_deletion(late_editor, teacher, node_id)
+
+    assert delivery["discardedTexts"] == [f"Hallo {INSERTED_TEXT}"]
+
+
 def test_deletion_on_a_stalled_socket_returns_the_co_editors_text(app, editor, co_editor):
     co_editor.emit("update", record_update(co_editor.document, insert_text))
     co_editor.disconnect()

@@ -24,7 +24,7 @@ export interface UnsentEdit {
   texts?: EditedText[];
 }
 
-/** What the user typed into paragraphs that a co-editor removed without having received it. */
+/** What one editor typed into paragraphs that another removed without having received it. */
 interface DiscardedText {
   fileName: string;
   text: string;
@@ -110,14 +110,14 @@ export class UnsentEditQueue {
     }
   }
 
-  /** Resolves to the content of the edited paragraphs that no longer exist. */
+  /** Resolves to the content of the paragraphs that lost the user's or a co-editor's typing. */
   private async deliverEdit({
     nodeId,
     generationId,
     update,
     texts = [],
   }: UnsentEdit): Promise<string> {
-    const { deletedTextIds } = await unwrapResponse(
+    const { deletedTextIds, discardedTexts } = await unwrapResponse(
       this.session.connection.client.POST('/nodes/{id}/document-updates', {
         params: { path: { id: nodeId } },
         body: { generationId, update, textIds: texts.map(({ id }) => id) },
@@ -125,7 +125,7 @@ export class UnsentEditQueue {
     );
     const deletedKeys = new Set(deletedTextIds.map(formatItemId));
     const deletedTexts = texts.filter(({ id }) => deletedKeys.has(formatItemId(id)));
-    return deletedTexts.map(({ content }) => content).join('\n');
+    return [...deletedTexts.map(({ content }) => content), ...discardedTexts].join('\n');
   }
 }
 

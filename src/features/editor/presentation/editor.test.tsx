@@ -263,7 +263,7 @@ describe('unsent edits', () => {
 });
 
 describe('discarded text', () => {
-  const BANNER_TEXT = 'Your text in “Brief.docx” needs a new place';
+  const BANNER_TEXT = 'Some text in “Brief.docx” needs a new place';
 
   it('offers the edited paragraphs that the server reports as deleted', async () => {
     const { api, device } = await openEditor();
@@ -280,6 +280,17 @@ describe('discarded text', () => {
     await pressControl('Copy text');
 
     expect(device.clipboardText).toBe('Katze');
+  });
+
+  it("offers a co-editor's text that the delivered edits discard", async () => {
+    const { api } = await openEditor();
+    api.editor.discardedTexts.push('Katze');
+    await sendFromPage({ type: 'unsentUpdate', ...UNSENT_UPDATE });
+
+    await sendFromPage({ type: 'close' });
+    await advanceTime(1000);
+
+    expect(await screen.findByText(BANNER_TEXT)).toBeOnTheScreen();
   });
 
   it('offers what the page still held when the app ended', async () => {

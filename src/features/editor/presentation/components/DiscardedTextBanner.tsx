@@ -10,7 +10,7 @@ import { useEditorTranslation } from '../useEditorTranslation';
 
 const EXCERPT_LENGTH = 200;
 
-/** Offers what the user typed, in an editor that is now closed, into a paragraph that is gone. */
+/** Offers what was typed into a paragraph that is gone, once the editor is closed. */
 export function DiscardedTextBanner(): ReactElement | null {
   const t = useEditorTranslation();
   const { requestChoice } = useDialog();

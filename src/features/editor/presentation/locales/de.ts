@@ -19,9 +19,9 @@ export const de = {
       'Vielleicht wurde das Dokument gelöscht oder du darfst es nicht mehr bearbeiten. Deine letzten Änderungen bleiben auf diesem Gerät, bis du sie verwirfst.',
   },
   discardedText: {
-    banner: 'Dein Text in „%{name}“ braucht einen neuen Platz',
+    banner: 'Ein Text in „%{name}“ braucht einen neuen Platz',
     message:
-      'Jemand hat den Absatz entfernt oder zusammengefügt, in dem du geschrieben hast. Kopiere den Text und füge ihn wieder ein.\n\n„%{excerpt}“',
+      'Ein Absatz wurde entfernt oder zusammengefügt, während jemand darin geschrieben hat. Kopiere den Text und füge ihn wieder ein.\n\n„%{excerpt}“',
     copy: 'Kopieren',
   },
   show: 'Anzeigen',

@@ -21,9 +21,9 @@ export const en: typeof de = {
       'Perhaps the document was deleted, or you can no longer edit it. Your latest changes stay on this device until you discard them.',
   },
   discardedText: {
-    banner: 'Your text in “%{name}” needs a new place',
+    banner: 'Some text in “%{name}” needs a new place',
     message:
-      'Someone removed or joined the paragraph you were writing in. Copy the text and paste it back.\n\n“%{excerpt}”',
+      'A paragraph was removed or joined while someone was writing in it. Copy the text and paste it back.\n\n“%{excerpt}”',
     copy: 'Copy text',
   },
   show: 'Show',
