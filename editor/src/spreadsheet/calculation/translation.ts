@@ -235,8 +235,8 @@ export class FormulaTranslator {
       // Excel reads the empty argument of VLOOKUP(A1,B:C,2,) as 0, a lambda as omitted.
       texts = texts.map((text) => text || '0');
     }
-    if (replacement) return `${replacement}(${texts.join()})`;
-    return guardTextLimits(call, argumentTexts, `${call.spelling}(${texts.join()})`);
+    const result = `${replacement ?? call.spelling}(${texts.join()})`;
+    return call.name === 'COUNTIF' ? result : guardTextLimits(call, argumentTexts, result);
   }
 
   private isDefinedName(name: string): boolean {
@@ -306,13 +306,13 @@ function callForText(
   return areCells ? `IF(ISTEXT(${texts[0]}),${call},${plainText})` : call;
 }
 
-/** Makes `callText` fail if a criterion such as ">M" would have to order an umlaut. */
+/** Makes `callText` fail if a criterion compares with text, as ">M" does. */
 function guardTextLimits(call: Call, texts: string[], callText: string): string {
   if (RULES.wrappedArguments[call.name]?.lambda !== '_CRITERION') return callText;
   let result = callText;
   for (const [index, nodes] of call.arguments.entries()) {
-    if (index > 0 && TEXT_LIMIT.test(joinTokens(nodes)))
-      result = `IF(_IS_MISORDERED(${texts[index - 1]},${texts[index]}),#NAME?,${result})`;
+    if (TEXT_LIMIT.test(joinTokens(nodes)))
+      result = `IF(_IS_TEXT_LIMIT(${texts[index]}),#NAME?,${result})`;
   }
   return result;
 }

@@ -212,9 +212,8 @@ class FormulaTranslator:
         if replacement and call.name not in RULES["defaultArgumentFunctions"]:
             # Excel reads the empty argument of VLOOKUP(A1,B:C,2,) as 0, a lambda as omitted.
             arguments = [text or "0" for text in arguments]
-        if replacement:
-            return f"{replacement}({','.join(arguments)})"
-        return _guard_text_limits(call, texts, f"{call.spelling}({','.join(arguments)})")
+        result = f"{replacement or call.spelling}({','.join(arguments)})"
+        return result if call.name == "COUNTIF" else _guard_text_limits(call, texts, result)
 
     def _is_known_function(self, name: str) -> bool:
         defined_names = (entry.name.upper() for entry in self.workbook.settings.names)
@@ -268,12 +267,12 @@ def _call_for_text(name: str, operands: list[list[Node]], texts: list[str], plai
 
 
 def _guard_text_limits(call: Call, texts: list[str], result: str) -> str:
-    """Make `result` fail if a criterion such as ">M" would have to order an umlaut."""
+    """Make `result` fail if a criterion compares with text, as ">M" does."""
     if RULES["wrappedArguments"].get(call.name, {}).get("lambda") != "_CRITERION":
         return result
-    for index, nodes in enumerate(call.arguments[1:], 1):
+    for index, nodes in enumerate(call.arguments):
         if TEXT_LIMIT.match(_join_tokens(nodes)):
-            result = f"IF(_IS_MISORDERED({texts[index - 1]},{texts[index]}),#NAME?,{result})"
+            result = f"IF(_IS_TEXT_LIMIT({texts[index]}),#NAME?,{result})"
     return result
 
 
