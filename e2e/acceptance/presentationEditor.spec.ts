@@ -149,6 +149,15 @@ test.describe('objects', () => {
     await expect.poll(async () => (await getCenter(selectedShape)).x).toBeGreaterThan(x + 50);
   });
 
+  test('a button takes a tap directly after a quick swipe', async ({ openDeck }) => {
+    const { editor } = await openDeck('new');
+
+    await editor.touchscreen.dragElement(editor.canvas, { x: -180, y: 0 });
+    await editor.tapButtons('New slide');
+
+    await expect(editor.page.getByRole('button', { name: 'Two columns' })).toBeVisible();
+  });
+
   test('an object that cannot be drawn is a labelled placeholder', async ({ openDeck }) => {
     const { editor } = await openDeck('sample');
 

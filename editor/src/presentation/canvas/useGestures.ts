@@ -1,4 +1,4 @@
-import { useRef, type DOMAttributes, type MouseEvent, type PointerEvent } from 'react';
+import { useEffect, useRef, type DOMAttributes, type MouseEvent, type PointerEvent } from 'react';
 
 import { getDistance, type Point } from './geometry';
 
@@ -28,6 +28,15 @@ export function useGestures({ startGesture, onTap }: GestureHandlers): DOMAttrib
     gesture.current = null;
     pointers.current.clear();
   };
+
+  // Despite `touch-action: none`, Chromium ends a quick drag with a fling that consumes the next tap.
+  useEffect(() => {
+    const preventFling = (event: TouchEvent) => {
+      if (gesture.current && hasMoved.current && event.cancelable) event.preventDefault();
+    };
+    document.addEventListener('touchmove', preventFling, { passive: false });
+    return () => document.removeEventListener('touchmove', preventFling);
+  }, []);
 
   return {
     onPointerDown: (event) => {
