@@ -103,8 +103,6 @@ export class SpreadsheetEditor {
     const touchscreen = new Touchscreen(this.page);
     await touchscreen.pressFingers(start);
     await touchscreen.moveFingers([{ x: end.x - start.x, y: end.y - start.y }]);
-    // The finger comes to rest, because the tap after a fling only stops the fling.
-    await touchscreen.moveFingers([{ x: 2, y: 2 }], 8);
     await touchscreen.liftFingers();
   }
 }

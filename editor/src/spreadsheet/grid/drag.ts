@@ -34,6 +34,11 @@ export function startDrag(
 
   start.stopPropagation();
   window.addEventListener('pointermove', handleMove, { signal: listeners.signal });
+  // Despite `touch-action: none`, Chromium ends a quick drag with a fling that consumes the next tap.
+  window.addEventListener('touchmove', (event) => event.cancelable && event.preventDefault(), {
+    signal: listeners.signal,
+    passive: false,
+  });
   window.addEventListener('pointerup', handleEnd, { signal: listeners.signal });
   window.addEventListener('pointercancel', handleEnd, { signal: listeners.signal });
 }
