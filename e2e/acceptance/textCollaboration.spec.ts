@@ -18,6 +18,24 @@ test('words typed on both sides of a dropped connection end up once everywhere',
   await expect((await document.openSavedFile()).body).toHaveText('Tiere: Katze, Hund');
 });
 
+test("a moved caret stays when a co-editor's edit precedes the browser's event", async ({
+  createTextDocument,
+}) => {
+  const { teacher, student } = await startCoEditing(await createTextDocument(), 'Tiere: Hun');
+  await teacher.page.evaluate(() => {
+    const holdBackEvent = (event: Event) => event.isTrusted && event.stopPropagation();
+    window.addEventListener('selectionchange', holdBackEvent, { capture: true });
+  });
+
+  await teacher.page.keyboard.press('ArrowLeft');
+  await student.selectText('Tiere', 'start');
+  await student.typeText('2');
+  await expect(teacher.body).toHaveText('2Tiere: Hun');
+  await teacher.typeText('h');
+
+  await expect(teacher.body).toHaveText('2Tiere: Huhn');
+});
+
 test('text typed offline is offered for copying if its paragraph is gone', async ({
   createTextDocument,
 }) => {

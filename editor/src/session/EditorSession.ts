@@ -6,6 +6,7 @@ import { requestFromApp, sendToApp } from './bridge';
 import { createEditorSocket } from './connection';
 import { DocumentSynchronizer } from './DocumentSynchronizer';
 import { loadDocument } from './loadDocument';
+import { protectPendingSelection } from './pendingSelection';
 import { synchronizePresence } from './presence';
 import { type EditorMode, type PageConfig } from './protocol';
 import { createSessionStore, waitForAcknowledgement, type SessionStore } from './sessionStore';
@@ -49,6 +50,7 @@ export class EditorSession {
         sendToApp({ type: 'discardedText', text: discardedTexts.join('\n') });
       });
       synchronizePresence(socket, this.awareness);
+      protectPendingSelection(socket);
       socket.connect();
     }
     store.setState({ isLoaded: true });
