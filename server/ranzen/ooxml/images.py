@@ -42,7 +42,8 @@ def crop_image(content: bytes, insets: list[float]) -> Resource | None:
     try:
         with Image.open(io.BytesIO(content), formats=DECODED_FORMATS) as image:
             width, height = image.size
-            box = (left * width, top * height, (1 - right) * width, (1 - bottom) * height)
+            start = round(left * width), round(top * height)
+            box = (*start, round((1 - right) * width), round((1 - bottom) * height))
             if MIME_BY_FORMAT.get(image.format or "") == "image/jpeg" and min(insets) >= 0:
                 return _encode_image(image.crop(box), "JPEG")
             return _encode_image(image.convert("RGBA").crop(box), "PNG")

@@ -3,7 +3,7 @@ import io
 import pytest
 from PIL import ExifTags, Image
 
-from ranzen.ooxml.images import add_image_part, read_image_resource
+from ranzen.ooxml.images import add_image_part, crop_image, read_image_resource
 from ranzen.ooxml.office_format import Resource
 from ranzen.ooxml.package import Package, build_archive, create_empty_package
 
@@ -33,6 +33,10 @@ def test_tiff_is_converted_to_png():
 @pytest.mark.parametrize("content", [b"", b"<svg onload='alert(1)'/>", b"\x89PNG\r\n\x1a\n"])
 def test_other_content_gives_no_resource(content):
     assert read_resource(content) is None
+
+
+def test_picture_cropped_to_nothing_gives_no_resource():
+    assert crop_image(encode_image("PNG"), [0.5, 0, 0.5, 0]) is None
 
 
 def test_inserted_photo_is_turned_upright():
