@@ -249,12 +249,13 @@ def _read_archive(content: bytes) -> dict[str, bytes]:
         raise UnsupportedPackageError("encrypted", "the file is an OLE compound file")
     try:
         with zipfile.ZipFile(io.BytesIO(content)) as archive:
-            members = [member for member in archive.infolist() if not member.filename.endswith("/")]
-            unpacked_bytes = sum(member.file_size for member in members)
+            # Some Windows programs separate directories with backslashes.
+            members = {member.filename.replace("\\", "/"): member for member in archive.infolist()}
+            unpacked_bytes = sum(member.file_size for member in members.values())
             if unpacked_bytes > MAX_UNPACKED_BYTES:
                 message = f"unpacked_bytes={unpacked_bytes} exceeds {MAX_UNPACKED_BYTES}"
                 raise UnsupportedPackageError("too_large", message)
-            return {member.filename: archive.read(member) for member in members}
+            return {name: archive.read(members[name]) for name in members if not name.endswith("/")}
     except ARCHIVE_ERRORS as error:
         raise UnsupportedPackageError("damaged", "the file is not a readable zip") from error
 

@@ -40,6 +40,10 @@ def test_file_over_a_limit_is_refused(monkeypatch, limit_name):
         Package(build_archive({"a.bin": bytes(100)}))
 
 
+def test_backslash_in_a_part_name_separates_directories():
+    assert Package(build_archive({"xl\\workbook.xml": b""})).part_names == ["xl/workbook.xml"]
+
+
 def test_external_entity_is_not_resolved(tmp_path):
     secret_path = tmp_path / "secret.txt"
     secret_path.write_text("secret")
