@@ -5,7 +5,7 @@ import type { TextFormat } from './format';
 export type Declarations = Record<string, string | false | null | undefined>;
 
 const SERIF_FONT =
-  /times|cambria|georgia|garamond|palatino|book|century(?! gothic)|(^|[^s] )serif/i;
+  /times|cambria|georgia|garamond|palatino|book antiqua|bookman|century(?! gothic)|(^|[^s] )serif/i;
 const MONOSPACE_FONT = /courier|consolas|\bmono\b|menlo/i;
 
 /** Phones lack most desktop fonts, so each font is followed by similar ones. */
