@@ -61,8 +61,7 @@ def assert_structure_remains(original, saved):
 
 def assert_sheet_remains(original_sheet, saved_sheet, row_offset):
     assert saved_sheet.sheet_state == original_sheet.sheet_state
-    for row, column in original_sheet._cells.keys() - list_array_results(original_sheet):
-        cell = original_sheet.cell(row, column)
+    for (row, column), cell in original_sheet._cells.items():
         saved_cell = saved_sheet.cell(row + row_offset, column)
         assert describe_cell(saved_cell) == describe_cell(cell), (
             f"{cell} became {saved_cell.value!r}"
@@ -70,18 +69,12 @@ def assert_sheet_remains(original_sheet, saved_sheet, row_offset):
     assert list_area_starts(saved_sheet, 0) == list_area_starts(original_sheet, row_offset)
 
 
-def list_array_results(sheet):
-    """The positions that array formulas fill. The recalculation checks their values."""
-    areas = map(CellRange, sheet.array_formulae.values())
-    return [position for area in areas for position in list(area.cells)[1:]]
-
-
 def describe_cell(cell):
     value = cell.value
     if cell.data_type == "f":
         # The recalculation below checks the row numbers.
         value = re.sub(
-            r"[\d' ]", "", str(getattr(value, "text", value if isinstance(value, str) else ""))
+            r"[\d']", "", str(getattr(value, "text", value if isinstance(value, str) else ""))
         )
     return (
         value,
@@ -120,8 +113,9 @@ def assert_recalculation_agrees(original, saved, edited_sheet_name):
         is_disputed = not is_first_result and not are_values_equal(
             original_values.get(original_key), original_recalculated.get(original_key)
         )
-        # #NAME? means that LibreOffice lacks the function or notation.
-        if not is_disputed and value != "#NAME?" and not are_values_equal(saved_value, value):
+        # LibreOffice lacks the function or notation only if the original fails in the same way.
+        is_unknown = value == original_recalculated.get(original_key) == "#NAME?"
+        if not is_disputed and not is_unknown and not are_values_equal(saved_value, value):
             differences[sheet_name, row, column] = saved_value, value
     assert not differences, f"saved and recalculated values differ: {differences}"
 
