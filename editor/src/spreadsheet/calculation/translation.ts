@@ -2,18 +2,10 @@
  * Rewrites a formula so that IronCalc gives Excel's result, or finds that it cannot.
  * Mirrored by server/ranzen/ooxml/xlsx/calculation/translation.py.
  */
-import { isRange, isReference, type Token } from '@borgar/fx';
-
-import type { Area } from '../model/areas';
 import type { Formula } from '../model/schema';
-import {
-  formatSheetPrefix,
-  offsetFormula,
-  parseArea,
-  splitSheetPrefix,
-  tokenizeFormula,
-} from '../model/storedFormulas';
+import { splitSheetPrefix } from '../model/storedFormulas';
 import type { EngineWorkbook } from './protocol';
+import { ReferenceExpander, type Precedent } from './referenceExpansion';
 import { RULES, SCALAR_PARAMETERS } from './rules';
 import {
   canBeText,
@@ -31,14 +23,10 @@ import {
   parseCalls,
   splitOperands,
   UnsupportedFormulaError,
-  VARIABLE_PREFIX,
   type Call,
   type FormulaNode,
 } from './syntax';
-import { resolveTableReference } from './tableReferences';
 
-const MAX_NAME_DEPTH = 8;
-const MAX_TOKEN_COUNT = 8192;
 const ARITHMETIC_OPERATORS = ['+', '-', '*', '/', '^', '%'];
 const MAP_PARAMETER = '_element';
 const TEXT_LIMIT = /^"[<>]=?[^-=>0-9]/;
@@ -59,7 +47,7 @@ class OversizedResultError extends Error {}
 
 export class FormulaTranslator {
   /** Filled by `translate`. */
-  readonly precedents: { sheet: number; area: Area }[] = [];
+  readonly precedents: Precedent[] = [];
   /** Set by `translate` if the result can change while all `precedents` stay the same. */
   isVolatile = false;
 
@@ -74,8 +62,9 @@ export class FormulaTranslator {
 
   /** Returns undefined if the engine cannot compute the formula. */
   translate(): string | undefined {
+    const expander = new ReferenceExpander(this.workbook, this.sheet, this.row, this.precedents);
     try {
-      const nodes = parseCalls(this.expandReferences(this.formula.formula, 0));
+      const nodes = parseCalls(expander.expandReferences(this.formula.formula));
       return this.translateExpression(nodes, true);
     } catch (error) {
       // An imported formula worked in Excel, so it keeps its stored value.
@@ -83,59 +72,6 @@ export class FormulaTranslator {
       if (error instanceof UnsupportedFormulaError) return undefined;
       throw error;
     }
-  }
-
-  /** Tokenizes `text`, with names and table references replaced by what they stand for. */
-  private expandReferences(text: string, depth: number): Token[] {
-    const tokens: Token[] = [];
-    for (const token of tokenizeFormula(text)) {
-      if (depth > MAX_NAME_DEPTH || tokens.length > MAX_TOKEN_COUNT)
-        throw new UnsupportedFormulaError();
-      tokens.push(...(isReference(token) ? this.expandReference(token, depth) : [token]));
-    }
-    return tokens;
-  }
-
-  private expandReference(token: Token, depth: number): Token[] {
-    const { sheetName, target } = splitSheetPrefix(token.value);
-    if (sheetName?.includes(':'))
-      return this.expandReferences(this.formatUnion(sheetName, target), depth + 1);
-    const sheet =
-      sheetName === undefined
-        ? this.sheet
-        : this.workbook.sheets.findIndex(({ name }) => name === sheetName);
-    if (sheet < 0) throw new UnsupportedFormulaError();
-    const area = isRange(token) ? parseArea(target) : undefined;
-    if (area) this.precedents.push({ sheet, area });
-    if (area || target.startsWith(VARIABLE_PREFIX)) return [token];
-    const definition =
-      resolveTableReference(target, this.workbook, this.sheet, this.row) ??
-      this.findDefinition(target, sheet);
-    const tokens = this.expandReferences(definition, depth + 1);
-    return tokens.length === 1
-      ? tokens
-      : [...tokenizeFormula('('), ...tokens, ...tokenizeFormula(')')];
-  }
-
-  /** Returns `target` on each sheet of a `sheetRange` such as `Jan:Dec`. */
-  private formatUnion(sheetRange: string, target: string): string {
-    const names = this.workbook.sheets.map(({ name }) => name);
-    const indexes = sheetRange.split(':').map((name) => names.indexOf(name));
-    if (indexes.includes(-1)) throw new UnsupportedFormulaError();
-    const spannedNames = names.slice(Math.min(...indexes), Math.max(...indexes) + 1);
-    return `(${spannedNames.map((name) => formatSheetPrefix(name) + target).join()})`;
-  }
-
-  private findDefinition(name: string, sheet: number): string {
-    const matches = this.workbook.names.filter(
-      (entry) => entry.name.toLowerCase() === name.toLowerCase(),
-    );
-    const { formula } =
-      matches.find((entry) => entry.sheet === sheet) ??
-      matches.find((entry) => entry.sheet === undefined) ??
-      {};
-    if (!formula || hasRelativeReference(formula)) throw new UnsupportedFormulaError();
-    return formula;
   }
 
   private translateExpression(nodes: FormulaNode[], isScalar: boolean): string {
@@ -282,12 +218,6 @@ export class FormulaTranslator {
     const language = this.formula.language ?? this.workbook.language;
     return [`${name}_${language.toUpperCase()}`, name].find((entry) => entry in RULES.lambdas);
   }
-}
-
-function hasRelativeReference(formula: string): boolean {
-  return (
-    offsetFormula(formula, { row: 1, column: 1 }) !== offsetFormula(formula, { row: 0, column: 0 })
-  );
 }
 
 function joinOperands(texts: string[], operators: string[]): string {
